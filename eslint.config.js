@@ -1,0 +1,145 @@
+import javascript from '@eslint/js';
+import reactNativeConfig from '@react-native/eslint-config/flat';
+import globals from 'globals';
+
+const APP_FILES = ['index.js', 'App.jsx', 'src/**/*.{js,jsx}', 'functions/shared/**/*.js'];
+
+const HERMES_MESSAGE = 'Hermes does not implement this.';
+const HERMES_MISSING_GLOBALS = [
+  'structuredClone',
+  'TextDecoder',
+  'FinalizationRegistry',
+  'crypto',
+  'Buffer',
+  'ReadableStream',
+  'document',
+  'window',
+  'localStorage',
+];
+const HERMES_MISSING_PROPERTIES = [
+  {property: 'toSorted'},
+  {property: 'formatRange'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Array', property: 'fromAsync'},
+  ...[
+    'RelativeTimeFormat',
+    'PluralRules',
+    'ListFormat',
+    'Segmenter',
+    'Locale',
+    'DisplayNames',
+    'supportedValuesOf',
+  ].map(property => ({object: 'Intl', property})),
+];
+
+const DEV_IMPORTS = {
+  regex: '^[./]+/(dev|test|bench)/',
+  message: 'Shipped code cannot import dev/, test/ or bench/.',
+};
+const SERVER_IMPORTS = {
+  regex: '^[./]+/functions/(?!shared/)|^firebase-(admin|functions)|^node:',
+  message: 'The app shares only functions/shared/ with the server.',
+};
+const BARREL_IMPORTS = {
+  regex: '^(lodash-es|react-native-heroicons/(outline|solid))$',
+  message: 'Import by file: Metro does not tree-shake.',
+};
+const PLATFORM_IMPORTS = {
+  regex:
+    '^[./]+/(src/)?platform/|^@(notifee|invertase|react-native-[a-z-]+)/|^react-native-(compressor|device-info|fs|geolocation-service|image-picker|keychain|localize|permissions|share|zip-archive)$',
+  message: 'Native libraries arrive through the platform prop; use usePlatform().',
+};
+const FIREBASE_IMPORTS = {
+  regex: '^firebase(/|$)',
+  message: 'Only src/sync/, src/services/ and src/config/ use Firebase.',
+};
+const SYNC_IMPORTS = {regex: '^[./]+/sync/', message: 'Reach src/sync/ through a service.'};
+const UI_IMPORTS = {
+  regex: '^react(-native|-redux)?$|^[./]+/(screens|components|navigation|hooks|context)/',
+  message: 'This layer cannot depend on the user interface.',
+};
+const SCREEN_IMPORTS = {
+  regex: '^[./]+/screens/',
+  message: 'Shared code cannot depend on a screen.',
+};
+const SERVICE_IMPORTS = {
+  regex: '^[./]+/services/',
+  message: 'This layer cannot depend on a service.',
+};
+const STORE_IMPORTS = {
+  regex: '^[./]+/store/',
+  message: 'Pure logic receives records as arguments.',
+};
+const APP_IMPORTS = {regex: '^[./]+/src/', message: 'functions/ is deployed without src/.'};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    rules: {'no-restricted-imports': ['error', {patterns: [DEV_IMPORTS, ...patterns]}]},
+  };
+}
+
+function restrictAppImports(files, patterns) {
+  return restrictImports(files, [SERVER_IMPORTS, BARREL_IMPORTS, PLATFORM_IMPORTS, ...patterns]);
+}
+
+export default [
+  {ignores: ['android/', 'ios/', 'build/', 'coverage/']},
+  javascript.configs.recommended,
+  // The project has no Flow or TypeScript, so the preset's blocks for them are left out.
+  ...reactNativeConfig.filter(
+    ({plugins = {}}) => !plugins['ft-flow'] && !plugins['@typescript-eslint'],
+  ),
+  {
+    files: ['**/*.{js,jsx,cjs}'],
+    languageOptions: {ecmaVersion: 'latest', globals: {...globals.es2025, ...globals.node}},
+    rules: {
+      'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+      'no-empty': 'error',
+      curly: 'error',
+    },
+  },
+  {
+    files: ['dev/**/*.{js,jsx}', 'bench/**/*.js', 'test/browser/**/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
+  {files: ['test/**/*.{js,jsx}'], languageOptions: {globals: globals.jest}},
+  {
+    files: APP_FILES,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        ...HERMES_MISSING_GLOBALS.map(name => ({name, message: HERMES_MESSAGE})),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map(entry => ({...entry, message: HERMES_MESSAGE})),
+      ],
+    },
+  },
+  restrictAppImports(APP_FILES, []),
+  restrictImports(
+    ['index.js', 'src/platform/**/*.{js,jsx}'],
+    [SERVER_IMPORTS, BARREL_IMPORTS, SCREEN_IMPORTS],
+  ),
+  restrictAppImports(['src/{screens,navigation}/**/*.{js,jsx}'], [FIREBASE_IMPORTS, SYNC_IMPORTS]),
+  restrictAppImports(
+    ['src/{components,hooks,context}/**/*.{js,jsx}'],
+    [FIREBASE_IMPORTS, SYNC_IMPORTS, SCREEN_IMPORTS],
+  ),
+  restrictAppImports(['src/services/**/*.js'], [UI_IMPORTS]),
+  restrictAppImports(['src/sync/**/*.js'], [UI_IMPORTS, SERVICE_IMPORTS]),
+  restrictAppImports(
+    ['src/store/**/*.js'],
+    [UI_IMPORTS, SERVICE_IMPORTS, SYNC_IMPORTS, FIREBASE_IMPORTS],
+  ),
+  restrictAppImports(
+    ['src/{domain,utils}/**/*.js'],
+    [UI_IMPORTS, SERVICE_IMPORTS, SYNC_IMPORTS, FIREBASE_IMPORTS, STORE_IMPORTS],
+  ),
+  restrictImports(['functions/**/*.js'], [APP_IMPORTS]),
+  restrictAppImports(['functions/shared/**/*.js'], [APP_IMPORTS, UI_IMPORTS, FIREBASE_IMPORTS]),
+];
