@@ -34,54 +34,87 @@ const HERMES_MISSING_PROPERTIES = [
 ];
 
 const DEV_IMPORTS = {
-  regex: '^[./]+/(dev|test|bench)/',
+  group: ['**/dev/**', '**/test/**', '**/bench/**'],
   message: 'Shipped code cannot import dev/, test/ or bench/.',
 };
 const SERVER_IMPORTS = {
-  regex: '^[./]+/functions/(?!shared/)|^firebase-(admin|functions)|^node:',
+  group: [
+    '**/functions/*',
+    '!**/functions/shared',
+    'firebase-admin',
+    'firebase-functions',
+    'node:*',
+  ],
   message: 'The app shares only functions/shared/ with the server.',
 };
-const BARREL_IMPORTS = {
-  regex: '^(lodash-es|react-native-heroicons/(outline|solid))$',
-  message: 'Import by file: Metro does not tree-shake.',
-};
 const PLATFORM_IMPORTS = {
-  regex:
-    '^[./]+/(src/)?platform/|^@(notifee|invertase|react-native-[a-z-]+)/|^react-native-(compressor|device-info|fs|geolocation-service|image-picker|keychain|localize|permissions|share|zip-archive)$',
+  group: [
+    '**/platform/**',
+    '@notifee/*',
+    '@invertase/*',
+    '@react-native-*/*',
+    ...[
+      'compressor',
+      'device-info',
+      'fs',
+      'geolocation-service',
+      'image-picker',
+      'keychain',
+      'localize',
+      'permissions',
+      'share',
+      'zip-archive',
+    ].map(name => `react-native-${name}`),
+  ],
   message: 'Native libraries arrive through the platform prop; use usePlatform().',
 };
 const FIREBASE_IMPORTS = {
-  regex: '^firebase(/|$)',
+  group: ['firebase/*'],
   message: 'Only src/sync/, src/services/ and src/config/ use Firebase.',
 };
-const SYNC_IMPORTS = {regex: '^[./]+/sync/', message: 'Reach src/sync/ through a service.'};
+const SYNC_IMPORTS = {group: ['**/sync/**'], message: 'Reach src/sync/ through a service.'};
 const UI_IMPORTS = {
-  regex: '^react(-native|-redux)?$|^[./]+/(screens|components|navigation|hooks|context)/',
+  group: [
+    'react',
+    'react-native',
+    'react-redux',
+    ...['screens', 'components', 'navigation', 'hooks', 'context'].map(name => `**/${name}/**`),
+  ],
   message: 'This layer cannot depend on the user interface.',
 };
 const SCREEN_IMPORTS = {
-  regex: '^[./]+/screens/',
+  group: ['**/screens/**'],
   message: 'Shared code cannot depend on a screen.',
 };
 const SERVICE_IMPORTS = {
-  regex: '^[./]+/services/',
+  group: ['**/services/**'],
   message: 'This layer cannot depend on a service.',
 };
 const STORE_IMPORTS = {
-  regex: '^[./]+/store/',
+  group: ['**/store/**'],
   message: 'Pure logic receives records as arguments.',
 };
-const APP_IMPORTS = {regex: '^[./]+/src/', message: 'functions/ is deployed without src/.'};
+const APP_IMPORTS = {group: ['**/src/**'], message: 'functions/ is deployed without src/.'};
+const BARREL_MODULES = [
+  'lodash-es',
+  'react-native-heroicons/outline',
+  'react-native-heroicons/solid',
+].map(name => ({name, message: 'Import by file: Metro does not tree-shake.'}));
 
 function restrictImports(files, patterns) {
   return {
     files,
-    rules: {'no-restricted-imports': ['error', {patterns: [DEV_IMPORTS, ...patterns]}]},
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {paths: BARREL_MODULES, patterns: [DEV_IMPORTS, ...patterns]},
+      ],
+    },
   };
 }
 
 function restrictAppImports(files, patterns) {
-  return restrictImports(files, [SERVER_IMPORTS, BARREL_IMPORTS, PLATFORM_IMPORTS, ...patterns]);
+  return restrictImports(files, [SERVER_IMPORTS, PLATFORM_IMPORTS, ...patterns]);
 }
 
 export default [
@@ -121,10 +154,7 @@ export default [
     },
   },
   restrictAppImports(APP_FILES, []),
-  restrictImports(
-    ['index.js', 'src/platform/**/*.{js,jsx}'],
-    [SERVER_IMPORTS, BARREL_IMPORTS, SCREEN_IMPORTS],
-  ),
+  restrictImports(['index.js', 'src/platform/**/*.{js,jsx}'], [SERVER_IMPORTS, SCREEN_IMPORTS]),
   restrictAppImports(['src/{screens,navigation}/**/*.{js,jsx}'], [FIREBASE_IMPORTS, SYNC_IMPORTS]),
   restrictAppImports(
     ['src/{components,hooks,context}/**/*.{js,jsx}'],
