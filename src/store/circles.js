@@ -1,0 +1,50 @@
+import {createSelector} from '@reduxjs/toolkit';
+import sortBy from 'lodash-es/sortBy.js';
+import {getMembershipId} from '../../functions/shared/collections.js';
+import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
+import {selectIsLoading, selectIsOffline} from './syncStatus.js';
+import {selectProfile} from './users.js';
+
+/** The circles in which the user is an active member, oldest first. Sync removes all others. */
+export const selectCircles = createSelector([state => selectRecords(state, 'circles')], circles =>
+  sortBy(circles, ['createdAt', 'id']),
+);
+
+export function selectCircle(state, circleId) {
+  return selectRecord(state, 'circles', circleId);
+}
+
+/** The user's memberships, ended ones included. */
+export function selectOwnMemberships(state) {
+  return selectRecordsWhere(state, 'memberships', 'userId', state.userId);
+}
+
+export function selectAreCirclesLoading(state) {
+  const isCircleMissing = selectOwnMemberships(state).some(
+    ({status, circleId}) => status === 'active' && !selectCircle(state, circleId),
+  );
+  return selectIsLoading(state, 'memberships') || (isCircleMissing && !selectIsOffline(state));
+}
+
+/** The active memberships of `circleId`, in order of joining. */
+export const selectMembers = createSelector(
+  [(state, circleId) => selectRecordsWhere(state, 'memberships', 'circleId', circleId)],
+  memberships =>
+    sortBy(
+      memberships.filter(({status}) => status === 'active'),
+      ['joinedAt', 'id'],
+    ),
+);
+
+/** The membership of `userId` in `circleId`, active or ended, or null. */
+export function selectMembership(state, circleId, userId) {
+  return selectRecord(state, 'memberships', getMembershipId(circleId, userId));
+}
+
+/** The circle that a new item is shared with by default, or null for private. */
+export function selectDefaultCircleId(state) {
+  const profile = selectProfile(state);
+  return profile?.defaultVisibility === 'circle'
+    ? (selectCircle(state, profile.defaultCircleId)?.id ?? null)
+    : null;
+}

@@ -1,0 +1,18 @@
+// One user's values that stay on this device, such as drafts and filters. Write them with `session.setLocalValue`.
+import {createSlice} from '@reduxjs/toolkit';
+
+export const localValuesSlice = createSlice({
+  name: 'localValues',
+  initialState: {},
+  reducers: {
+    localValuesChanged(state, {payload}) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {localValuesChanged} = localValuesSlice.actions;
+
+export function selectLocalValue(state, key) {
+  return state.localValues[key] ?? null;
+}

@@ -1,0 +1,87 @@
+// Every record that screens can show, with unsent changes applied. The state maps a bucket key to the bucket's records
+// by ID. Both maps are persistent, so an edit costs the same in a small and a large account.
+import {createSelector, createSlice, weakMapMemoize} from '@reduxjs/toolkit';
+import {Map as ImmutableMap} from 'immutable';
+import {OWNER_FIELDS} from '../../functions/shared/collections.js';
+import {getIndexKey, listBucketKeys} from './recordIndexes.js';
+
+const EMPTY_BUCKET = ImmutableMap();
+
+const AUTHOR_FIELDS = {
+  ...OWNER_FIELDS,
+  notifications: 'actorId',
+  planRequests: 'creatorId',
+  proposals: 'authorId',
+  responses: 'userId',
+};
+
+export const recordsSlice = createSlice({
+  name: 'records',
+  initialState: ImmutableMap(),
+  reducers: {
+    /** `payload` is a list of `{collection, id, record}`; a null `record` removes it. */
+    recordsChanged(state, {payload}) {
+      const changedBuckets = {};
+      const getMutableBucket = key =>
+        (changedBuckets[key] ??= state.get(key, EMPTY_BUCKET).asMutable());
+
+      for (const {collection, id, record} of payload) {
+        const previousRecord = getMutableBucket(collection).get(id);
+        if (previousRecord) {
+          listBucketKeys(collection, previousRecord).forEach(key =>
+            getMutableBucket(key).delete(id),
+          );
+        }
+        if (record) {
+          listBucketKeys(collection, record).forEach(key => getMutableBucket(key).set(id, record));
+        }
+      }
+      return state.merge(
+        Object.entries(changedBuckets).map(([key, bucket]) => [key, bucket.asImmutable()]),
+      );
+    },
+  },
+});
+
+export const {recordsChanged} = recordsSlice.actions;
+
+function selectBucket(state, key) {
+  return state.records.get(key, EMPTY_BUCKET);
+}
+
+export const selectBlockedUserIds = createSelector(
+  [state => selectBucket(state, 'blocks')],
+  blocks =>
+    new Set([...blocks.values()].filter(block => block.active).map(block => block.blockedId)),
+);
+
+function isFromBlockedUser(collection, record, blockedUserIds) {
+  return blockedUserIds.has(record[AUTHOR_FIELDS[collection]]);
+}
+
+const listVisibleRecords = weakMapMemoize((bucket, blockedUserIds, collection) =>
+  [...bucket.values()].filter(record => !isFromBlockedUser(collection, record, blockedUserIds)),
+);
+
+// The three selectors below are the only way to read records, and they hide blocked members' content. A returned list
+// is unordered, must not be mutated, and keeps its identity until one of its records changes.
+
+export function selectRecord(state, collection, id) {
+  const record = selectBucket(state, collection).get(id);
+  return record && !isFromBlockedUser(collection, record, selectBlockedUserIds(state))
+    ? record
+    : null;
+}
+
+export function selectRecords(state, collection) {
+  return listVisibleRecords(
+    selectBucket(state, collection),
+    selectBlockedUserIds(state),
+    collection,
+  );
+}
+
+export function selectRecordsWhere(state, collection, field, value) {
+  const bucket = selectBucket(state, getIndexKey(collection, field, value));
+  return listVisibleRecords(bucket, selectBlockedUserIds(state), collection);
+}
