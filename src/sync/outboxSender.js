@@ -1,0 +1,119 @@
+import {getBackoffMs} from '../utils/timing.js';
+
+const MAX_CONCURRENT_SENDS = 10;
+
+/**
+ * Decides when each outbox entry is sent. An entry waits for every earlier entry that writes a key which it reads or
+ * writes, or that reads a key which it writes. Unrelated entries do not hold each other up.
+ */
+export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityChange}) {
+  const attempts = new Map();
+  const delayTimers = new Map();
+  const retryTimers = new Map();
+  const failureCounts = new Map();
+  // An entry from an earlier run may have reached the server, so only this run's entries start out in the set.
+  const neverSentSequences = new Set();
+  let isEnabled = false;
+
+  function startTimer(timers, sequence, delayMs) {
+    clearTimeout(timers.get(sequence));
+    const timer = setTimeout(() => {
+      timers.delete(sequence);
+      sendReadyEntries();
+    }, delayMs);
+    timers.set(sequence, timer);
+  }
+
+  function clearTimers(timers) {
+    timers.forEach(timer => clearTimeout(timer));
+    timers.clear();
+  }
+
+  function finishEntry(entry, notice) {
+    failureCounts.delete(entry.sequence);
+    onReachabilityChange(true);
+    outbox.removeEntry(entry);
+    outbox.publishChanges();
+    if (notice) {
+      onNotice(notice);
+    }
+  }
+
+  function scheduleRetry({sequence}) {
+    const failureCount = (failureCounts.get(sequence) ?? 0) + 1;
+    failureCounts.set(sequence, failureCount);
+    startTimer(retryTimers, sequence, getBackoffMs(failureCount));
+    // A single failure can be contention between two transactions.
+    if (failureCount > 1) {
+      onReachabilityChange(false);
+    }
+  }
+
+  async function attemptSend(entry) {
+    neverSentSequences.delete(entry.sequence);
+    const attempt = sendEntry(entry);
+    attempts.set(entry.sequence, attempt);
+    const [outcome] = await Promise.allSettled([attempt]);
+    if (attempts.get(entry.sequence) !== attempt) {
+      return;
+    }
+    attempts.delete(entry.sequence);
+    if (outcome.status === 'fulfilled') {
+      finishEntry(entry, outcome.value);
+    } else if (outbox.hasEntry(entry)) {
+      scheduleRetry(entry);
+    }
+    sendReadyEntries();
+  }
+
+  function sendReadyEntries() {
+    const writtenKeys = new Set();
+    const readKeys = new Set();
+    for (const entry of outbox.iterateEntries()) {
+      if (!isEnabled || attempts.size >= MAX_CONCURRENT_SENDS) {
+        return;
+      }
+      const isBusy = [attempts, delayTimers, retryTimers].some(map => map.has(entry.sequence));
+      const isBlocked =
+        entry.readKeys.some(key => writtenKeys.has(key)) ||
+        entry.writeKeys.some(key => writtenKeys.has(key) || readKeys.has(key));
+      if (!isBusy && !isBlocked) {
+        attemptSend(entry);
+      }
+      entry.writeKeys.forEach(key => writtenKeys.add(key));
+      entry.readKeys.forEach(key => readKeys.add(key));
+    }
+  }
+
+  function cancelDelay({sequence}) {
+    clearTimeout(delayTimers.get(sequence));
+    delayTimers.delete(sequence);
+  }
+
+  return {
+    sendReadyEntries,
+    cancelDelay,
+    /** Registers a new entry, which is sent no earlier than `delayMs` from now. */
+    trackEntry({sequence}, delayMs) {
+      neverSentSequences.add(sequence);
+      if (delayMs > 0) {
+        startTimer(delayTimers, sequence, delayMs);
+      }
+    },
+    /** True if the server cannot have seen `entry`, so that it can still be changed or withdrawn. */
+    isEditable: ({sequence}) => neverSentSequences.has(sequence),
+    /** Starts or pauses sending. Starting also ends every backoff. */
+    setEnabled(isNowEnabled) {
+      isEnabled = isNowEnabled;
+      clearTimers(retryTimers);
+      failureCounts.clear();
+      sendReadyEntries();
+    },
+    stop() {
+      isEnabled = false;
+      attempts.clear();
+      clearTimers(delayTimers);
+      clearTimers(retryTimers);
+    },
+  };
+}

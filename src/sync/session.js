@@ -1,0 +1,161 @@
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {addMonths, getMonthStart, toUtcDate} from '../../functions/shared/dates.js';
+import {createStore} from '../store/createStore.js';
+import {localValuesChanged} from '../store/localValues.js';
+import {getSourceKey, syncStatusChanged} from '../store/syncStatus.js';
+import {createCache} from './cache.js';
+import {callFunction} from './callables.js';
+import {createCommands} from './commands.js';
+import {createListeners} from './listeners.js';
+import {createOutbox} from './outbox.js';
+import {createOutboxSender} from './outboxSender.js';
+import {createReplica} from './replica.js';
+import {sendEntry} from './sendEntry.js';
+import {listOwnMemberships, listSources, SOURCE_DEFINING_COLLECTIONS} from './sources.js';
+
+const PAST_SHARED_EVENT_MONTHS = 3;
+
+/**
+ * Loads the cache of `userId` into a new store and returns the session that services work with. It uses no network
+ * until `setConnected` is called, which must wait for Firebase Auth to have that user.
+ *
+ * `onNotice` receives `{type, reason}` for what the user must be told. `onAccountDenied` is called when the server
+ * refuses the user's own profile, as it does after an account deletion.
+ */
+export async function openSession({
+  firebase,
+  storage,
+  userId,
+  onNotice,
+  onAccountDenied,
+  getNowMs = Date.now,
+}) {
+  const store = createStore(userId);
+  const setStatus = status => store.dispatch(syncStatusChanged(status));
+  const cache = createCache({
+    storage,
+    userId,
+    onWriteResult: isWritten => setStatus({isStorageFailing: !isWritten}),
+  });
+  const cached = await cache.loadSections();
+  if (cached.unreadableSections.has('documents')) {
+    // Without cursors every source is read again, which restores the unreadable document.
+    Object.keys(cached.cursors).forEach(sourceKey => cache.writeValue('cursors', sourceKey, null));
+    cached.cursors = {};
+  }
+  if (cached.unreadableSections.has('outbox')) {
+    onNotice({type: 'unreadableChange'});
+  }
+
+  let eventHorizon = addMonths(getMonthStart(toUtcDate(getNowMs())), -PAST_SHARED_EVENT_MONTHS);
+  let isListening = false;
+  let isClosed = false;
+
+  const replica = createReplica({store, cache, cachedDocuments: cached.documents});
+  const outbox = createOutbox({store, cache, replica, cachedEntries: cached.outbox});
+  const sender = createOutboxSender({
+    outbox,
+    sendEntry: entry => sendEntry({firebase, replica, entry}),
+    onNotice,
+    onReachabilityChange: isServerReachable => setStatus({isServerReachable}),
+  });
+  const listeners = createListeners({
+    firebase,
+    store,
+    cache,
+    replica,
+    cachedCursors: cached.cursors,
+    onSourceUpdate({collection}) {
+      if (SOURCE_DEFINING_COLLECTIONS.includes(collection)) {
+        updateSources();
+      }
+    },
+    onSourceError({collection}, error) {
+      if (collection === 'users' && error.code === 'permission-denied') {
+        onAccountDenied();
+      }
+    },
+  });
+
+  function dropEntriesOfFormerCircles() {
+    const formerCircleIds = listOwnMemberships({userId, replica})
+      .filter(({status}) => status !== 'active')
+      .map(({circleId}) => circleId);
+    const entries = [...outbox.iterateEntries()].filter(({circleId}) =>
+      formerCircleIds.includes(circleId),
+    );
+    entries.forEach(outbox.removeEntry);
+    if (entries.length > 0) {
+      onNotice({type: 'refused', reason: 'not-member'});
+      sender.sendReadyEntries();
+    }
+  }
+
+  function updateSources() {
+    const sources = listSources({userId, replica, eventHorizon});
+    listeners.purgeOtherSources(sources);
+    dropEntriesOfFormerCircles();
+    outbox.publishChanges();
+    if (isListening) {
+      listeners.listenToSources(sources);
+    }
+  }
+
+  /** Reports the network's state. Call it again on every change and whenever the app enters the foreground. */
+  async function setConnected(isConnected) {
+    setStatus({isConnected, isServerReachable: true});
+    sender.setEnabled(isConnected);
+    if (isConnected && !isListening) {
+      isListening = true;
+      updateSources();
+    } else if (isConnected) {
+      listeners.restartStalledListeners();
+      // The SDK does not notice that the network is back, and its own retry can be a minute away.
+      await Promise.all([disableNetwork(firebase.firestore), enableNetwork(firebase.firestore)]);
+    }
+  }
+
+  function close(erasedSections) {
+    isClosed = true;
+    isListening = false;
+    sender.stop();
+    listeners.stop();
+    replica.stop();
+    return cache.close({erasedSections});
+  }
+
+  store.dispatch(localValuesChanged(cached.localValues));
+  updateSources();
+
+  return {
+    userId,
+    store,
+    firebase,
+    ...createCommands({userId, replica, outbox, sender, getNowMs}),
+    setConnected: isConnected => (isClosed ? undefined : setConnected(isConnected)),
+    /** Calls a function now, for a request that needs its reply. It is not queued. */
+    callFunction: (name, data, options) => callFunction(firebase, name, data, options),
+    /** Stores a JSON `value` for this user on this device; null removes it. */
+    setLocalValue(key, value) {
+      cache.writeValue('localValues', key, value);
+      store.dispatch(localValuesChanged({[key]: value}));
+    },
+    /** Resolves when what was saved so far has been handed to storage. */
+    flushCache: cache.flushWrites,
+    /** Loads the next page of a paged source: a circle's messages, or the user's notifications. */
+    loadOlderRecords: (collection, field, value) =>
+      listeners.loadOlderPage(getSourceKey(collection, field, value)),
+    /** Makes other members' events available from `date` on. */
+    loadSharedEventsFrom(date) {
+      if (date <= eventHorizon) {
+        eventHorizon = addMonths(getMonthStart(date), -PAST_SHARED_EVENT_MONTHS);
+        updateSources();
+      }
+    },
+    /** Stops syncing and keeps the cache, as when the app exits. */
+    close: () => close([]),
+    /** Stops syncing and erases what the server also has. Unsent changes wait for this user's next sign-in. */
+    closeAndEraseRecords: () => close(['cursors', 'documents']),
+    closeAndEraseAll: () => close(['cursors', 'documents', 'outbox', 'localValues']),
+  };
+}
