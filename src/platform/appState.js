@@ -1,0 +1,12 @@
+import {AppState} from 'react-native';
+
+export const appState = {
+  getState() {
+    return AppState.currentState;
+  },
+
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,7 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export const clipboard = {
+  async copyText(text) {
+    Clipboard.setString(text);
+  },
+};
