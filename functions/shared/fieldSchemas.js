@@ -12,9 +12,10 @@ import {isValidTimeZone} from './timeZones.js';
 
 export const COLOR_NAMES = ['rose', 'teal', 'violet', 'amber', 'blue'];
 
+/** Trims the text. Yup's own `trim` throws a TypeError on an object. */
 export function createTextSchema(maxLength) {
   return string()
-    .trim()
+    .transform(value => (typeof value === 'string' ? value.trim() : value))
     .max(maxLength, {key: 'validation.tooLong', values: {max: maxLength}});
 }
 

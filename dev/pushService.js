@@ -1,0 +1,3 @@
+export function createDevPushService() {
+  return null;
+}
