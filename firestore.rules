@@ -208,7 +208,9 @@ service cloud.firestore {
     }
 
     function canWrite(ownerField, id) {
-      return resource == null ? canCreate(ownerField, id) : canUpdate(ownerField);
+      return resource == null
+        ? canCreate(ownerField, id)
+        : canUpdate(ownerField);
     }
 
     function isTombstone(retainedFields) {
@@ -348,7 +350,9 @@ service cloud.firestore {
 
     match /events/{eventId} {
       function isTimeSpanBound(value, allDay) {
-        return allDay ? isDate(value) : isInstant(value);
+        return allDay
+          ? isDate(value)
+          : isInstant(value);
       }
 
       function isDateOrInstant(value) {
@@ -412,7 +416,9 @@ service cloud.firestore {
       }
 
       function isConsistentWithPlan() {
-        return isUnreservedId(eventId) ? isUnset('sourceRequestId') : canChangePlanEvent();
+        return isUnreservedId(eventId)
+          ? isUnset('sourceRequestId')
+          : canChangePlanEvent();
       }
 
       allow get: if canGetMissingDocument()
@@ -616,7 +622,9 @@ service cloud.firestore {
 
       // A former member can still delete a message.
       function hasValidCircle(message) {
-        return resource == null ? isMember(message.circleId) : isUnchanged('circleId');
+        return resource == null
+          ? isMember(message.circleId)
+          : isUnchanged('circleId');
       }
 
       allow get: if canGetMissingDocument();
@@ -629,20 +637,20 @@ service cloud.firestore {
     }
 
     match /availability/{availabilityId} {
-      function isTurnedOff(availability) {
+      function isDisabled(availability) {
         return isPrivate(availability)
           && availability.busyIntervals == [];
       }
 
-      function isTurnedOn(availability) {
+      function isEnabled(availability) {
         return isSharedWithCaller(availability)
           && availability.circleId == availabilityId.split('_')[0]
           && isList(availability.busyIntervals, 1000);
       }
 
-      function isTurnedOffOrOn(availability) {
-        return isTurnedOff(availability)
-          || isTurnedOn(availability);
+      function isDisabledOrEnabled(availability) {
+        return isDisabled(availability)
+          || isEnabled(availability);
       }
 
       allow get: if canGetMissingDocument()
@@ -653,7 +661,7 @@ service cloud.firestore {
       allow create, update: if isOwnerWrite('userId')
         && hasCallerSuffix(availabilityId)
         && hasOnlyFields(['userId', 'visibility', 'circleId', 'busyIntervals', 'rangeEnd', 'computedAt'])
-        && isTurnedOffOrOn(request.resource.data)
+        && isDisabledOrEnabled(request.resource.data)
         && hasOptionalInstant('rangeEnd')
         && hasOptionalInstant('computedAt');
     }
@@ -694,7 +702,9 @@ service cloud.firestore {
       }
 
       function hasIdForKind(entry, kind) {
-        return kind == 'yesno' ? entryId == entry.trackerId + '_' + entry.date : isUnreservedId(entryId);
+        return kind == 'yesno'
+          ? entryId == entry.trackerId + '_' + entry.date
+          : isUnreservedId(entryId);
       }
 
       function isValueForKind(value, kind) {

@@ -1,0 +1,46 @@
+// The emulator runs a query without its composite index, whereas production refuses it.
+import {readFileSync} from 'node:fs';
+import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../../functions/shared/collections.js';
+
+const {indexes, fieldOverrides} = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+
+function buildIndex(collectionGroup, fieldPaths, queryScope = 'COLLECTION') {
+  const fields = fieldPaths.map(fieldPath => ({fieldPath, order: 'ASCENDING'}));
+  return {collectionGroup, queryScope, fields};
+}
+
+test.each([
+  ...Object.entries(OWNER_FIELDS).filter(([collection]) => collection !== 'messages'),
+  ...Object.entries(READER_QUERY_FIELDS),
+  ['notifications', 'userId'],
+  ['planRequests', 'circleId'],
+])('the cursor query on %s by %s has an index', (collection, field) => {
+  expect(indexes).toContainEqual(buildIndex(collection, [field, 'updatedAt']));
+});
+
+test.each(['proposals', 'responses'])('the cursor query on the group %s has an index', group => {
+  expect(indexes).toContainEqual(buildIndex(group, ['circleId', 'updatedAt'], 'COLLECTION_GROUP'));
+});
+
+test('the query for the latest messages has an index', () => {
+  expect(indexes).toContainEqual({
+    collectionGroup: 'messages',
+    queryScope: 'COLLECTION',
+    fields: [
+      {fieldPath: 'circleId', order: 'ASCENDING'},
+      {fieldPath: 'updatedAt', order: 'DESCENDING'},
+    ],
+  });
+});
+
+test("the query for a circle's events has an index", () => {
+  expect(indexes).toContainEqual(buildIndex('events', ['circleId', 'visibility', 'lastEnd']));
+});
+
+test.each(Object.keys(OWNER_FIELDS))('fieldUpdatedAt of %s is not indexed', collectionGroup => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath: 'fieldUpdatedAt',
+    indexes: [],
+  });
+});

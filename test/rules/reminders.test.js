@@ -1,0 +1,61 @@
+import {assertSucceeds} from '@firebase/rules-unit-testing';
+import {MAX_REMINDER_OFFSET_MINUTES} from '../../functions/shared/limits.js';
+import {
+  BOOLEAN_CASES,
+  buildEnumCases,
+  buildIntegerCases,
+  ID_CASES,
+  INSTANT_CASES,
+  makeOptional,
+  testFields,
+} from './support/fieldTests.js';
+import {INSTANT, OWNER} from './support/fixtures.js';
+import {
+  testOwnerWrites,
+  testPrivateReads,
+  testReservedIds,
+  testTombstones,
+  testUnreservedIds,
+} from './support/ownerTests.js';
+import {createAs} from './support/requests.js';
+
+const PATH = 'reminders/reminder1';
+
+function getId(userId) {
+  return `${userId}_request1_${userId}`;
+}
+
+function buildReminder(userId) {
+  return {
+    userId,
+    targetType: 'event',
+    targetId: 'event1',
+    fireAt: INSTANT,
+    repeat: 'none',
+    delivered: false,
+  };
+}
+
+describe('reminders', () => {
+  const options = {collection: 'reminders', buildDocument: buildReminder};
+  testOwnerWrites(options);
+  testPrivateReads(options);
+  testTombstones(options);
+  testUnreservedIds(options);
+  testReservedIds({...options, getId});
+
+  testFields(fields => createAs(OWNER, PATH, {...buildReminder(OWNER), ...fields}), {
+    targetType: buildEnumCases(['event', 'task', 'tracker']),
+    targetId: ID_CASES,
+    fireAt: INSTANT_CASES,
+    repeat: buildEnumCases(['none', 'daily', 'weekly']),
+    delivered: BOOLEAN_CASES,
+    timeZone: makeOptional(ID_CASES),
+    offsetMinutes: makeOptional(buildIntegerCases(0, MAX_REMINDER_OFFSET_MINUTES)),
+    dismissedUntil: makeOptional(INSTANT_CASES),
+    snoozedUntil: makeOptional(INSTANT_CASES),
+  });
+
+  test("accepts an ID that starts with the owner's", () =>
+    assertSucceeds(createAs(OWNER, `reminders/${getId(OWNER)}`, buildReminder(OWNER))));
+});
