@@ -1,1 +1,5 @@
-export {};
+export {copyDisplayNameOnUserUpdated} from './copyDisplayName.js';
+export {createCircle} from './createCircle.js';
+export {deleteEmptyCirclesOnSchedule} from './deleteCircle.js';
+export {leaveCircle} from './leaveCircle.js';
+export {removeMember} from './removeMember.js';

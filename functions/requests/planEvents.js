@@ -1,11 +1,9 @@
-// A confirmed plan is one event per attendee. Each function that takes a transaction reads before it writes.
+// A confirmed plan is one event per attendee.
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, buildFieldUpdate, writeTombstone} from '../common/documents.js';
+import {unshareDocument} from '../common/unshareDocument.js';
 import {getSharingFields} from '../shared/collections.js';
 import {getPlanEventId} from '../shared/requests.js';
-
-/** The fields that turn a plan's event into an ordinary private event. */
-export const DETACHED_EVENT_FIELDS = {...getSharingFields(null), sourceRequestId: null};
 
 function getProposedEventFields({currentProposal}) {
   const {authorId, ...proposedFields} = currentProposal;
@@ -22,17 +20,23 @@ export function buildPlanEvent(request, ownerId) {
   };
 }
 
-/** Returns one snapshot per attendee, in the order of `attendeeIds`. */
-function readAttendeeEvents(transaction, request) {
-  return transaction.getAll(
-    ...request.attendeeIds.map(userId =>
-      firestore.doc(`events/${getPlanEventId(request.id, userId)}`),
-    ),
+export function readPlanEvent(transaction, request, ownerId) {
+  return transaction.get(firestore.doc(`events/${getPlanEventId(request.id, ownerId)}`));
+}
+
+/** Returns a map from each of `ownerIds` to the snapshot of their event. */
+async function readPlanEvents(transaction, request, ownerIds) {
+  const snapshots = await Promise.all(
+    ownerIds.map(ownerId => readPlanEvent(transaction, request, ownerId)),
   );
+  return new Map(ownerIds.map((ownerId, index) => [ownerId, snapshots[index]]));
 }
 
 /** Returns the plan's events that former members still share with the circle. */
 async function readFormerMemberEvents(transaction, request) {
+  if (!request.confirmedProposalId) {
+    return [];
+  }
   const query = firestore
     .collection('events')
     .where('sourceRequestId', '==', request.id)
@@ -46,31 +50,45 @@ function isPlanEvent(snapshot, request) {
   return snapshot.get('sourceRequestId') === request.id;
 }
 
-/** Creates each attendee's event, or moves it to the current proposal. */
-export async function savePlanEvents(transaction, request) {
-  const attendeeEvents = await readAttendeeEvents(transaction, request);
+export function deletePlanEvent(transaction, request, snapshot) {
+  if (isPlanEvent(snapshot, request)) {
+    writeTombstone(transaction, snapshot);
+  }
+}
+
+async function deletePlanEvents(transaction, request) {
+  const attendeeEvents = await readPlanEvents(transaction, request, request.attendeeIds);
+  const formerMemberEvents = await readFormerMemberEvents(transaction, request);
+  for (const snapshot of [...attendeeEvents.values(), ...formerMemberEvents]) {
+    deletePlanEvent(transaction, request, snapshot);
+  }
+}
+
+async function upsertPlanEvents(transaction, request, nextRequest) {
+  const attendeeEvents = await readPlanEvents(transaction, request, nextRequest.attendeeIds);
   const formerMemberEvents = await readFormerMemberEvents(transaction, request);
 
-  for (const [index, snapshot] of attendeeEvents.entries()) {
+  for (const [ownerId, snapshot] of attendeeEvents) {
     if (!snapshot.exists) {
-      const event = buildPlanEvent(request, request.attendeeIds[index]);
-      transaction.create(snapshot.ref, addUpdatedAt(event));
+      transaction.create(snapshot.ref, addUpdatedAt(buildPlanEvent(nextRequest, ownerId)));
     } else if (isPlanEvent(snapshot, request)) {
-      transaction.update(snapshot.ref, buildFieldUpdate(snapshot, getProposedEventFields(request)));
+      transaction.update(
+        snapshot.ref,
+        buildFieldUpdate(snapshot, getProposedEventFields(nextRequest)),
+      );
     }
   }
   // A former member must not learn the new time and place, and the circle must not see the old ones.
   for (const snapshot of formerMemberEvents) {
-    transaction.update(snapshot.ref, buildFieldUpdate(snapshot, DETACHED_EVENT_FIELDS));
+    unshareDocument(transaction, snapshot);
   }
 }
 
-export async function deletePlanEvents(transaction, request) {
-  const snapshots = [
-    ...(await readAttendeeEvents(transaction, request)),
-    ...(await readFormerMemberEvents(transaction, request)),
-  ];
-  for (const snapshot of snapshots.filter(candidate => isPlanEvent(candidate, request))) {
-    writeTombstone(transaction, snapshot);
+/** Creates, moves or deletes the events as the change from `request` to `nextRequest` requires. */
+export async function updatePlanEvents(transaction, request, nextRequest) {
+  if (nextRequest.state === 'cancelled') {
+    await deletePlanEvents(transaction, request);
+  } else if (nextRequest.confirmedProposalId !== request.confirmedProposalId) {
+    await upsertPlanEvents(transaction, request, nextRequest);
   }
 }
