@@ -3,6 +3,7 @@ import {listActiveMemberships} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {defineCallable} from '../common/callable.js';
 import {idSchema} from '../shared/fieldSchemas.js';
+import {isRescheduling} from '../shared/requests.js';
 import {
   checkProposalReplay,
   requireConfirmedPlan,
@@ -43,7 +44,7 @@ export const proposeNewTime = defineCallable({schema}, ({input, user}) =>
     requireCurrentProposal(request, proposalId);
     requireFutureProposal(proposal);
 
-    const plan = await dropFormerMembers(transaction, request);
+    const plan = isRescheduling(request) ? request : await dropFormerMembers(transaction, request);
     const nextRequest = applyProposal(plan, user.id, proposal);
     await saveTransition(transaction, plan, nextRequest);
     writeCurrentProposal(transaction, nextRequest);
