@@ -1,7 +1,9 @@
 import {emailSchema, isAdult, signInCodeSchema} from '../../functions/shared/accounts.js';
 
 test('trims and lower-cases an address', () => {
-  expect(emailSchema.validateSync(" Maya.O'Neil+plans@Example.COM\n")).toBe("maya.o'neil+plans@example.com");
+  expect(emailSchema.validateSync(" Maya.O'Neil+plans@Example.COM\n")).toBe(
+    "maya.o'neil+plans@example.com",
+  );
 });
 
 test.each(['', '  ', undefined])('reports the address %p as missing', text => {

@@ -1,4 +1,9 @@
-import {buildInviteLink, formatInviteCode, parseInviteCode, parseInviteLink} from '../../functions/shared/invites.js';
+import {
+  buildInviteLink,
+  formatInviteCode,
+  parseInviteCode,
+  parseInviteLink,
+} from '../../functions/shared/invites.js';
 
 const CODE = 'K7M2Q9XR4T';
 
@@ -14,9 +19,12 @@ test.each([
   expect(parseInviteCode(text)).toBe(CODE);
 });
 
-test.each(['', 'K7M2Q9XR4', 'K7M2Q9XR4TT', 'K7M2Q9XR40', 'alcove://invite/K7M2Q9XR4TT'])('finds no code in %p', text => {
-  expect(parseInviteCode(text)).toBeNull();
-});
+test.each(['', 'K7M2Q9XR4', 'K7M2Q9XR4TT', 'K7M2Q9XR40', 'alcove://invite/K7M2Q9XR4TT'])(
+  'finds no code in %p',
+  text => {
+    expect(parseInviteCode(text)).toBeNull();
+  },
+);
 
 test('formats a code as two groups', () => {
   expect(formatInviteCode(CODE)).toBe('K7M2Q 9XR4T');

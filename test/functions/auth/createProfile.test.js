@@ -56,13 +56,19 @@ test('creates a profile after a platform sign-in', async () => {
 });
 
 test("accepts a user whose 18th birthday is today in the user's zone", async () => {
-  const call = createProfile(await seedAuthUser(), {birthDate: getBirthDate(18), timeZone: EASTERN_ZONE});
+  const call = createProfile(await seedAuthUser(), {
+    birthDate: getBirthDate(18),
+    timeZone: EASTERN_ZONE,
+  });
 
   expect(await getRefusalReason(call)).toBeNull();
 });
 
 test("refuses a user whose 18th birthday has not begun in the user's zone", async () => {
-  const call = createProfile(await seedAuthUser(), {birthDate: getBirthDate(18), timeZone: WESTERN_ZONE});
+  const call = createProfile(await seedAuthUser(), {
+    birthDate: getBirthDate(18),
+    timeZone: WESTERN_ZONE,
+  });
 
   expect(await getRefusalReason(call)).toBe('underage');
 });

@@ -1,6 +1,11 @@
 import {readInbox} from '../../../dev/backend/inbox.js';
 import {getServiceUrl, PROJECT_ID} from '../../../dev/addresses.js';
-import {createEmail, resetCallerRateLimit, resetEmailRateLimit, seedSignInCode} from '../../../dev/factories/signIn.js';
+import {
+  createEmail,
+  resetCallerRateLimit,
+  resetEmailRateLimit,
+  seedSignInCode,
+} from '../../../dev/factories/signIn.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {computeKeyedHash, getSignInCodeRef} from '../../../functions/auth/signInCodes.js';
 import {CALLER_RATE_LIMIT, EMAIL_RATE_LIMIT} from '../../../functions/auth/signInRateLimits.js';
@@ -16,7 +21,12 @@ function requestCode(email) {
 }
 
 function verifyCode(email, code) {
-  return createClient().callFunction('verifyCode', {email, code, birthDate: '1992-04-17', timeZone: 'UTC'});
+  return createClient().callFunction('verifyCode', {
+    email,
+    code,
+    birthDate: '1992-04-17',
+    timeZone: 'UTC',
+  });
 }
 
 async function seedAttempts(limit, subject, {count, ageMinutes}) {
@@ -54,7 +64,10 @@ test('stores only a hash, which expires in ten minutes', async () => {
 
   const snapshot = await getSignInCodeRef(email).get();
   const {expiresAt, ...fields} = snapshot.data();
-  expect(fields).toEqual({codeHash: expect.stringMatching(/^[0-9a-f]{64}$/), failedAttemptCount: 0});
+  expect(fields).toEqual({
+    codeHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+    failedAttemptCount: 0,
+  });
   expect((expiresAt.toMillis() - snapshot.createTime.toMillis()) / MINUTE_MS).toBeCloseTo(10, 0);
 });
 
@@ -99,11 +112,14 @@ test('does not count requests that are older than an hour', async () => {
 test('a forged X-Forwarded-For entry does not lift the per-caller limit', async () => {
   await seedAttempts(CALLER_RATE_LIMIT, '203.0.113.7', {count: 100, ageMinutes: 1});
 
-  const response = await fetch(`${getServiceUrl('functions')}/${PROJECT_ID}/us-central1/requestCode`, {
-    method: 'POST',
-    headers: {'content-type': 'application/json', 'x-forwarded-for': '198.51.100.1, 203.0.113.7'},
-    body: JSON.stringify({data: {email: createEmail()}}),
-  });
+  const response = await fetch(
+    `${getServiceUrl('functions')}/${PROJECT_ID}/us-central1/requestCode`,
+    {
+      method: 'POST',
+      headers: {'content-type': 'application/json', 'x-forwarded-for': '198.51.100.1, 203.0.113.7'},
+      body: JSON.stringify({data: {email: createEmail()}}),
+    },
+  );
 
   expect((await response.json()).error.details.reason).toBe('rate-limited');
 });
@@ -130,6 +146,9 @@ test('refuses a list of addresses and mails nobody', async () => {
   expect(await readInbox(email)).toHaveLength(0);
 });
 
-test.each([null, 42, {}, ['maya@example.com']].map(email => [email]))('refuses the address %j', async email => {
-  expect(await getRefusalReason(requestCode(email))).toBe('invalid-input');
-});
+test.each([null, 42, {}, ['maya@example.com']].map(email => [email]))(
+  'refuses the address %j',
+  async email => {
+    expect(await getRefusalReason(requestCode(email))).toBe('invalid-input');
+  },
+);

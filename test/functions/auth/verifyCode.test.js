@@ -13,7 +13,11 @@ const MINOR_BIRTH_DATE = addMonths(toUtcDate(Date.now()), -17 * 12);
 const WRONG_CODE = '000000';
 
 function verifyCode(input) {
-  return createClient().callFunction('verifyCode', {birthDate: ADULT_BIRTH_DATE, timeZone: 'UTC', ...input});
+  return createClient().callFunction('verifyCode', {
+    birthDate: ADULT_BIRTH_DATE,
+    timeZone: 'UTC',
+    ...input,
+  });
 }
 
 async function signIn(input) {
@@ -53,13 +57,17 @@ test('asks a new user for a birth date without consuming the code', async () => 
 test('a wrong code does not reveal that the address has no account', async () => {
   const {email} = await seedSignInCode();
 
-  expect(await getRefusalReason(verifyCode({email, code: WRONG_CODE, birthDate: null}))).toBe('code-wrong');
+  expect(await getRefusalReason(verifyCode({email, code: WRONG_CODE, birthDate: null}))).toBe(
+    'code-wrong',
+  );
 });
 
 test('refuses a minor and creates no Auth user', async () => {
   const {email, code} = await seedSignInCode();
 
-  expect(await getRefusalReason(verifyCode({email, code, birthDate: MINOR_BIRTH_DATE}))).toBe('underage');
+  expect(await getRefusalReason(verifyCode({email, code, birthDate: MINOR_BIRTH_DATE}))).toBe(
+    'underage',
+  );
   expect(await findAuthUser({email})).toBeNull();
 });
 
@@ -80,13 +88,17 @@ test('replaces an Auth user that was registered without proof of the address', a
 test('refuses an account that is being deleted', async () => {
   const {email} = await seedUser({deletionState: 'pending'});
 
-  expect(await getRefusalReason(verifyCode(await seedSignInCode({email})))).toBe('account-deleting');
+  expect(await getRefusalReason(verifyCode(await seedSignInCode({email})))).toBe(
+    'account-deleting',
+  );
 });
 
 test('accepts a code once, also from concurrent calls', async () => {
   const credentials = await seedSignInCode();
 
-  const reasons = await Promise.all([verifyCode(credentials), verifyCode(credentials)].map(getRefusalReason));
+  const reasons = await Promise.all(
+    [verifyCode(credentials), verifyCode(credentials)].map(getRefusalReason),
+  );
 
   expect(new Set(reasons)).toEqual(new Set([null, 'code-expired']));
 });

@@ -24,7 +24,9 @@ describe.each([
   ['sendResponseReminder', {requestId}],
 ])('%s', (functionName, input) => {
   test('refuses a signed-out caller', async () => {
-    expect(await getRefusalReason(createClient().callFunction(functionName, input))).toBe('sign-in-required');
+    expect(await getRefusalReason(createClient().callFunction(functionName, input))).toBe(
+      'sign-in-required',
+    );
   });
 
   test('refuses an account that is being deleted', async () => {

@@ -1,9 +1,21 @@
 import {createDocumentId, readDocument} from '../../../dev/factories/documents.js';
 import {seedUser} from '../../../dev/factories/users.js';
-import {callAs, expectIdempotentCall, expectRefusal, readMembership, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
+import {
+  callAs,
+  expectIdempotentCall,
+  expectRefusal,
+  readMembership,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
 
 function createCircle(user, circle, fields) {
-  return callAs(user, 'createCircle', {circleId: circle.id, name: 'Us two', color: 'rose', icon: 'heart', ...fields});
+  return callAs(user, 'createCircle', {
+    circleId: circle.id,
+    name: 'Us two',
+    color: 'rose',
+    icon: 'heart',
+    ...fields,
+  });
 }
 
 async function seedOwner() {
@@ -28,7 +40,11 @@ test("gives the caller the owner's membership", async () => {
 
   await createCircle(owner, circle);
 
-  expect(await readMembership(circle, owner)).toMatchObject({role: 'owner', status: 'active', displayName: owner.displayName});
+  expect(await readMembership(circle, owner)).toMatchObject({
+    role: 'owner',
+    status: 'active',
+    displayName: owner.displayName,
+  });
 });
 
 test('ignores forged server fields', async () => {
@@ -36,7 +52,10 @@ test('ignores forged server fields', async () => {
 
   await createCircle(owner, circle, {ownerId: 'forged', memberCount: 0});
 
-  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ownerId: owner.id, memberCount: 1});
+  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({
+    ownerId: owner.id,
+    memberCount: 1,
+  });
 });
 
 test('a replay changes nothing', async () => {
@@ -59,8 +78,11 @@ test('refuses the ID of a deleted circle', async () => {
   await expectRefusal(circle, 'id-conflict', () => createCircle(owner, circle));
 });
 
-test.each([{name: ''}, {name: ['Us']}, {icon: 'rocket'}, {circleId: 'a/b/c'}])('refuses %j', async fields => {
-  const {owner, circle} = await seedOwner();
+test.each([{name: ''}, {name: ['Us']}, {icon: 'rocket'}, {circleId: 'a/b/c'}])(
+  'refuses %j',
+  async fields => {
+    const {owner, circle} = await seedOwner();
 
-  await expectRefusal(circle, 'invalid-input', () => createCircle(owner, circle, fields));
-});
+    await expectRefusal(circle, 'invalid-input', () => createCircle(owner, circle, fields));
+  },
+);

@@ -1,5 +1,10 @@
 import {seedCircle} from '../../../dev/factories/circles.js';
-import {readDocument, readDocumentsWhere, seedDocument, seedDocuments} from '../../../dev/factories/documents.js';
+import {
+  readDocument,
+  readDocumentsWhere,
+  seedDocument,
+  seedDocuments,
+} from '../../../dev/factories/documents.js';
 import {seedInvite} from '../../../dev/factories/invites.js';
 import {seedConfirmedPlan} from '../../../dev/factories/requests.js';
 import {seedUsers} from '../../../dev/factories/users.js';
@@ -34,7 +39,11 @@ test('deletes the requests with their proposals and responses', async () => {
 
   await leaveCircle();
 
-  for (const path of ['planRequests', `planRequests/${id}/proposals`, `planRequests/${id}/responses`]) {
+  for (const path of [
+    'planRequests',
+    `planRequests/${id}/proposals`,
+    `planRequests/${id}/responses`,
+  ]) {
     expect(await readDocumentsWhere(path, 'circleId', circle.id)).toEqual([]);
   }
 });
@@ -52,15 +61,22 @@ test("turns a plan's event into an ordinary private event", async () => {
   });
 });
 
-test.each(['events', 'notes', 'lists', 'albums'])("makes a former member's shared %s private", async collection => {
-  const {circle, formerMember, leaveCircle} = await seedSingleMemberCircle();
-  const content = {[OWNER_FIELDS[collection]]: formerMember.id, title: 'Cabin'};
-  const {id} = await seedDocument(collection, {...content, ...getSharingFields(circle.id)});
+test.each(['events', 'notes', 'lists', 'albums'])(
+  "makes a former member's shared %s private",
+  async collection => {
+    const {circle, formerMember, leaveCircle} = await seedSingleMemberCircle();
+    const content = {[OWNER_FIELDS[collection]]: formerMember.id, title: 'Cabin'};
+    const {id} = await seedDocument(collection, {...content, ...getSharingFields(circle.id)});
 
-  await leaveCircle();
+    await leaveCircle();
 
-  expect(await readDocument(`${collection}/${id}`)).toMatchObject({...content, visibility: 'private', circleId: null});
-});
+    expect(await readDocument(`${collection}/${id}`)).toMatchObject({
+      ...content,
+      visibility: 'private',
+      circleId: null,
+    });
+  },
+);
 
 test('tombstones a chat that is longer than one page', async () => {
   const {circle, lastMember, leaveCircle} = await seedSingleMemberCircle();
@@ -82,7 +98,12 @@ test.each([
 
   await leaveCircle();
 
-  expect(await readDocument(`${collection}/${id}`)).toEqual({id, userId: lastMember.id, deleted: true, updatedAt: expect.anything()});
+  expect(await readDocument(`${collection}/${id}`)).toEqual({
+    id,
+    userId: lastMember.id,
+    deleted: true,
+    updatedAt: expect.anything(),
+  });
 });
 
 test('a replay succeeds after the circle is gone', async () => {
@@ -93,7 +114,10 @@ test('a replay succeeds after the circle is gone', async () => {
 
 test('the scheduled function resumes an interrupted deletion', async () => {
   const circle = await seedDocument('circles', {name: 'Cabin crew', memberCount: 0});
-  const note = await seedDocument('notes', {userId: 'formerMember', ...getSharingFields(circle.id)});
+  const note = await seedDocument('notes', {
+    userId: 'formerMember',
+    ...getSharingFields(circle.id),
+  });
 
   await deleteEmptyCircles();
 

@@ -3,11 +3,30 @@ import {seedEvent} from '../../../dev/factories/events.js';
 import {seedInvite} from '../../../dev/factories/invites.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {getMembershipId, getSharingFields} from '../../../functions/shared/collections.js';
-import {expectIdempotentCall, expectRefusal, leaveCircle, readMembership, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
+import {
+  expectIdempotentCall,
+  expectRefusal,
+  leaveCircle,
+  readMembership,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
 
 async function seedTask({circleId, author, assignee}) {
-  const list = await seedDocument('lists', {userId: author.id, ...getSharingFields(circleId), boundCircleId: circleId, type: 'tasks', title: 'Chores'});
-  return seedDocument('listItems', {userId: author.id, listId: list.id, text: 'Firewood', done: false, order: 1, assigneeId: assignee.id});
+  const list = await seedDocument('lists', {
+    userId: author.id,
+    ...getSharingFields(circleId),
+    boundCircleId: circleId,
+    type: 'tasks',
+    title: 'Chores',
+  });
+  return seedDocument('listItems', {
+    userId: author.id,
+    listId: list.id,
+    text: 'Firewood',
+    done: false,
+    order: 1,
+    assigneeId: assignee.id,
+  });
 }
 
 test("ends the membership and keeps the circle's name on it", async () => {
@@ -15,7 +34,10 @@ test("ends the membership and keeps the circle's name on it", async () => {
 
   await leaveCircle(jonas, circle);
 
-  expect(await readMembership(circle, jonas)).toMatchObject({status: 'left', circleName: circle.name});
+  expect(await readMembership(circle, jonas)).toMatchObject({
+    status: 'left',
+    circleName: circle.name,
+  });
 });
 
 test('passes ownership to the earliest member', async () => {
@@ -33,7 +55,10 @@ test('the remaining member owns the circle after two concurrent departures', asy
 
   await Promise.all([leaveCircle(maya, circle), leaveCircle(jonas, circle)]);
 
-  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ownerId: priya.id, memberCount: 1});
+  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({
+    ownerId: priya.id,
+    memberCount: 1,
+  });
 });
 
 test("revokes a departing owner's invites", async () => {
@@ -75,16 +100,25 @@ test("stops sharing the former member's availability", async () => {
 
   await leaveCircle(jonas, circle);
 
-  expect(await readDocument(`availability/${id}`)).toMatchObject({visibility: 'private', busyIntervals: []});
+  expect(await readDocument(`availability/${id}`)).toMatchObject({
+    visibility: 'private',
+    busyIntervals: [],
+  });
 });
 
 test('resets a default visibility that names the circle', async () => {
   const {circle, jonas} = await seedThreeMemberCircle();
-  await updateDocument(`users/${jonas.id}`, {defaultVisibility: 'circle', defaultCircleId: circle.id});
+  await updateDocument(`users/${jonas.id}`, {
+    defaultVisibility: 'circle',
+    defaultCircleId: circle.id,
+  });
 
   await leaveCircle(jonas, circle);
 
-  expect(await readDocument(`users/${jonas.id}`)).toMatchObject({defaultVisibility: 'private', defaultCircleId: null});
+  expect(await readDocument(`users/${jonas.id}`)).toMatchObject({
+    defaultVisibility: 'private',
+    defaultCircleId: null,
+  });
 });
 
 test("unassigns the former member's tasks in that circle only", async () => {

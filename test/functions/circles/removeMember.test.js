@@ -1,6 +1,12 @@
 import {readDocument} from '../../../dev/factories/documents.js';
 import {seedUser} from '../../../dev/factories/users.js';
-import {callAs, expectIdempotentCall, expectRefusal, readMembership, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
+import {
+  callAs,
+  expectIdempotentCall,
+  expectRefusal,
+  readMembership,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
 
 function removeMember(caller, circle, member) {
   return callAs(caller, 'removeMember', {circleId: circle.id, userId: member.id});

@@ -3,7 +3,12 @@ import {createDocumentId, readDocument} from '../../../dev/factories/documents.j
 import {seedInvite} from '../../../dev/factories/invites.js';
 import {expireInvites} from '../../../functions/invites/expireInvites.js';
 import {HOUR_MS} from '../../../functions/shared/dates.js';
-import {callAs, expectIdempotentCall, expectRefusal, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
+import {
+  callAs,
+  expectIdempotentCall,
+  expectRefusal,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
 
 async function readPendingExpiryMs(circle) {
   return (await readDocument(`circles/${circle.id}`)).pendingInviteExpiresAt?.toMillis() ?? null;

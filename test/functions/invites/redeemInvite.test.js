@@ -1,10 +1,21 @@
 import {seedBlock, seedCircle} from '../../../dev/factories/circles.js';
-import {createDocumentId, readDocument, readDocumentsWhere, updateDocument} from '../../../dev/factories/documents.js';
+import {
+  createDocumentId,
+  readDocument,
+  readDocumentsWhere,
+  updateDocument,
+} from '../../../dev/factories/documents.js';
 import {seedInvite} from '../../../dev/factories/invites.js';
-import {seedUser, seedUsers} from '../../../dev/factories/users.js';
+import {seedUsers} from '../../../dev/factories/users.js';
 import {generateInviteCode} from '../../../functions/invites/inviteCodes.js';
 import {formatInviteCode} from '../../../functions/shared/invites.js';
-import {callAs, expectIdempotentCall, expectRefusal, getRefusalReason, readMembership} from '../../helpers/circleCallables.js';
+import {
+  callAs,
+  expectIdempotentCall,
+  expectRefusal,
+  getRefusalReason,
+  readMembership,
+} from '../../helpers/circleCallables.js';
 
 async function seedInvitedUser({memberCount = 1, ...inviteFields} = {}) {
   const [invitee, owner, ...members] = await seedUsers('Sam', ...Array(memberCount).fill('Maya'));
@@ -21,9 +32,19 @@ test('admits the caller as a member and consumes the code', async () => {
 
   await redeemInvite(invitee, invite);
 
-  expect(await readMembership(circle, invitee)).toMatchObject({role: 'member', status: 'active', displayName: 'Sam'});
-  expect(await readDocument(`invites/${invite.id}`)).toMatchObject({state: 'used', usedBy: invitee.id});
-  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({memberCount: 2, pendingInviteExpiresAt: null});
+  expect(await readMembership(circle, invitee)).toMatchObject({
+    role: 'member',
+    status: 'active',
+    displayName: 'Sam',
+  });
+  expect(await readDocument(`invites/${invite.id}`)).toMatchObject({
+    state: 'used',
+    usedBy: invitee.id,
+  });
+  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({
+    memberCount: 2,
+    pendingInviteExpiresAt: null,
+  });
 });
 
 test('accepts a code in lower case with a space', async () => {
@@ -40,12 +61,15 @@ test('a replay changes nothing', async () => {
   await expectIdempotentCall(circle, () => redeemInvite(invitee, invite));
 });
 
-test.each([{ageHours: 73}, {state: 'used'}, {state: 'revoked'}])('refuses an invite with %j', async fields => {
-  const {circle, invitee, invite} = await seedInvitedUser(fields);
+test.each([{ageHours: 73}, {state: 'used'}, {state: 'revoked'}])(
+  'refuses an invite with %j',
+  async fields => {
+    const {circle, invitee, invite} = await seedInvitedUser(fields);
 
-  expect(await getRefusalReason(redeemInvite(invitee, invite))).toBe('invite-invalid');
-  expect(await readMembership(circle, invitee)).toBeNull();
-});
+    expect(await getRefusalReason(redeemInvite(invitee, invite))).toBe('invite-invalid');
+    expect(await readMembership(circle, invitee)).toBeNull();
+  },
+);
 
 test('a removed member cannot return with the code that they used', async () => {
   const {circle, owner, invitee, invite} = await seedInvitedUser();
@@ -67,7 +91,10 @@ test('a former member can return with a new code', async () => {
 
 test('refuses a 13th member without consuming the code', async () => {
   const {circle, owner, invitee} = await seedInvitedUser({memberCount: 12});
-  const invite = await callAs(owner, 'createInvite', {circleId: circle.id, inviteId: createDocumentId()});
+  const invite = await callAs(owner, 'createInvite', {
+    circleId: circle.id,
+    inviteId: createDocumentId(),
+  });
 
   await expectRefusal(circle, 'circle-full', () => redeemInvite(invitee, invite));
 });
@@ -113,7 +140,9 @@ test('concurrent redemptions of one code admit exactly one user', async () => {
   const {circle, invite} = await seedInvitedUser();
   const users = await seedUsers('Jonas', 'Priya', 'Theo');
 
-  const reasons = await Promise.all(users.map(user => getRefusalReason(redeemInvite(user, invite))));
+  const reasons = await Promise.all(
+    users.map(user => getRefusalReason(redeemInvite(user, invite))),
+  );
 
   expect(reasons.filter(Boolean)).toEqual(['invite-invalid', 'invite-invalid']);
   expect(await readDocumentsWhere('memberships', 'circleId', circle.id)).toHaveLength(2);
@@ -124,7 +153,9 @@ test('concurrent redemptions for the 12th seat admit exactly one user', async ()
   const users = await seedUsers('Jonas', 'Priya', 'Theo');
   const invites = await Promise.all(users.map(() => seedInvite({circle})));
 
-  const reasons = await Promise.all(users.map((user, index) => getRefusalReason(redeemInvite(user, invites[index]))));
+  const reasons = await Promise.all(
+    users.map((user, index) => getRefusalReason(redeemInvite(user, invites[index]))),
+  );
 
   expect(reasons.filter(Boolean)).toEqual(['circle-full', 'circle-full']);
   expect(await readDocumentsWhere('memberships', 'circleId', circle.id)).toHaveLength(12);

@@ -4,8 +4,21 @@ import {seedEvent} from '../../../dev/factories/events.js';
 import {seedRequest} from '../../../dev/factories/requests.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {getPlanEventId} from '../../../functions/shared/requests.js';
-import {expectIdempotentCall, expectRefusal, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
-import {PAST_START, readEventStarts, readPlanEvent, readRequest, readSubcollection, seedOpenRequest, seedPlan, sendAnswer} from './fixtures.js';
+import {
+  expectIdempotentCall,
+  expectRefusal,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
+import {
+  PAST_START,
+  readEventStarts,
+  readPlanEvent,
+  readRequest,
+  readSubcollection,
+  seedOpenRequest,
+  seedPlan,
+  sendAnswer,
+} from './fixtures.js';
 
 test('stays open, with no event, until everyone has confirmed', async () => {
   const {jonas, request} = await seedOpenRequest();
@@ -35,7 +48,9 @@ test('the last confirmation confirms the request', async () => {
 });
 
 test('each attendee gets an event that is shared to the circle', async () => {
-  const {circle, maya, jonas, priya, request} = await seedOpenRequest({proposal: {place: 'Harbour'}});
+  const {circle, maya, jonas, priya, request} = await seedOpenRequest({
+    proposal: {place: 'Harbour'},
+  });
   const {start, end} = request.currentProposal;
 
   await sendAnswer(jonas, request, 'confirm');
@@ -68,7 +83,11 @@ test("confirming does not overwrite another user's event with the same ID", asyn
 
 test('confirming does not revive a tombstone', async () => {
   const {jonas, priya, request} = await seedOpenRequest();
-  await seedDocument('events', {id: getPlanEventId(request.id, jonas.id), ownerId: jonas.id, deleted: true});
+  await seedDocument('events', {
+    id: getPlanEventId(request.id, jonas.id),
+    ownerId: jonas.id,
+    deleted: true,
+  });
   const tombstone = await readPlanEvent(request, jonas);
 
   await sendAnswer(jonas, request, 'confirm');
@@ -83,7 +102,12 @@ test('stores the reason for a decline', async () => {
   await sendAnswer(jonas, request, 'decline', {reason: ' Working late '});
 
   expect(await readSubcollection(request, 'responses')).toMatchObject([
-    {proposalId: request.currentProposalId, userId: jonas.id, answer: 'decline', reason: 'Working late'},
+    {
+      proposalId: request.currentProposalId,
+      userId: jonas.id,
+      answer: 'decline',
+      reason: 'Working late',
+    },
   ]);
 });
 
@@ -101,7 +125,10 @@ test('is declined when every invitee has declined', async () => {
 
   await sendAnswer(priya, request, 'decline');
 
-  expect(await readRequest(request)).toMatchObject({state: 'declined', lastAction: {type: 'declined', userId: priya.id}});
+  expect(await readRequest(request)).toMatchObject({
+    state: 'declined',
+    lastAction: {type: 'declined', userId: priya.id},
+  });
 });
 
 test('stays open with mixed answers', async () => {
@@ -120,15 +147,20 @@ test('an answer can be changed while the request is open', async () => {
   await sendAnswer(jonas, request, 'confirm');
 
   expect(await readRequest(request)).toMatchObject({answers: {[jonas.id]: 'confirm'}});
-  expect(await readSubcollection(request, 'responses')).toMatchObject([{answer: 'confirm', reason: null}]);
+  expect(await readSubcollection(request, 'responses')).toMatchObject([
+    {answer: 'confirm', reason: null},
+  ]);
 });
 
-test.each(['confirm', 'decline'])('a replay of the %s that closed the request changes nothing', async answer => {
-  const {circle, jonas, priya, request} = await seedOpenRequest();
-  await sendAnswer(jonas, request, answer);
+test.each(['confirm', 'decline'])(
+  'a replay of the %s that closed the request changes nothing',
+  async answer => {
+    const {circle, jonas, priya, request} = await seedOpenRequest();
+    await sendAnswer(jonas, request, answer);
 
-  await expectIdempotentCall(circle, () => sendAnswer(priya, request, answer));
-});
+    await expectIdempotentCall(circle, () => sendAnswer(priya, request, answer));
+  },
+);
 
 test('refuses to change an answer after confirmation', async () => {
   const {circle, jonas, plan} = await seedPlan();
@@ -139,7 +171,9 @@ test('refuses to change an answer after confirmation', async () => {
 test('refuses an answer after the start has passed', async () => {
   const {jonas, request} = await seedOpenRequest({proposal: {start: PAST_START}});
 
-  await expect(sendAnswer(jonas, request, 'confirm')).rejects.toMatchObject({details: {reason: 'request-expired'}});
+  await expect(sendAnswer(jonas, request, 'confirm')).rejects.toMatchObject({
+    details: {reason: 'request-expired'},
+  });
 });
 
 test("refuses a decline from the proposal's author", async () => {

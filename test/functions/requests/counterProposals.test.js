@@ -1,5 +1,20 @@
-import {expectIdempotentCall, expectRefusal, getRefusalReason} from '../../helpers/circleCallables.js';
-import {buildNewProposal, mapUserIds, NEW_START, PAST_START, readEventStarts, readRequest, readSubcollection, seedOpenRequest, sendAnswer, sendCounterProposal} from './fixtures.js';
+import {
+  expectIdempotentCall,
+  expectRefusal,
+  getRefusalReason,
+} from '../../helpers/circleCallables.js';
+import {
+  buildNewProposal,
+  mapUserIds,
+  NEW_START,
+  PAST_START,
+  readEventStarts,
+  readRequest,
+  readSubcollection,
+  seedOpenRequest,
+  sendAnswer,
+  sendCounterProposal,
+} from './fixtures.js';
 
 test('resets everyone but its author to pending, the creator included', async () => {
   const {jonas, priya, request} = await seedOpenRequest();
@@ -27,7 +42,11 @@ test('becomes the current proposal and sets the expiry', async () => {
 test('ignores a forged author', async () => {
   const {maya, priya, request} = await seedOpenRequest();
 
-  const countered = await sendCounterProposal(priya, request, buildNewProposal(request, {authorId: maya.id}));
+  const countered = await sendCounterProposal(
+    priya,
+    request,
+    buildNewProposal(request, {authorId: maya.id}),
+  );
 
   expect(countered.currentProposal.authorId).toBe(priya.id);
 });
@@ -104,7 +123,9 @@ test('refuses a start that has passed', async () => {
 test('accepts exactly one of two concurrent counter-proposals', async () => {
   const {jonas, priya, request} = await seedOpenRequest();
 
-  const reasons = await Promise.all([jonas, priya].map(user => getRefusalReason(sendCounterProposal(user, request))));
+  const reasons = await Promise.all(
+    [jonas, priya].map(user => getRefusalReason(sendCounterProposal(user, request))),
+  );
 
   expect(reasons.filter(Boolean)).toEqual(['proposal-replaced']);
   expect(await readSubcollection(request, 'proposals')).toHaveLength(2);
@@ -114,12 +135,20 @@ test('confirmations that race a counter-proposal give one outcome', async () => 
   const {maya, jonas, priya, request} = await seedOpenRequest();
 
   const [counterRefusal] = await Promise.all(
-    [sendCounterProposal(maya, request), sendAnswer(jonas, request, 'confirm'), sendAnswer(priya, request, 'confirm')].map(getRefusalReason),
+    [
+      sendCounterProposal(maya, request),
+      sendAnswer(jonas, request, 'confirm'),
+      sendAnswer(priya, request, 'confirm'),
+    ].map(getRefusalReason),
   );
 
   const {state} = await readRequest(request);
   expect([
     {counterRefusal: null, state: 'open', eventStarts: {}},
-    {counterRefusal: 'request-closed', state: 'confirmed', eventStarts: mapUserIds([maya, jonas, priya], request.currentProposal.start)},
+    {
+      counterRefusal: 'request-closed',
+      state: 'confirmed',
+      eventStarts: mapUserIds([maya, jonas, priya], request.currentProposal.start),
+    },
   ]).toContainEqual({counterRefusal, state, eventStarts: await readEventStarts(request)});
 });

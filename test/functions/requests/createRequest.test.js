@@ -2,8 +2,19 @@ import {seedBlock} from '../../../dev/factories/circles.js';
 import {createDocumentId} from '../../../dev/factories/documents.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {MINUTE_MS, toUtcDate} from '../../../functions/shared/dates.js';
-import {callAs, expectIdempotentCall, expectRefusal, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
-import {buildNewProposal, NEW_START, PAST_START, readRequest, readSubcollection} from './fixtures.js';
+import {
+  callAs,
+  expectIdempotentCall,
+  expectRefusal,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
+import {
+  buildNewProposal,
+  NEW_START,
+  PAST_START,
+  readRequest,
+  readSubcollection,
+} from './fixtures.js';
 
 /** Seeds a circle. `createRequest(user, fields)` sends one fixed request to Jonas, with `fields` overridden. */
 async function seedDraft() {
@@ -37,11 +48,18 @@ test('creates an open request that its creator has confirmed', async () => {
 
 test('starts the history with the proposal', async () => {
   const {maya, request, createRequest} = await seedDraft();
-  const proposal = buildNewProposal(request, {place: 'Harbour', lat: 59.9, lng: 10.7, note: 'Bring a coat'});
+  const proposal = buildNewProposal(request, {
+    place: 'Harbour',
+    lat: 59.9,
+    lng: 10.7,
+    note: 'Bring a coat',
+  });
 
   await createRequest(maya, {proposal});
 
-  expect(await readSubcollection(request, 'proposals')).toMatchObject([{...proposal, authorId: maya.id}]);
+  expect(await readSubcollection(request, 'proposals')).toMatchObject([
+    {...proposal, authorId: maya.id},
+  ]);
 });
 
 test('accepts an all-day proposal for today', async () => {
@@ -50,15 +68,24 @@ test('accepts an all-day proposal for today', async () => {
 
   await createRequest(maya, {proposal: buildNewProposal(request, {allDay: true, start: today})});
 
-  expect(await readRequest(request)).toMatchObject({state: 'open', currentProposal: {start: today}});
+  expect(await readRequest(request)).toMatchObject({
+    state: 'open',
+    currentProposal: {start: today},
+  });
 });
 
 test('ignores a forged state and author', async () => {
   const {maya, jonas, request, createRequest} = await seedDraft();
 
-  await createRequest(maya, {state: 'confirmed', proposal: buildNewProposal(request, {authorId: jonas.id})});
+  await createRequest(maya, {
+    state: 'confirmed',
+    proposal: buildNewProposal(request, {authorId: jonas.id}),
+  });
 
-  expect(await readRequest(request)).toMatchObject({state: 'open', currentProposal: {authorId: maya.id}});
+  expect(await readRequest(request)).toMatchObject({
+    state: 'open',
+    currentProposal: {authorId: maya.id},
+  });
 });
 
 test('does not reveal that an invitee has blocked the creator', async () => {
@@ -93,13 +120,17 @@ test('refuses a stranger', async () => {
 test('refuses an invitee who is not a member', async () => {
   const {circle, maya, jonas, createRequest} = await seedDraft();
 
-  await expectRefusal(circle, 'invitee-invalid', () => createRequest(maya, {inviteeIds: [jonas.id, 'stranger']}));
+  await expectRefusal(circle, 'invitee-invalid', () =>
+    createRequest(maya, {inviteeIds: [jonas.id, 'stranger']}),
+  );
 });
 
 test('refuses the creator as an invitee', async () => {
   const {circle, maya, createRequest} = await seedDraft();
 
-  await expectRefusal(circle, 'invitee-invalid', () => createRequest(maya, {inviteeIds: [maya.id]}));
+  await expectRefusal(circle, 'invitee-invalid', () =>
+    createRequest(maya, {inviteeIds: [maya.id]}),
+  );
 });
 
 test('refuses a start that has passed', async () => {
@@ -114,7 +145,9 @@ test('names the field and the limit that a text exceeds', async () => {
 
   const call = createRequest(maya, {proposal: buildNewProposal(request, {place: 'a'.repeat(201)})});
 
-  await expect(call).rejects.toMatchObject({details: {reason: 'invalid-input', field: 'proposal.place', max: 200}});
+  await expect(call).rejects.toMatchObject({
+    details: {reason: 'invalid-input', field: 'proposal.place', max: 200},
+  });
 });
 
 test("refuses a proposal ID that another request's proposal could also have", async () => {
@@ -124,11 +157,14 @@ test("refuses a proposal ID that another request's proposal could also have", as
   await expectRefusal(circle, 'invalid-input', () => createRequest(maya, {proposal}));
 });
 
-test.each([{title: ' '}, {inviteeIds: []}, {inviteeIds: ['user', 'user']}])('refuses %j', async fields => {
-  const {circle, maya, createRequest} = await seedDraft();
+test.each([{title: ' '}, {inviteeIds: []}, {inviteeIds: ['user', 'user']}])(
+  'refuses %j',
+  async fields => {
+    const {circle, maya, createRequest} = await seedDraft();
 
-  await expectRefusal(circle, 'invalid-input', () => createRequest(maya, fields));
-});
+    await expectRefusal(circle, 'invalid-input', () => createRequest(maya, fields));
+  },
+);
 
 test.each([
   ["an ID without the request's prefix", {id: 'other_first'}],
@@ -138,5 +174,7 @@ test.each([
 ])('refuses a proposal with %s', async (_, fields) => {
   const {circle, maya, request, createRequest} = await seedDraft();
 
-  await expectRefusal(circle, 'invalid-input', () => createRequest(maya, {proposal: buildNewProposal(request, fields)}));
+  await expectRefusal(circle, 'invalid-input', () =>
+    createRequest(maya, {proposal: buildNewProposal(request, fields)}),
+  );
 });

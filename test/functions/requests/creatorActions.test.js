@@ -1,6 +1,17 @@
 import {HOUR_MS} from '../../../functions/shared/dates.js';
 import {callAs, expectIdempotentCall, expectRefusal} from '../../helpers/circleCallables.js';
-import {cancelRequest, mapUserIds, proposeNewTime, readEventStarts, readPlanEvent, readRequest, seedOpenRequest, seedPlan, sendAnswer, sendCounterProposal} from './fixtures.js';
+import {
+  cancelRequest,
+  mapUserIds,
+  proposeNewTime,
+  readEventStarts,
+  readPlanEvent,
+  readRequest,
+  seedOpenRequest,
+  seedPlan,
+  sendAnswer,
+  sendCounterProposal,
+} from './fixtures.js';
 
 describe('cancelRequest', () => {
   test('cancels an open request', async () => {
@@ -8,7 +19,10 @@ describe('cancelRequest', () => {
 
     await cancelRequest(maya, request);
 
-    expect(await readRequest(request)).toMatchObject({state: 'cancelled', lastAction: {type: 'cancelled', userId: maya.id}});
+    expect(await readRequest(request)).toMatchObject({
+      state: 'cancelled',
+      lastAction: {type: 'cancelled', userId: maya.id},
+    });
   });
 
   test('tombstones every event of a confirmed plan', async () => {
@@ -17,7 +31,12 @@ describe('cancelRequest', () => {
     await cancelRequest(maya, plan);
 
     for (const user of [maya, jonas, priya]) {
-      expect(await readPlanEvent(plan, user)).toEqual({id: expect.any(String), ownerId: user.id, deleted: true, updatedAt: expect.anything()});
+      expect(await readPlanEvent(plan, user)).toEqual({
+        id: expect.any(String),
+        ownerId: user.id,
+        deleted: true,
+        updatedAt: expect.anything(),
+      });
     }
   });
 
@@ -57,7 +76,10 @@ describe('cancelRequest', () => {
 
 describe('confirmPartialRequest', () => {
   function confirmPartialRequest(user, request) {
-    return callAs(user, 'confirmPartialRequest', {requestId: request.id, proposalId: request.currentProposalId});
+    return callAs(user, 'confirmPartialRequest', {
+      requestId: request.id,
+      proposalId: request.currentProposalId,
+    });
   }
 
   test('confirms the request for those who have confirmed', async () => {
@@ -66,8 +88,13 @@ describe('confirmPartialRequest', () => {
 
     await confirmPartialRequest(maya, request);
 
-    expect(await readRequest(request)).toMatchObject({state: 'confirmed', attendeeIds: [maya.id, jonas.id]});
-    expect(await readEventStarts(request)).toEqual(mapUserIds([maya, jonas], request.currentProposal.start));
+    expect(await readRequest(request)).toMatchObject({
+      state: 'confirmed',
+      attendeeIds: [maya.id, jonas.id],
+    });
+    expect(await readEventStarts(request)).toEqual(
+      mapUserIds([maya, jonas], request.currentProposal.start),
+    );
   });
 
   test('a replay changes nothing', async () => {
@@ -80,7 +107,9 @@ describe('confirmPartialRequest', () => {
   test('refuses with fewer than two confirmations', async () => {
     const {circle, maya, request} = await seedOpenRequest();
 
-    await expectRefusal(circle, 'too-few-confirmations', () => confirmPartialRequest(maya, request));
+    await expectRefusal(circle, 'too-few-confirmations', () =>
+      confirmPartialRequest(maya, request),
+    );
   });
 
   test('refuses to move a plan without every attendee', async () => {
@@ -88,7 +117,9 @@ describe('confirmPartialRequest', () => {
     const reopened = await proposeNewTime(maya, plan);
     await sendAnswer(jonas, reopened, 'confirm');
 
-    await expectRefusal(circle, 'too-few-confirmations', () => confirmPartialRequest(maya, reopened));
+    await expectRefusal(circle, 'too-few-confirmations', () =>
+      confirmPartialRequest(maya, reopened),
+    );
   });
 
   test('refuses a replaced proposal', async () => {
@@ -125,7 +156,9 @@ describe('sendResponseReminder', () => {
     [23, false],
     [25, true],
   ])('%i hours after the last reminder, isSent is %p', async (ageHours, isSent) => {
-    const {maya, request} = await seedOpenRequest({lastResponseReminderAt: new Date(Date.now() - ageHours * HOUR_MS)});
+    const {maya, request} = await seedOpenRequest({
+      lastResponseReminderAt: new Date(Date.now() - ageHours * HOUR_MS),
+    });
 
     expect(await sendResponseReminder(maya, request)).toEqual({isSent});
   });

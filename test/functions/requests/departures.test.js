@@ -1,6 +1,18 @@
 import {seedRequest} from '../../../dev/factories/requests.js';
 import {expectIdempotentCall, expectRefusal, leaveCircle} from '../../helpers/circleCallables.js';
-import {cancelRequest, mapUserIds, NEW_START, PAST_START, proposeNewTime, readEventStarts, readPlanEvent, readRequest, seedOpenRequest, seedPlan, sendAnswer} from './fixtures.js';
+import {
+  cancelRequest,
+  mapUserIds,
+  NEW_START,
+  PAST_START,
+  proposeNewTime,
+  readEventStarts,
+  readPlanEvent,
+  readRequest,
+  seedOpenRequest,
+  seedPlan,
+  sendAnswer,
+} from './fixtures.js';
 
 test('drops an invitee who leaves, with their answer', async () => {
   const {circle, maya, jonas, priya, request} = await seedOpenRequest();
@@ -10,7 +22,11 @@ test('drops an invitee who leaves, with their answer', async () => {
 
   const {answers, ...fields} = await readRequest(request);
   expect(answers).toEqual({[maya.id]: 'confirm'});
-  expect(fields).toMatchObject({state: 'open', inviteeIds: [jonas.id], lastAction: {type: 'participant-left', userId: priya.id}});
+  expect(fields).toMatchObject({
+    state: 'open',
+    inviteeIds: [jonas.id],
+    lastAction: {type: 'participant-left', userId: priya.id},
+  });
 });
 
 test('confirms the request when everyone who remains has confirmed', async () => {
@@ -19,7 +35,9 @@ test('confirms the request when everyone who remains has confirmed', async () =>
 
   await leaveCircle(priya, circle);
 
-  expect(await readEventStarts(request)).toEqual(mapUserIds([maya, jonas], request.currentProposal.start));
+  expect(await readEventStarts(request)).toEqual(
+    mapUserIds([maya, jonas], request.currentProposal.start),
+  );
 });
 
 test('declines the request when every remaining invitee has declined', async () => {
@@ -53,7 +71,10 @@ test('keeps a confirmed plan for the others when its creator leaves', async () =
 
   await leaveCircle(maya, circle);
 
-  expect(await readRequest(plan)).toMatchObject({state: 'confirmed', attendeeIds: [jonas.id, priya.id]});
+  expect(await readRequest(plan)).toMatchObject({
+    state: 'confirmed',
+    attendeeIds: [jonas.id, priya.id],
+  });
 });
 
 test('leaves a past plan unchanged', async () => {
@@ -74,7 +95,10 @@ test.each([
   await sendAnswer(maya, await proposeNewTime(jonas, plan), 'confirm');
 
   expect(await readEventStarts(plan)).toEqual(mapUserIds([maya, jonas], NEW_START));
-  expect(await readPlanEvent(plan, priya)).toMatchObject({start: plan.currentProposal.start, visibility: 'private'});
+  expect(await readPlanEvent(plan, priya)).toMatchObject({
+    start: plan.currentProposal.start,
+    visibility: 'private',
+  });
 });
 
 test("cancelling a plan also deletes a former member's shared event", async () => {

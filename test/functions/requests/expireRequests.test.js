@@ -1,13 +1,23 @@
 import {updateDocument} from '../../../dev/factories/documents.js';
 import {expireRequests} from '../../../functions/requests/expireRequests.js';
-import {mapUserIds, PAST_START, proposeNewTime, readRequest, seedOpenRequest, seedPlan} from './fixtures.js';
+import {
+  mapUserIds,
+  PAST_START,
+  proposeNewTime,
+  readRequest,
+  seedOpenRequest,
+  seedPlan,
+} from './fixtures.js';
 
 test('expires an open request whose start has passed', async () => {
   const {request} = await seedOpenRequest({proposal: {start: PAST_START}});
 
   await expireRequests();
 
-  expect(await readRequest(request)).toMatchObject({state: 'expired', lastAction: {type: 'expired', userId: null}});
+  expect(await readRequest(request)).toMatchObject({
+    state: 'expired',
+    lastAction: {type: 'expired', userId: null},
+  });
 });
 
 test('keeps an upcoming request open', async () => {
@@ -29,7 +39,10 @@ test('keeps a past plan confirmed', async () => {
 test('restores the confirmed proposal when a new time expires', async () => {
   const {maya, jonas, priya, plan} = await seedPlan();
   await proposeNewTime(jonas, plan);
-  await updateDocument(`planRequests/${plan.id}`, {'currentProposal.start': PAST_START, expiresAt: new Date(PAST_START)});
+  await updateDocument(`planRequests/${plan.id}`, {
+    'currentProposal.start': PAST_START,
+    expiresAt: new Date(PAST_START),
+  });
 
   await expireRequests();
 

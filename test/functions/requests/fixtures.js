@@ -1,5 +1,10 @@
 import {readDocument, readDocumentsWhere} from '../../../dev/factories/documents.js';
-import {buildProposal, createProposalId, seedConfirmedPlan, seedRequest} from '../../../dev/factories/requests.js';
+import {
+  buildProposal,
+  createProposalId,
+  seedConfirmedPlan,
+  seedRequest,
+} from '../../../dev/factories/requests.js';
 import {DAY_MS, HOUR_MS, toInstant} from '../../../functions/shared/dates.js';
 import {getPlanEventId} from '../../../functions/shared/requests.js';
 import {callAs, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
@@ -17,7 +22,12 @@ export async function seedOpenRequest(options) {
 /** Seeds Maya's confirmed plan with Jonas and Priya. */
 export async function seedPlan(options) {
   const {circle, maya, jonas, priya} = await seedThreeMemberCircle();
-  const plan = await seedConfirmedPlan({circle, creator: maya, invitees: [jonas, priya], ...options});
+  const plan = await seedConfirmedPlan({
+    circle,
+    creator: maya,
+    invitees: [jonas, priya],
+    ...options,
+  });
   return {circle, maya, jonas, priya, plan};
 }
 
@@ -27,18 +37,31 @@ export function buildNewProposal(request, fields) {
 
 /** Answers the proposal that is current in `request`, which can be older than the stored request. */
 export function sendAnswer(user, request, answer, fields) {
-  return callAs(user, 'respondToRequest', {requestId: request.id, proposalId: request.currentProposalId, answer, ...fields});
+  return callAs(user, 'respondToRequest', {
+    requestId: request.id,
+    proposalId: request.currentProposalId,
+    answer,
+    ...fields,
+  });
 }
 
 /** Resolves to the stored request. */
-export async function sendCounterProposal(user, request, counterProposal = buildNewProposal(request)) {
+export async function sendCounterProposal(
+  user,
+  request,
+  counterProposal = buildNewProposal(request),
+) {
   await sendAnswer(user, request, 'counter', {counterProposal});
   return readRequest(request);
 }
 
 /** Resolves to the stored request. */
 export async function proposeNewTime(user, plan, proposal = buildNewProposal(plan)) {
-  await callAs(user, 'proposeNewTime', {requestId: plan.id, proposalId: plan.currentProposalId, proposal});
+  await callAs(user, 'proposeNewTime', {
+    requestId: plan.id,
+    proposalId: plan.currentProposalId,
+    proposal,
+  });
   return readRequest(plan);
 }
 

@@ -2,7 +2,22 @@ import {updateDocument} from '../../../dev/factories/documents.js';
 import {getSharingFields} from '../../../functions/shared/collections.js';
 import {getPlanEventId} from '../../../functions/shared/requests.js';
 import {expectIdempotentCall, expectRefusal} from '../../helpers/circleCallables.js';
-import {buildNewProposal, cancelRequest, mapUserIds, NEW_START, PAST_START, proposeNewTime, readEventStarts, readPlanEvent, readRequest, seedOpenRequest, seedPlan, sendAnswer, sendCounterProposal, withdrawFromPlan} from './fixtures.js';
+import {
+  buildNewProposal,
+  cancelRequest,
+  mapUserIds,
+  NEW_START,
+  PAST_START,
+  proposeNewTime,
+  readEventStarts,
+  readPlanEvent,
+  readRequest,
+  seedOpenRequest,
+  seedPlan,
+  sendAnswer,
+  sendCounterProposal,
+  withdrawFromPlan,
+} from './fixtures.js';
 
 test('reopens the request and keeps the confirmed proposal', async () => {
   const {jonas, plan} = await seedPlan();
@@ -18,7 +33,9 @@ test('moves no event while an attendee has not confirmed', async () => {
 
   await sendAnswer(maya, await proposeNewTime(jonas, plan), 'confirm');
 
-  expect(await readEventStarts(plan)).toEqual(mapUserIds([maya, jonas, priya], plan.currentProposal.start));
+  expect(await readEventStarts(plan)).toEqual(
+    mapUserIds([maya, jonas, priya], plan.currentProposal.start),
+  );
 });
 
 test('moves every event once all attendees confirm', async () => {
@@ -30,7 +47,12 @@ test('moves every event once all attendees confirm', async () => {
   await sendAnswer(priya, reopened, 'confirm');
 
   for (const user of [maya, jonas, priya]) {
-    expect(await readPlanEvent(plan, user)).toMatchObject({start: NEW_START, end: proposal.end, lastEnd: proposal.end, place: 'Old town'});
+    expect(await readPlanEvent(plan, user)).toMatchObject({
+      start: NEW_START,
+      end: proposal.end,
+      lastEnd: proposal.end,
+      place: 'Old town',
+    });
   }
 });
 
@@ -71,7 +93,11 @@ test('a decline restores the confirmed proposal and its answers', async () => {
 
   await sendAnswer(maya, await proposeNewTime(jonas, plan), 'decline');
 
-  expect(await readRequest(plan)).toEqual({...confirmed, lastAction: {type: 'declined', userId: maya.id}, updatedAt: expect.anything()});
+  expect(await readRequest(plan)).toEqual({
+    ...confirmed,
+    lastAction: {type: 'declined', userId: maya.id},
+    updatedAt: expect.anything(),
+  });
 });
 
 test('declining a counter-proposal to the new time restores the original time', async () => {
@@ -80,7 +106,10 @@ test('declining a counter-proposal to the new time restores the original time', 
 
   await sendAnswer(maya, countered, 'decline');
 
-  expect(await readRequest(plan)).toMatchObject({state: 'confirmed', currentProposal: plan.currentProposal});
+  expect(await readRequest(plan)).toMatchObject({
+    state: 'confirmed',
+    currentProposal: plan.currentProposal,
+  });
 });
 
 test('a replay changes nothing', async () => {

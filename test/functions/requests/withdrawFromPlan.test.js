@@ -1,6 +1,21 @@
 import {seedConfirmedPlan} from '../../../dev/factories/requests.js';
-import {expectIdempotentCall, expectRefusal, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
-import {mapUserIds, NEW_START, proposeNewTime, readEventStarts, readPlanEvent, readRequest, seedOpenRequest, seedPlan, sendAnswer, withdrawFromPlan} from './fixtures.js';
+import {
+  expectIdempotentCall,
+  expectRefusal,
+  seedThreeMemberCircle,
+} from '../../helpers/circleCallables.js';
+import {
+  mapUserIds,
+  NEW_START,
+  proposeNewTime,
+  readEventStarts,
+  readPlanEvent,
+  readRequest,
+  seedOpenRequest,
+  seedPlan,
+  sendAnswer,
+  withdrawFromPlan,
+} from './fixtures.js';
 
 test("tombstones only the caller's event", async () => {
   const {maya, jonas, priya, plan} = await seedPlan();
@@ -8,7 +23,9 @@ test("tombstones only the caller's event", async () => {
   await withdrawFromPlan(jonas, plan);
 
   expect(await readPlanEvent(plan, jonas)).toMatchObject({ownerId: jonas.id, deleted: true});
-  expect(await readEventStarts(plan)).toEqual(mapUserIds([maya, priya], plan.currentProposal.start));
+  expect(await readEventStarts(plan)).toEqual(
+    mapUserIds([maya, priya], plan.currentProposal.start),
+  );
 });
 
 test('records the caller as not going', async () => {
@@ -50,7 +67,10 @@ test('drops a new time that the caller proposed', async () => {
 
   await withdrawFromPlan(jonas, plan);
 
-  expect(await readRequest(plan)).toMatchObject({state: 'confirmed', currentProposalId: plan.currentProposalId});
+  expect(await readRequest(plan)).toMatchObject({
+    state: 'confirmed',
+    currentProposalId: plan.currentProposalId,
+  });
 });
 
 test('a replay changes nothing', async () => {
