@@ -180,9 +180,13 @@ service cloud.firestore {
       return request.resource.data[field] == resource.data[field];
     }
 
+    function hasStoredValue(field) {
+      return resource != null
+        && resource.data.get(field, null) != null;
+    }
+
     function isSetOnce(field) {
-      return resource == null
-        || resource.data.get(field, null) == null
+      return !hasStoredValue(field)
         || isUnchanged(field);
     }
 
@@ -416,9 +420,9 @@ service cloud.firestore {
       }
 
       function isConsistentWithPlan() {
-        return isUnreservedId(eventId)
-          ? isUnset('sourceRequestId')
-          : canChangePlanEvent();
+        return hasStoredValue('sourceRequestId')
+          ? canChangePlanEvent()
+          : isUnset('sourceRequestId');
       }
 
       allow get: if canGetMissingDocument()

@@ -19,7 +19,15 @@ import {
   makeOptional,
   testFields,
 } from './support/fieldTests.js';
-import {DATE, INSTANT, LATER_INSTANT, MEMBER, OWNER, SHARED} from './support/fixtures.js';
+import {
+  DATE,
+  EARLIER_INSTANT,
+  INSTANT,
+  LATER_INSTANT,
+  MEMBER,
+  OWNER,
+  SHARED,
+} from './support/fixtures.js';
 import {
   testOwnerWrites,
   testPrivateReads,
@@ -53,7 +61,7 @@ describe('events', () => {
   testFields(createEvent, {
     title: buildTextCases(1, MAX_TITLE_LENGTH),
     start: {valid: [INSTANT], invalid: [DATE, LATER_INSTANT, undefined]},
-    end: {valid: [LATER_INSTANT], invalid: ['2027-03-11', '2027-03-10T17:00:00.000Z', undefined]},
+    end: {valid: [LATER_INSTANT], invalid: ['2027-03-11', EARLIER_INSTANT, undefined]},
     allDay: {valid: [false], invalid: [true, 0, null, undefined]},
     timeZone: ID_CASES,
     lastEnd: {valid: [LATER_INSTANT, '9999-12-31'], invalid: ['never', undefined]},

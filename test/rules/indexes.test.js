@@ -37,6 +37,14 @@ test("the query for a circle's events has an index", () => {
   expect(indexes).toContainEqual(buildIndex('events', ['circleId', 'visibility', 'lastEnd']));
 });
 
+test.each([
+  ['planRequests', ['state', 'expiresAt']],
+  ['planRequests', ['circleId', 'expiresAt']],
+  ['invites', ['state', 'expiresAt']],
+])("the server's query on %s by %j has an index", (collection, fields) => {
+  expect(indexes).toContainEqual(buildIndex(collection, fields));
+});
+
 test.each(Object.keys(OWNER_FIELDS))('fieldUpdatedAt of %s is not indexed', collectionGroup => {
   expect(fieldOverrides).toContainEqual({
     collectionGroup,

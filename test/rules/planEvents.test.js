@@ -4,7 +4,14 @@ import {MAX_EVENT_NOTE_LENGTH} from '../../functions/shared/limits.js';
 import {testAccess} from './support/accessTests.js';
 import {buildEvent, OPTIONAL_PLAN_FIELDS} from './support/events.js';
 import {BOOLEAN_CASES, buildTextCases, makeOptional, testFields} from './support/fieldTests.js';
-import {FORMER_MEMBER, OWNER, PRIVATE, SECOND_CIRCLE_ID, SHARED} from './support/fixtures.js';
+import {
+  EARLIER_INSTANT,
+  FORMER_MEMBER,
+  OWNER,
+  PRIVATE,
+  SECOND_CIRCLE_ID,
+  SHARED,
+} from './support/fixtures.js';
 import {testReservedIds} from './support/ownerTests.js';
 import {createAs, replaceAs, updateAs} from './support/requests.js';
 import {testCircleGets} from './support/sharingTests.js';
@@ -48,6 +55,12 @@ describe('events', () => {
   test('a user cannot create a tombstone for their own plan event', () =>
     assertFails(createAs(OWNER, path, buildTombstone('events', buildPlanEvent(OWNER)))));
 
+  test('an event that the server has detached from its plan can be moved', () => {
+    const event = {...buildPlanEvent(OWNER, PRIVATE), sourceRequestId: null};
+
+    return assertSucceeds(updateAs(OWNER, path, event, {start: EARLIER_INSTANT}));
+  });
+
   describe("an active member's plan event", () => {
     testAccess('edit the note', [OWNER], caller =>
       updateAs(caller, path, buildPlanEvent(OWNER), {note: 'Edited'}),
@@ -59,7 +72,7 @@ describe('events', () => {
     });
 
     test.each([
-      {start: '2027-03-10T17:00:00.000Z'},
+      {start: EARLIER_INSTANT},
       {title: 'Edited'},
       {place: 'Station'},
       {rrule: 'FREQ=DAILY'},
@@ -81,9 +94,7 @@ describe('events', () => {
       assertFails(updateOwnEvent(FORMER_MEMBER, SHARED, {note: 'Edited'})));
 
     test('cannot be moved while it is made private', () =>
-      assertFails(
-        updateOwnEvent(FORMER_MEMBER, SHARED, {...PRIVATE, start: '2027-03-10T17:00:00.000Z'}),
-      ));
+      assertFails(updateOwnEvent(FORMER_MEMBER, SHARED, {...PRIVATE, start: EARLIER_INSTANT})));
   });
 
   describe('a private plan event', () => {

@@ -1,6 +1,6 @@
 // Gives the importing test file its own emulator project, in which no Cloud Function is triggered.
+import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {basename} from 'node:path';
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {
@@ -23,8 +23,7 @@ let environment;
 let adminFirestore;
 
 beforeAll(async () => {
-  const testName = basename(expect.getState().testPath, '.test.js');
-  const projectId = `demo-${basename(RULES_PATH, '.rules')}-${testName}`.toLowerCase();
+  const projectId = `demo-${randomUUID()}`;
   // The SDK logs every denied write.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
@@ -34,7 +33,6 @@ beforeAll(async () => {
   // The emulator skips the rules for this token. `withSecurityRulesDisabled` would reconnect for each document.
   adminFirestore = getFirestore(initializeApp({projectId}));
   connectFirestoreEmulator(adminFirestore, HOST, PORTS.firestore, {mockUserToken: 'owner'});
-  await environment.clearFirestore();
   await Promise.all(INITIAL_DOCUMENTS.map(([path, fields]) => seedDocument(path, fields)));
 });
 

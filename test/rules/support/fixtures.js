@@ -32,6 +32,7 @@ export const PRIVATE = getSharingFields(null);
 export const SHARED = getSharingFields(CIRCLE_ID);
 
 export const DATE = '2027-03-10';
+export const EARLIER_INSTANT = '2027-03-10T17:00:00.000Z';
 export const INSTANT = '2027-03-10T18:00:00.000Z';
 export const LATER_INSTANT = '2027-03-10T20:00:00.000Z';
 
