@@ -64,6 +64,15 @@ async function deletePlanEvents(transaction, request) {
   }
 }
 
+/** Updates an event to the newly confirmed proposal, but keeps a note that its owner has edited. */
+function movePlanEvent(transaction, snapshot, {request, nextRequest}) {
+  const previousProposal = request.confirmedProposal ?? request.currentProposal;
+  const isNoteEdited = snapshot.get('note') !== previousProposal.note;
+  const {note, ...timeAndPlace} = getProposedEventFields(nextRequest);
+  const fields = isNoteEdited ? timeAndPlace : {...timeAndPlace, note};
+  transaction.update(snapshot.ref, buildFieldUpdate(snapshot, fields));
+}
+
 async function upsertPlanEvents(transaction, request, nextRequest) {
   const attendeeEvents = await readPlanEvents(transaction, request, nextRequest.attendeeIds);
   const formerMemberEvents = await readFormerMemberEvents(transaction, request);
@@ -72,10 +81,7 @@ async function upsertPlanEvents(transaction, request, nextRequest) {
     if (!snapshot.exists) {
       transaction.create(snapshot.ref, addUpdatedAt(buildPlanEvent(nextRequest, ownerId)));
     } else if (isPlanEvent(snapshot, request)) {
-      transaction.update(
-        snapshot.ref,
-        buildFieldUpdate(snapshot, getProposedEventFields(nextRequest)),
-      );
+      movePlanEvent(transaction, snapshot, {request, nextRequest});
     }
   }
   // A former member must not learn the new time and place, and the circle must not see the old ones.

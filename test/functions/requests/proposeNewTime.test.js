@@ -67,6 +67,18 @@ test('a moved event stays private if its owner made it so', async () => {
   expect(await readPlanEvent(plan, priya)).toMatchObject({start: NEW_START, visibility: 'private'});
 });
 
+test('a moved event takes the new note unless its owner edited the old one', async () => {
+  const {maya, jonas, priya, plan} = await seedPlan();
+  await updateDocument(`events/${getPlanEventId(plan.id, priya.id)}`, {note: 'Buy flowers'});
+  const reopened = await proposeNewTime(jonas, plan, buildNewProposal(plan, {note: 'Upstairs'}));
+
+  await sendAnswer(maya, reopened, 'confirm');
+  await sendAnswer(priya, reopened, 'confirm');
+
+  expect(await readPlanEvent(plan, maya)).toMatchObject({note: 'Upstairs'});
+  expect(await readPlanEvent(plan, priya)).toMatchObject({note: 'Buy flowers'});
+});
+
 test('does not ask a participant who withdrew', async () => {
   const {maya, jonas, priya, plan} = await seedPlan();
   await withdrawFromPlan(priya, plan);
