@@ -1,0 +1,106 @@
+import {BottomTabBarHeightCallbackContext} from '@react-navigation/bottom-tabs';
+import {useContext, useLayoutEffect} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '../../context/appearance.jsx';
+import {useIsKeyboardVisible} from '../../hooks/useBottomInset.js';
+import {t} from '../../locales/i18n.js';
+import {radii, spacing} from '../../theme.js';
+import Badge from './Badge.jsx';
+import Icon from './Icon.jsx';
+import Text from './Text.jsx';
+import Touchable from './Touchable.jsx';
+
+const BAR_HEIGHT = 62;
+const MAX_TAB_WIDTH = 110;
+
+function TabButton({title, icon, selectedIcon, badgeCount, isSelected, onPress}) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount ? t('common.withBadge', {label: title, count: badgeCount}) : title}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+      onPress={onPress}>
+      <View>
+        <Icon icon={isSelected ? selectedIcon : icon} color={color} />
+        <Badge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Each tab's options are `{title, icon, selectedIcon, badgeCount}`. */
+function FloatingTabBar({state, descriptors, navigation}) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  useLayoutEffect(() => reportHeight(BAR_HEIGHT + bottom), [bottom, reportHeight]);
+
+  function handlePress(route) {
+    navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+    navigation.navigate(route.name, route.params);
+  }
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <View style={[styles.container, {bottom}]}>
+      <View role="tablist" style={[styles.bar, {maxWidth: state.routes.length * MAX_TAB_WIDTH}]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            {...descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => handlePress(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function renderFloatingTabBar(tabBarProps) {
+  return <FloatingTabBar {...tabBarProps} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 6px 24px 4px ${colors.shadow}`,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  selectedTab: {backgroundColor: colors.primary},
+  badge: {position: 'absolute', top: -6, left: 15},
+}));

@@ -1,0 +1,22 @@
+import {View} from 'react-native';
+import {createThemedStyles} from '../../context/appearance.jsx';
+import {useBottomInset} from '../../hooks/useBottomInset.js';
+import {spacing} from '../../theme.js';
+
+/** Holds a screen's main actions above the keyboard and the home indicator. */
+export default function Footer({children}) {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  return <View style={[styles.footer, {paddingBottom}]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,66 @@
+import {View} from 'react-native';
+import ExclamationCircleSolidIcon from 'react-native-heroicons/solid/esm/ExclamationCircleIcon.js';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {createThemedStyles} from '../../context/appearance.jsx';
+import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
+import Icon from './Icon.jsx';
+import Text from './Text.jsx';
+import Touchable from './Touchable.jsx';
+
+// Clears the tab bar and a footer with one button.
+const BOTTOM_OFFSET = 84;
+
+function ToastContent({type, text1, isVisible, props: {actionLabel, onAction}}) {
+  const styles = useStyles();
+  // The library leaves a hidden toast mounted off screen, where a screen reader would still find it.
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View style={styles.toast}>
+      {type === 'error' && <Icon icon={ExclamationCircleSolidIcon} color="accent" />}
+      <Text color="onHeader" style={styles.message}>
+        {text1}
+      </Text>
+      {onAction && (
+        <Touchable style={styles.action} onPress={onAction}>
+          <Text variant="bodyStrong" color="accent">
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const renderToast = toastProps => <ToastContent {...toastProps} />;
+const TOAST_CONFIG = {success: renderToast, error: renderToast};
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.toast,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  message: {flex: 1, paddingVertical: 14},
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
