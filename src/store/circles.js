@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy.js';
 import {getMembershipId} from '../../functions/shared/collections.js';
 import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 import {selectIsLoading, selectIsOffline} from './syncStatus.js';
-import {selectProfile} from './users.js';
+import {selectProfile, selectUserId} from './users.js';
 
 /** The circles in which the user is an active member, oldest first. Sync removes all others. */
 export const selectCircles = createSelector([state => selectRecords(state, 'circles')], circles =>
@@ -48,3 +48,8 @@ export function selectDefaultCircleId(state) {
     ? (selectCircle(state, profile.defaultCircleId)?.id ?? null)
     : null;
 }
+
+/** The active members of `circleId` besides the user. */
+export const selectOtherMembers = createSelector([selectMembers, selectUserId], (members, userId) =>
+  members.filter(member => member.userId !== userId),
+);

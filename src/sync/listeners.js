@@ -16,7 +16,7 @@ export function createListeners({
   replica,
   cachedCursors,
   onSourceUpdate,
-  onSourceError,
+  onSourceDenied,
 }) {
   const cursors = new Map();
   const listeners = new Map();
@@ -90,7 +90,9 @@ export function createListeners({
             () => startListener(source, nextFailureCount),
             getBackoffMs(nextFailureCount),
           );
-          onSourceError(source, error);
+          if (error.code === 'permission-denied') {
+            onSourceDenied(source);
+          }
         }
       },
     });
@@ -146,6 +148,7 @@ export function createListeners({
     purgeOtherSources,
     listenToSources,
     restartStalledListeners,
+    restartListener: sourceKey => startListener(listeners.get(sourceKey).source),
     loadOlderPage,
     stop: () => [...listeners.keys()].forEach(stopListener),
   };

@@ -70,9 +70,13 @@ export async function openSession({
         updateSources();
       }
     },
-    onSourceError({collection}, error) {
-      if (collection === 'users' && error.code === 'permission-denied') {
+    onSourceDenied({key, collection}) {
+      const ownMembershipsKey = getSourceKey('memberships', 'userId', userId);
+      if (collection === 'users') {
         onAccountDenied();
+      } else if (key !== ownMembershipsKey) {
+        // The write that revoked this listener is not delivered to the others until the stream's next snapshot.
+        listeners.restartListener(ownMembershipsKey);
       }
     },
   });

@@ -1,0 +1,60 @@
+import {FormikProvider} from 'formik';
+import EnvelopeIcon from 'react-native-heroicons/outline/esm/EnvelopeIcon.js';
+import {object} from 'yup';
+import {emailSchema} from '../../../functions/shared/accounts.js';
+import SubmitError from '../../components/form/SubmitError.jsx';
+import TextField from '../../components/form/TextField.jsx';
+import Button from '../../components/ui/Button.jsx';
+import {usePlatform} from '../../context/platform.js';
+import {useForm} from '../../hooks/useForm.js';
+import {t} from '../../locales/i18n.js';
+import {requestSignInCode} from '../../services/signIn.js';
+import {getErrorReason} from '../../utils/errors.js';
+import BrandLayout from './BrandLayout.jsx';
+
+const emailFormSchema = object({email: emailSchema});
+
+export default function EmailSignInScreen({navigation}) {
+  const {firebase} = usePlatform();
+  const openCodeEntry = email => navigation.navigate('CodeEntry', {email});
+
+  const form = useForm({
+    schema: emailFormSchema,
+    initialValues: {email: ''},
+    async onSubmit({email}) {
+      await requestSignInCode(firebase, email);
+      openCodeEntry(email);
+    },
+  });
+  // The last code that was sent still works when no further one can be requested.
+  const canUseEarlierCode =
+    Boolean(form.status) && getErrorReason(form.status) === 'rate-limited' && form.isValid;
+
+  return (
+    <FormikProvider value={form}>
+      <BrandLayout hasBackButton>
+        <TextField
+          name="email"
+          label={t('auth.email')}
+          placeholder={t('auth.emailPlaceholder')}
+          icon={EnvelopeIcon}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={form.submitForm}
+        />
+        <SubmitError />
+        <Button label={t('auth.sendCode')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+        {canUseEarlierCode && (
+          <Button
+            label={t('auth.haveCode')}
+            variant="secondary"
+            onPress={() => openCodeEntry(emailSchema.cast(form.values.email))}
+          />
+        )}
+      </BrandLayout>
+    </FormikProvider>
+  );
+}

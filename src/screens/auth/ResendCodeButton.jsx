@@ -1,0 +1,53 @@
+import {useEffect, useState} from 'react';
+import {SIGN_IN_CODE_RESEND_SECONDS} from '../../../functions/shared/limits.js';
+import Button from '../../components/ui/Button.jsx';
+import {showErrorToast, showToast} from '../../components/ui/toasts.js';
+import {usePlatform} from '../../context/platform.js';
+import {t} from '../../locales/i18n.js';
+import {formatError} from '../../locales/phrases.js';
+import {requestSignInCode} from '../../services/signIn.js';
+
+export default function ResendCodeButton({email, onSent}) {
+  const {firebase} = usePlatform();
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const [remainingSeconds, setRemainingSeconds] = useState(SIGN_IN_CODE_RESEND_SECONDS);
+  const [isSending, setIsSending] = useState(false);
+
+  useEffect(() => {
+    // Timers pause while the user is in the mail app, so each tick reads the clock.
+    const timer = setInterval(() => {
+      const elapsedSeconds = Math.floor((Date.now() - sentAtMs) / 1000);
+      setRemainingSeconds(Math.max(SIGN_IN_CODE_RESEND_SECONDS - elapsedSeconds, 0));
+    }, 250);
+    return () => clearInterval(timer);
+  }, [sentAtMs]);
+
+  async function handlePress() {
+    setIsSending(true);
+    try {
+      await requestSignInCode(firebase, email);
+      setSentAtMs(Date.now());
+      setRemainingSeconds(SIGN_IN_CODE_RESEND_SECONDS);
+      showToast(t('auth.resent'));
+      onSent();
+    } catch (error) {
+      showErrorToast(formatError(error));
+    }
+    setIsSending(false);
+  }
+
+  const label =
+    remainingSeconds > 0
+      ? t('auth.resendIn', {seconds: String(remainingSeconds).padStart(2, '0')})
+      : t('auth.resend');
+  return (
+    <Button
+      isCompact
+      variant="plain"
+      label={label}
+      isBusy={isSending}
+      disabled={remainingSeconds > 0}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import EllipsisHorizontalIcon from 'react-native-heroicons/outline/esm/EllipsisHorizontalIcon.js';
+import UserMinusIcon from 'react-native-heroicons/outline/esm/UserMinusIcon.js';
+import {toWallClock} from '../../../functions/shared/timeZones.js';
+import Avatar from '../../components/ui/Avatar.jsx';
+import Chip from '../../components/ui/Chip.jsx';
+import IconButton from '../../components/ui/IconButton.jsx';
+import Row from '../../components/ui/Row.jsx';
+import {showToast} from '../../components/ui/toasts.js';
+import {useDateFormatter, useRegion} from '../../context/clock.jsx';
+import {useSession} from '../../context/session.js';
+import {useOverlays} from '../../hooks/useOverlays.jsx';
+import {useServerAction} from '../../hooks/useServerAction.js';
+import {t} from '../../locales/i18n.js';
+import {removeMember} from '../../services/circles.js';
+
+export default function MemberRow({member, canRemove}) {
+  const session = useSession();
+  const {timeZone} = useRegion();
+  const {formatDate} = useDateFormatter();
+  const {askConfirmation, showMenu} = useOverlays();
+  const name = member.displayName;
+  const isCurrentUser = member.userId === session.userId;
+  const removal = useServerAction(removeMember, {
+    onSuccess: () => showToast(t('circles.removed', {name})),
+  });
+
+  async function handleRemove() {
+    const isConfirmed = await askConfirmation({
+      title: t('circles.removeTitle', {name}),
+      message: t('circles.removeMessage'),
+      confirmLabel: t('circles.removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removal.mutate(member);
+    }
+  }
+
+  function handleOptions() {
+    showMenu({
+      title: name,
+      options: [
+        {
+          label: t('circles.remove'),
+          icon: UserMinusIcon,
+          isDestructive: true,
+          onPress: handleRemove,
+        },
+      ],
+    });
+  }
+
+  return (
+    <Row
+      leading={<Avatar userId={member.userId} name={name} />}
+      title={isCurrentUser ? t('circles.nameWithYou', {name}) : name}
+      subtitle={t('circles.joined', {
+        date: formatDate(toWallClock(member.joinedAt, timeZone).date, 'shortWithYear'),
+      })}
+      trailing={
+        <>
+          {member.role === 'owner' && <Chip label={t('circles.owner')} />}
+          {canRemove && !isCurrentUser && (
+            <IconButton
+              icon={EllipsisHorizontalIcon}
+              label={t('circles.memberOptions', {name})}
+              color="textMuted"
+              background="transparent"
+              disabled={removal.isPending}
+              onPress={handleOptions}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import EventFormScreen from './EventFormScreen.jsx';
+
+export default {EventForm: EventFormScreen};

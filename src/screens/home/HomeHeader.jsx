@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
+import Cog6ToothIcon from 'react-native-heroicons/outline/esm/Cog6ToothIcon.js';
+import PaperAirplaneIcon from 'react-native-heroicons/outline/esm/PaperAirplaneIcon.js';
+import {useSelector} from 'react-redux';
+import {toWallClock} from '../../../functions/shared/timeZones.js';
+import Button from '../../components/ui/Button.jsx';
+import ButtonRow from '../../components/ui/ButtonRow.jsx';
+import Header from '../../components/ui/Header.jsx';
+import IconButton from '../../components/ui/IconButton.jsx';
+import Text from '../../components/ui/Text.jsx';
+import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
+import {t} from '../../locales/i18n.js';
+import {selectProfile} from '../../store/users.js';
+import {MAX_COMPACT_FONT_SCALE, spacing} from '../../theme.js';
+
+function getDayPeriod(time) {
+  if (time >= '05:00' && time < '12:00') {
+    return 'morning';
+  }
+  return time >= '12:00' && time < '18:00' ? 'afternoon' : 'evening';
+}
+
+export default function HomeHeader() {
+  const navigation = useNavigation();
+  const {timeZone} = useRegion();
+  const {formatDate} = useDateFormatter();
+  const {displayName} = useSelector(selectProfile);
+  const {date, time} = toWallClock(useNowMs(), timeZone);
+
+  return (
+    <Header
+      leading={
+        <IconButton
+          icon={Cog6ToothIcon}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
+      <View style={styles.greeting}>
+        <Text
+          variant="caption"
+          color="onHeaderMuted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {formatDate(date, 'long')}
+        </Text>
+        <Text
+          role="heading"
+          variant="display"
+          color="onHeader"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={1}>
+          {t(`home.greeting.${getDayPeriod(time)}`, {name: displayName})}
+        </Text>
+      </View>
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="header"
+          icon={CalendarIcon}
+          label={t('home.add.event')}
+          aria-label={t('home.addLabel.event')}
+          onPress={() => navigation.navigate('EventForm')}
+        />
+        <Button
+          isCompact
+          variant="header"
+          icon={PaperAirplaneIcon}
+          label={t('home.add.request')}
+          aria-label={t('home.addLabel.request')}
+          onPress={() => navigation.navigate('RequestForm')}
+        />
+      </ButtonRow>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: {paddingHorizontal: spacing.xs},
+});

@@ -1,0 +1,18 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {usePendingInvite} from '../../context/pendingInvite.jsx';
+
+/** Opens the join form for an invite link. The user still has to submit it. */
+export default function InviteLinkHandler() {
+  const navigation = useNavigation();
+  const {code, clearCode} = usePendingInvite();
+
+  useEffect(() => {
+    if (code) {
+      navigation.dispatch(StackActions.push('JoinCircle', {code}));
+      clearCode();
+    }
+  }, [clearCode, code, navigation]);
+
+  return null;
+}

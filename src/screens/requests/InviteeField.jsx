@@ -1,0 +1,81 @@
+import {useFormikContext} from 'formik';
+import xor from 'lodash-es/xor.js';
+import CheckIcon from 'react-native-heroicons/outline/esm/CheckIcon.js';
+import PlusIcon from 'react-native-heroicons/outline/esm/PlusIcon.js';
+import FieldError from '../../components/form/FieldError.jsx';
+import Avatar from '../../components/ui/Avatar.jsx';
+import ChipRow from '../../components/ui/ChipRow.jsx';
+import Icon from '../../components/ui/Icon.jsx';
+import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import Text from '../../components/ui/Text.jsx';
+import Touchable from '../../components/ui/Touchable.jsx';
+import {createThemedStyles} from '../../context/appearance.jsx';
+import {t} from '../../locales/i18n.js';
+import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
+
+/** Edits the Formik field `inviteeIds`, a subset of the users of `members`. */
+export default function InviteeField({members}) {
+  const styles = useStyles();
+  const {values, setFieldValue} = useFormikContext();
+  const selectEveryone = () =>
+    setFieldValue(
+      'inviteeIds',
+      members.map(({userId}) => userId),
+    );
+
+  return (
+    <>
+      <SectionHeader
+        title={t('requests.invitees')}
+        detail={t('requests.everyone')}
+        onDetailPress={selectEveryone}
+      />
+      <ChipRow style={styles.chips}>
+        {members.map(({userId, displayName}) => {
+          const isInvited = values.inviteeIds.includes(userId);
+          return (
+            <Touchable
+              key={userId}
+              role="checkbox"
+              aria-checked={isInvited}
+              aria-label={displayName}
+              style={styles.chip}
+              onPress={() => setFieldValue('inviteeIds', xor(values.inviteeIds, [userId]))}>
+              <Avatar userId={userId} name={displayName} size={30} />
+              <Text
+                variant="captionStrong"
+                color={isInvited ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                style={styles.name}>
+                {displayName}
+              </Text>
+              <Icon
+                icon={isInvited ? CheckIcon : PlusIcon}
+                size={16}
+                color={isInvited ? 'success' : 'textMuted'}
+                strokeWidth={2.6}
+              />
+            </Touchable>
+          );
+        })}
+      </ChipRow>
+      <FieldError name="inviteeIds" />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chips: {rowGap: spacing.sm},
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 7,
+    paddingRight: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  name: {flexShrink: 1},
+}));

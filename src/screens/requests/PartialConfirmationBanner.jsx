@@ -1,0 +1,38 @@
+import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
+import {getParticipantIdsByAnswer} from '../../../functions/shared/requests.js';
+import Banner from '../../components/ui/Banner.jsx';
+import {useSession} from '../../context/session.js';
+import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {useOverlays} from '../../hooks/useOverlays.jsx';
+import {t} from '../../locales/i18n.js';
+import {confirmPartialRequest} from '../../services/requests.js';
+
+/** Lets the creator confirm `request` for those who have confirmed so far. */
+export default function PartialConfirmationBanner({request}) {
+  const session = useSession();
+  const {askConfirmation} = useOverlays();
+  const names = useMemberNames(request.circleId).formatLabels(
+    getParticipantIdsByAnswer(request, 'confirm'),
+  );
+
+  async function handleAction() {
+    const isConfirmed = await askConfirmation({
+      title: t('requests.goAheadTitle'),
+      message: t('requests.goAheadMessage', {names}),
+      confirmLabel: t('requests.goAhead'),
+    });
+    if (isConfirmed) {
+      confirmPartialRequest(session, request);
+    }
+  }
+
+  return (
+    <Banner
+      icon={CheckCircleIcon}
+      color="success"
+      message={t('requests.goAheadHint', {names})}
+      actionLabel={t('requests.goAhead')}
+      onAction={handleAction}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {toWallClock} from '../../../functions/shared/timeZones.js';
+import Avatar from '../../components/ui/Avatar.jsx';
+import Chip from '../../components/ui/Chip.jsx';
+import RowGroup from '../../components/ui/RowGroup.jsx';
+import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import Text from '../../components/ui/Text.jsx';
+import {useDateFormatter, useRegion} from '../../context/clock.jsx';
+import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {t} from '../../locales/i18n.js';
+import {selectProposals} from '../../store/requests.js';
+import {spacing} from '../../theme.js';
+
+function ProposalRow({proposal, isFirst, isCurrent}) {
+  const {timeZone} = useRegion();
+  const {formatRelativeDate, formatSpan} = useDateFormatter();
+  const {getLabel, getName} = useMemberNames(proposal.circleId);
+
+  return (
+    <View style={styles.row}>
+      <Avatar userId={proposal.authorId} name={getName(proposal.authorId)} size={36} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" style={styles.text}>
+            {t(isFirst ? 'requests.proposed' : 'requests.countered', {
+              name: getLabel(proposal.authorId),
+            })}
+          </Text>
+          {isCurrent ? (
+            <Chip label={t('requests.current')} color="teal" />
+          ) : (
+            <Text variant="caption" color="textMuted">
+              {formatRelativeDate(toWallClock(proposal.createdAt, timeZone).date, 'dayMonth')}
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" color="textMuted" style={!isCurrent && styles.replaced}>
+          {[formatSpan(proposal), proposal.place].filter(Boolean).join(' · ')}
+        </Text>
+        {Boolean(proposal.note) && (
+          <Text selectable variant="caption">
+            {t('requests.quote', {text: proposal.note})}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export default function ProposalHistory({request}) {
+  const proposals = useSelector(state => selectProposals(state, request.id));
+  if (proposals.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={t('requests.history')}
+        detail={t('requests.proposalCount', {count: proposals.length})}
+      />
+      <RowGroup>
+        {proposals.map(proposal => (
+          <ProposalRow
+            key={proposal.id}
+            proposal={proposal}
+            isFirst={proposal === proposals.at(-1)}
+            isCurrent={proposal.id === request.currentProposalId}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md},
+  text: {flex: 1, gap: 2},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  replaced: {textDecorationLine: 'line-through'},
+});

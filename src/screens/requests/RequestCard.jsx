@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import UnsentStatus from '../../components/UnsentStatus.jsx';
+import VisibilityChip from '../../components/VisibilityChip.jsx';
+import Avatar from '../../components/ui/Avatar.jsx';
+import Button from '../../components/ui/Button.jsx';
+import ButtonRow from '../../components/ui/ButtonRow.jsx';
+import Card from '../../components/ui/Card.jsx';
+import Text from '../../components/ui/Text.jsx';
+import Touchable from '../../components/ui/Touchable.jsx';
+import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
+import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {t} from '../../locales/i18n.js';
+import {isAwaitingAnswer} from '../../store/requests.js';
+import {selectUserId} from '../../store/users.js';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme.js';
+import RequestProgress from './RequestProgress.jsx';
+import {useAnswerActions} from './useAnswerActions.jsx';
+
+/** A request that can be answered in place. `showsCircle` adds the circle's chip, for lists across circles. */
+export default function RequestCard({request, showsCircle}) {
+  const navigation = useNavigation();
+  const nowMs = useNowMs();
+  const userId = useSelector(selectUserId);
+  const {formatSpan} = useDateFormatter();
+  const {getName} = useMemberNames(request.circleId);
+  const {handleConfirm, handleCounter, handleDecline} = useAnswerActions(request);
+  const proposal = request.currentProposal;
+
+  return (
+    <Card>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('RequestDetail', {requestId: request.id})}>
+        <Avatar userId={proposal.authorId} name={getName(proposal.authorId)} />
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <Text variant="heading" numberOfLines={2} style={styles.text}>
+              {request.title}
+            </Text>
+            {showsCircle && <VisibilityChip circleId={request.circleId} style={styles.chip} />}
+          </View>
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {[formatSpan(proposal), proposal.place].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      {isAwaitingAnswer(request, userId, nowMs) ? (
+        <ButtonRow>
+          <Button isCompact label={t('requests.confirm')} onPress={handleConfirm} />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('requests.counter')}
+            onPress={handleCounter}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('requests.decline')}
+            onPress={handleDecline}
+          />
+        </ButtonRow>
+      ) : (
+        <RequestProgress request={request} />
+      )}
+      <UnsentStatus record={request} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  chip: {maxWidth: '42%'},
+});

@@ -1,0 +1,94 @@
+import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
+import InformationCircleIcon from 'react-native-heroicons/outline/esm/InformationCircleIcon.js';
+import {canConfirmPartially, getRequestState} from '../../../functions/shared/requests.js';
+import MapLinkRow, {hasLocation} from '../../components/MapLinkRow.jsx';
+import DetailHeader from '../../components/DetailHeader.jsx';
+import UnavailableScreen from '../../components/UnavailableScreen.jsx';
+import UnsentStatus from '../../components/UnsentStatus.jsx';
+import Banner from '../../components/ui/Banner.jsx';
+import Button from '../../components/ui/Button.jsx';
+import RowGroup from '../../components/ui/RowGroup.jsx';
+import Screen from '../../components/ui/Screen.jsx';
+import ScrollContent from '../../components/ui/ScrollContent.jsx';
+import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
+import {useSession} from '../../context/session.js';
+import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {useOverlays} from '../../hooks/useOverlays.jsx';
+import {useRecord} from '../../hooks/useRecord.js';
+import {t} from '../../locales/i18n.js';
+import {cancelRequest} from '../../services/requests.js';
+import {canAnswerRequest} from '../../store/requests.js';
+import AnswerFooter from './AnswerFooter.jsx';
+import AnswerList from './AnswerList.jsx';
+import PartialConfirmationBanner from './PartialConfirmationBanner.jsx';
+import ProposalHistory from './ProposalHistory.jsx';
+import {REQUEST_STATE_COLORS} from './requestPresentation.js';
+
+export default function RequestDetailScreen({route}) {
+  const session = useSession();
+  const nowMs = useNowMs();
+  const {formatSpan} = useDateFormatter();
+  const {askConfirmation} = useOverlays();
+  const request = useRecord('planRequests', route.params.requestId);
+  const circle = useRecord('circles', request?.circleId);
+  const {getName} = useMemberNames(request?.circleId);
+
+  if (!request || !circle) {
+    return <UnavailableScreen headerTitle={t('requests.request')} />;
+  }
+  const proposal = request.currentProposal;
+  const state = getRequestState(request, nowMs);
+  const isCreator = request.creatorId === session.userId;
+  const canManage = isCreator && state === 'open';
+  const creatorText = isCreator
+    ? t('requests.askedByYou')
+    : t('requests.askedBy', {name: getName(request.creatorId)});
+
+  async function handleCancel() {
+    const isConfirmed = await askConfirmation({
+      title: t('requests.cancelTitle'),
+      message: t('requests.cancelMessage'),
+      confirmLabel: t('requests.cancel'),
+      cancelLabel: t('requests.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      cancelRequest(session, request);
+    }
+  }
+
+  return (
+    <Screen>
+      <DetailHeader
+        caption={`${circle.name} · ${creatorText}`}
+        title={request.title}
+        timeText={formatSpan(proposal)}
+        place={proposal.place}
+      />
+      <ScrollContent>
+        <UnsentStatus record={request} />
+        {state !== 'open' && (
+          <Banner
+            icon={state === 'confirmed' ? CheckCircleIcon : InformationCircleIcon}
+            color={REQUEST_STATE_COLORS[state]}
+            message={t(`requests.outcome.${state}`)}
+          />
+        )}
+        <AnswerList request={request} />
+        {canManage && !request.isUnsent && canConfirmPartially(request) && (
+          <PartialConfirmationBanner request={request} />
+        )}
+        <ProposalHistory request={request} />
+        {hasLocation(proposal) && (
+          <RowGroup>
+            <MapLinkRow location={proposal} />
+          </RowGroup>
+        )}
+        {canManage && (
+          <Button variant="dangerPlain" label={t('requests.cancel')} onPress={handleCancel} />
+        )}
+      </ScrollContent>
+      {canAnswerRequest(request, session.userId, nowMs) && <AnswerFooter request={request} />}
+    </Screen>
+  );
+}

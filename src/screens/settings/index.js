@@ -1,0 +1,3 @@
+import SettingsScreen from './SettingsScreen.jsx';
+
+export default {Settings: SettingsScreen};

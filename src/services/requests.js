@@ -1,0 +1,115 @@
+import {getParticipantIdsByAnswer} from '../../functions/shared/requests.js';
+import {createId} from '../utils/ids.js';
+
+/** Queues the callable `name` for `request`, and shows `expectedFields` on it until the server answers. */
+export function queueRequestCall(
+  session,
+  request,
+  {name, data, expectedFields, otherChanges = [], isUndoable},
+) {
+  return session.queueCall({
+    name,
+    data: {requestId: request.id, ...data},
+    circleId: request.circleId,
+    expectedChanges: [
+      {collection: 'planRequests', id: request.id, type: 'update', fields: expectedFields},
+      ...otherChanges,
+    ],
+    isUndoable,
+  });
+}
+
+/** Returns the callable's input for a new proposal, and the changes that the server will make for it. */
+function buildProposalChanges({userId}, {id: requestId, circleId}, proposal) {
+  const id = `${requestId}_${createId()}`;
+  const currentProposal = {...proposal, authorId: userId};
+  return {
+    input: {...proposal, id},
+    requestFields: {
+      state: 'open',
+      currentProposalId: id,
+      currentProposal,
+      answers: {[userId]: 'confirm'},
+    },
+    proposalChange: {
+      collection: 'proposals',
+      id,
+      type: 'create',
+      fields: {...currentProposal, requestId, circleId, createdAt: Date.now()},
+    },
+  };
+}
+
+/** Sends a plan request and returns its ID. */
+export function createRequest(session, {circleId, title, inviteeIds, ...proposal}) {
+  const requestId = createId();
+  const {input, requestFields, proposalChange} = buildProposalChanges(
+    session,
+    {id: requestId, circleId},
+    proposal,
+  );
+  const fields = {
+    ...requestFields,
+    circleId,
+    title,
+    inviteeIds,
+    creatorId: session.userId,
+    attendeeIds: [],
+    createdAt: Date.now(),
+  };
+  session.queueCall({
+    name: 'createRequest',
+    data: {requestId, circleId, title, inviteeIds, proposal: input},
+    circleId,
+    expectedChanges: [
+      {collection: 'planRequests', id: requestId, type: 'create', fields},
+      proposalChange,
+    ],
+  });
+  return requestId;
+}
+
+/** `answer` is confirm or decline. */
+export function answerRequest(session, request, {answer, reason = null}) {
+  queueRequestCall(session, request, {
+    name: 'respondToRequest',
+    data: {proposalId: request.currentProposalId, answer, reason},
+    expectedFields: {[`answers/${session.userId}`]: answer},
+  });
+}
+
+export function sendCounterProposal(session, request, proposal) {
+  const {input, requestFields, proposalChange} = buildProposalChanges(session, request, proposal);
+  queueRequestCall(session, request, {
+    name: 'respondToRequest',
+    data: {proposalId: request.currentProposalId, answer: 'counter', counterProposal: input},
+    expectedFields: requestFields,
+    otherChanges: [proposalChange],
+  });
+}
+
+/** Asks the attendees of a confirmed plan to move it. */
+export function proposeNewTime(session, request, proposal) {
+  const {input, requestFields, proposalChange} = buildProposalChanges(session, request, proposal);
+  queueRequestCall(session, request, {
+    name: 'proposeNewTime',
+    data: {proposalId: request.currentProposalId, proposal: input},
+    expectedFields: requestFields,
+    otherChanges: [proposalChange],
+  });
+}
+
+export function cancelRequest(session, request) {
+  queueRequestCall(session, request, {name: 'cancelRequest', expectedFields: {state: 'cancelled'}});
+}
+
+export function confirmPartialRequest(session, request) {
+  queueRequestCall(session, request, {
+    name: 'confirmPartialRequest',
+    data: {proposalId: request.currentProposalId},
+    expectedFields: {
+      state: 'confirmed',
+      attendeeIds: getParticipantIdsByAnswer(request, 'confirm'),
+    },
+  });
+}

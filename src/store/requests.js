@@ -1,0 +1,64 @@
+import {createSelector} from '@reduxjs/toolkit';
+import orderBy from 'lodash-es/orderBy.js';
+import {getAnswer, getParticipantIds, getRequestState} from '../../functions/shared/requests.js';
+import {getSpanInstants} from '../domain/timeSpans.js';
+import {selectRecordsWhere} from './records.js';
+import {selectUserId} from './users.js';
+
+export function canAnswerRequest(request, userId, nowMs) {
+  return getRequestState(request, nowMs) === 'open' && getParticipantIds(request).includes(userId);
+}
+
+export function isAwaitingAnswer(request, userId, nowMs) {
+  return canAnswerRequest(request, userId, nowMs) && getAnswer(request, userId) === 'pending';
+}
+
+/** Open requests that the user has not answered, or whose answer is still unsent, soonest first. */
+export const selectRequestsToAnswer = createSelector(
+  [
+    state => selectRecordsWhere(state, 'planRequests', 'state', 'open'),
+    selectUserId,
+    (state, nowMs) => nowMs,
+  ],
+  (requests, userId, nowMs) => {
+    const hasUnsentAnswer = request =>
+      request.isUnsent && request.currentProposal.authorId !== userId;
+    return orderBy(
+      requests.filter(
+        request => isAwaitingAnswer(request, userId, nowMs) || hasUnsentAnswer(request),
+      ),
+      'currentProposal.start',
+    );
+  },
+);
+
+function getRequestGroup(request, nowMs) {
+  const state = getRequestState(request, nowMs);
+  const {end} = getSpanInstants(request.currentProposal, request.currentProposal.timeZone);
+  if (state === 'confirmed' && Date.parse(end) > nowMs) {
+    return 'upcoming';
+  }
+  return state === 'open' ? 'open' : 'past';
+}
+
+/** The requests of `circleId` as `{open, upcoming, past}`. */
+export const selectGroupedRequests = createSelector(
+  [
+    (state, circleId) => selectRecordsWhere(state, 'planRequests', 'circleId', circleId),
+    (state, circleId, nowMs) => nowMs,
+  ],
+  (requests, nowMs) => {
+    const groups = {open: [], upcoming: [], past: []};
+    orderBy(requests, 'currentProposal.start').forEach(request =>
+      groups[getRequestGroup(request, nowMs)].push(request),
+    );
+    groups.past.reverse();
+    return groups;
+  },
+);
+
+/** The proposals of `requestId`, newest first. */
+export const selectProposals = createSelector(
+  [(state, requestId) => selectRecordsWhere(state, 'proposals', 'requestId', requestId)],
+  proposals => orderBy(proposals, 'createdAt', 'desc'),
+);

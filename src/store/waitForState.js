@@ -1,0 +1,21 @@
+/** Resolves to true once `predicate(state)` holds, or to false after `timeoutMs`. */
+export function waitForState(store, predicate, timeoutMs) {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => finishWaiting(false), timeoutMs);
+    const unsubscribe = store.subscribe(checkState);
+
+    function finishWaiting(isSatisfied) {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(isSatisfied);
+    }
+
+    function checkState() {
+      if (predicate(store.getState())) {
+        finishWaiting(true);
+      }
+    }
+
+    checkState();
+  });
+}
