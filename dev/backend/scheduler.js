@@ -1,0 +1,16 @@
+import './environment.js';
+import {purgeSignInData} from '../../functions/auth/purgeSignInData.js';
+import {deleteEmptyCircles} from '../../functions/circles/deleteCircle.js';
+import {expireInvites} from '../../functions/invites/expireInvites.js';
+import {expireRequests} from '../../functions/requests/expireRequests.js';
+import {MINUTE_MS} from '../../functions/shared/dates.js';
+
+const SCHEDULED_HANDLERS = [deleteEmptyCircles, expireInvites, expireRequests, purgeSignInData];
+
+/** Calls the scheduled functions' handlers each minute, because the emulator does not. */
+export function startScheduler() {
+  setInterval(
+    () => SCHEDULED_HANDLERS.forEach(handler => handler().catch(console.error)),
+    MINUTE_MS,
+  ).unref();
+}

@@ -1,0 +1,56 @@
+import {once} from 'node:events';
+import {connect, createServer} from 'node:net';
+import {HOST, PORTS} from './addresses.js';
+
+const PROXIED_SERVICES = ['auth', 'firestore', 'functions', 'push'];
+
+/**
+ * Starts loopback TCP proxies between one simulated device and the backend. `setMode` takes `online`, `offline`, or
+ * `responses-lost`, in which the server receives each HTTP request and its response is dropped.
+ */
+export async function startNetworkProxy() {
+  const sockets = new Set();
+  const servers = [];
+  const ports = {};
+  let mode = 'online';
+
+  function forwardConnection(client, port) {
+    if (mode === 'offline') {
+      client.destroy();
+      return;
+    }
+    const upstream = connect({port, host: HOST, noDelay: true});
+    const destroyBoth = () => [client, upstream].forEach(socket => socket.destroy());
+    for (const socket of [client, upstream]) {
+      sockets.add(socket);
+      socket.on('error', destroyBoth).on('close', () => sockets.delete(socket));
+    }
+    upstream.on('data', () => mode === 'responses-lost' && destroyBoth());
+    client.pipe(upstream).pipe(client);
+  }
+
+  function setMode(nextMode) {
+    mode = nextMode;
+    if (mode === 'offline') {
+      sockets.forEach(socket => socket.destroy());
+    }
+  }
+
+  for (const serviceName of PROXIED_SERVICES) {
+    const server = createServer({noDelay: true}, client =>
+      forwardConnection(client, PORTS[serviceName]),
+    );
+    await once(server.listen(0, HOST), 'listening');
+    servers.push(server);
+    ports[serviceName] = server.address().port;
+  }
+
+  return {
+    ports,
+    setMode,
+    close() {
+      setMode('offline');
+      servers.forEach(server => server.close());
+    },
+  };
+}

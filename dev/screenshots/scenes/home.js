@@ -1,0 +1,22 @@
+import {seedUser} from '../../factories/users.js';
+import {seedDemo} from '../../seed/index.js';
+
+export async function captureEmptyHome({openPhone}) {
+  const phone = await openPhone({user: await seedUser()});
+  await phone.waitForText('Create a circle');
+  await phone.waitForText('Create your first event');
+  await phone.captureScreen('empty');
+}
+
+export async function captureHome({openPhone}) {
+  const {maya} = await seedDemo();
+  const phone = await openPhone({user: maya});
+  await phone.waitForText('Dinner at Lupa');
+  await phone.captureScreen('top');
+
+  await phone.setOnline(false);
+  await phone.pressControl('Confirm');
+  await phone.captureScreen('offline-answer');
+  await phone.page.mouse.wheel(0, 2000);
+  await phone.captureScreen('bottom');
+}
