@@ -32,6 +32,7 @@ export default {
       ...sharedOptions,
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: ['<rootDir>/test/helpers/nativeSetup.js'],
       testMatch: ['<rootDir>/test/{platform,screens,acceptance}/**/*.test.{js,jsx}'],
     },
   ],
