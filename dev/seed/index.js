@@ -2,6 +2,12 @@ import {addDays} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 import {createTimedSpan} from '../../src/domain/timeSpans.js';
 import {createDocumentId} from '../factories/documents.js';
+import {seedDemoAlbums} from './albums.js';
+import {seedDemoChat} from './chat.js';
+import {seedDemoEvents} from './events.js';
+import {seedDemoLibrary} from './library.js';
+import {seedDemoNotifications} from './notifications.js';
+import {seedDemoTrackers} from './trackers.js';
 import {seedPeople} from './people.js';
 import {seedDemoRequests} from './requests.js';
 
@@ -22,5 +28,11 @@ export async function seedDemoBase({
 export async function seedDemo(options) {
   const demo = await seedDemoBase(options);
   await seedDemoRequests(demo);
+  await seedDemoEvents(demo);
+  await seedDemoTrackers(demo);
+  await seedDemoLibrary(demo);
+  await seedDemoAlbums(demo);
+  await seedDemoChat(demo);
+  await seedDemoNotifications(demo);
   return demo;
 }

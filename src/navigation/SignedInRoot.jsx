@@ -4,6 +4,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import OverlayHost from '../components/ui/OverlayHost.jsx';
 import {SessionContext} from '../context/session.js';
 import ProfileGate from '../screens/auth/ProfileGate.jsx';
+import AppLockGate from '../screens/lock/AppLockGate.jsx';
 import SignedInStack from './SignedInStack.jsx';
 
 function createQueryClient() {
@@ -20,11 +21,13 @@ export default function SignedInRoot({session}) {
     <SessionContext value={session}>
       <StoreProvider store={session.store}>
         <QueryClientProvider client={queryClient}>
-          <OverlayHost>
-            <ProfileGate>
-              <SignedInStack />
-            </ProfileGate>
-          </OverlayHost>
+          <AppLockGate>
+            <OverlayHost>
+              <ProfileGate>
+                <SignedInStack />
+              </ProfileGate>
+            </OverlayHost>
+          </AppLockGate>
         </QueryClientProvider>
       </StoreProvider>
     </SessionContext>

@@ -1,15 +1,22 @@
 // What a user does on a screen. Each action waits for its control. `view` selects one of several devices.
-import {fireEventAsync, screen} from '@testing-library/react-native/pure.js';
+import {act, fireEvent, screen} from '@testing-library/react-native/pure.js';
 
 export {screen, waitFor, within} from '@testing-library/react-native/pure.js';
 
+/** Renders what a handler changed after its already resolved promises, such as a form's validation. */
+function flushUpdates() {
+  return act(async () => {});
+}
+
 export async function pressControl(name, {role = 'button', view = screen} = {}) {
   const [control] = await view.findAllByRole(role, {name, disabled: false});
-  await fireEventAsync.press(control);
+  fireEvent.press(control);
+  await flushUpdates();
 }
 
 export async function fillField(label, text, {view = screen} = {}) {
-  await fireEventAsync.changeText(await view.findByLabelText(label), text);
+  fireEvent.changeText(await view.findByLabelText(label), text);
+  await flushUpdates();
 }
 
 /** Presses the button `name`, and enters `value` in the date or time picker that it opens. */

@@ -1,12 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import Cog6ToothIcon from 'react-native-heroicons/outline/esm/Cog6ToothIcon.js';
-import PaperAirplaneIcon from 'react-native-heroicons/outline/esm/PaperAirplaneIcon.js';
 import {useSelector} from 'react-redux';
 import {toWallClock} from '../../../functions/shared/timeZones.js';
-import Button from '../../components/ui/Button.jsx';
-import ButtonRow from '../../components/ui/ButtonRow.jsx';
 import Header from '../../components/ui/Header.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Text from '../../components/ui/Text.jsx';
@@ -14,6 +10,8 @@ import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {selectProfile} from '../../store/users.js';
 import {MAX_COMPACT_FONT_SCALE, spacing} from '../../theme.js';
+import NotificationsButton from '../notifications/NotificationsButton.jsx';
+import QuickAddBar from './QuickAddBar.jsx';
 
 function getDayPeriod(time) {
   if (time >= '05:00' && time < '12:00') {
@@ -31,6 +29,7 @@ export default function HomeHeader() {
 
   return (
     <Header
+      actions={<NotificationsButton />}
       leading={
         <IconButton
           icon={Cog6ToothIcon}
@@ -56,24 +55,7 @@ export default function HomeHeader() {
           {t(`home.greeting.${getDayPeriod(time)}`, {name: displayName})}
         </Text>
       </View>
-      <ButtonRow>
-        <Button
-          isCompact
-          variant="header"
-          icon={CalendarIcon}
-          label={t('home.add.event')}
-          aria-label={t('home.addLabel.event')}
-          onPress={() => navigation.navigate('EventForm')}
-        />
-        <Button
-          isCompact
-          variant="header"
-          icon={PaperAirplaneIcon}
-          label={t('home.add.request')}
-          aria-label={t('home.addLabel.request')}
-          onPress={() => navigation.navigate('RequestForm')}
-        />
-      </ButtonRow>
+      <QuickAddBar />
     </Header>
   );
 }

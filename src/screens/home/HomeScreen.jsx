@@ -2,6 +2,9 @@ import SyncIndicator from '../../components/SyncIndicator.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import ScrollContent from '../../components/ui/ScrollContent.jsx';
 import UpcomingEventsSection from '../calendar/UpcomingEventsSection.jsx';
+import DueTasksSection from '../lists/DueTasksSection.jsx';
+import DueRemindersSection from '../reminders/DueRemindersSection.jsx';
+import TodayTrackersSection from '../trackers/TodayTrackersSection.jsx';
 import CirclePrompt from './CirclePrompt.jsx';
 import HomeHeader from './HomeHeader.jsx';
 import RequestsToAnswerSection from './RequestsToAnswerSection.jsx';
@@ -13,7 +16,10 @@ export default function HomeScreen() {
       <SyncIndicator />
       <ScrollContent>
         <RequestsToAnswerSection />
+        <DueRemindersSection />
         <UpcomingEventsSection />
+        <DueTasksSection />
+        <TodayTrackersSection />
         <CirclePrompt />
       </ScrollContent>
     </Screen>

@@ -1,0 +1,3 @@
+export default function AppLockGate({children}) {
+  return children;
+}

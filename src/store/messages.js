@@ -1,0 +1,7 @@
+export function selectUnreadCount() {
+  return 0;
+}
+
+export function selectTotalUnreadCount() {
+  return 0;
+}
