@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {connect, createServer} from 'node:net';
 import {HOST, PORTS} from './addresses.js';
 
@@ -12,6 +12,7 @@ export async function startNetworkProxy() {
   const sockets = new Set();
   const servers = [];
   const ports = {};
+  const responses = new EventEmitter();
   let mode = 'online';
 
   function forwardConnection(client, port) {
@@ -25,7 +26,9 @@ export async function startNetworkProxy() {
       sockets.add(socket);
       socket.on('error', destroyBoth).on('close', () => sockets.delete(socket));
     }
-    upstream.on('data', () => mode === 'responses-lost' && destroyBoth());
+    upstream.on('data', bytes =>
+      mode === 'responses-lost' ? destroyBoth() : responses.emit('data', bytes),
+    );
     client.pipe(upstream).pipe(client);
   }
 
@@ -48,6 +51,8 @@ export async function startNetworkProxy() {
   return {
     ports,
     setMode,
+    /** Emits `data` with each chunk that the backend sends to the device. */
+    responses,
     close() {
       setMode('offline');
       servers.forEach(server => server.close());

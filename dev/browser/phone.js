@@ -57,6 +57,7 @@ export async function openPhone({
 
   return {
     page,
+    proxy,
     consoleErrors,
     getText,
     pressControl,
