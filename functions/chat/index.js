@@ -1,1 +1,1 @@
-export {};
+export {deleteOwnMessages} from './deleteOwnMessages.js';

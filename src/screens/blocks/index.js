@@ -1,1 +1,3 @@
-export default {};
+import BlockedMembersScreen from './BlockedMembersScreen.jsx';
+
+export default {BlockedMembers: BlockedMembersScreen};
