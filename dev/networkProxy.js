@@ -6,7 +6,7 @@ const PROXIED_SERVICES = ['auth', 'firestore', 'functions', 'push'];
 
 /**
  * Starts loopback TCP proxies between one simulated device and the backend. `setMode` takes `online`, `offline`, or
- * `responses-lost`, in which the server receives each HTTP request and its response is dropped.
+ * `responses-lost`, in which the server applies each commit and function call, and its response is dropped.
  */
 export async function startNetworkProxy() {
   const sockets = new Set();
@@ -26,9 +26,20 @@ export async function startNetworkProxy() {
       sockets.add(socket);
       socket.on('error', destroyBoth).on('close', () => sockets.delete(socket));
     }
-    upstream.on('data', bytes =>
-      mode === 'responses-lost' ? destroyBoth() : responses.emit('data', bytes),
-    );
+    // The first chunk of an HTTP request names its path: a Firestore commit, or a function.
+    let isWriteRequest = false;
+    client.on('data', bytes => {
+      if (bytes.toString('latin1', 0, 5) === 'POST ') {
+        isWriteRequest = port === PORTS.functions || bytes.includes(':commit');
+      }
+    });
+    upstream.on('data', bytes => {
+      if (mode === 'responses-lost' && isWriteRequest) {
+        destroyBoth();
+      } else {
+        responses.emit('data', bytes);
+      }
+    });
     client.pipe(upstream).pipe(client);
   }
 

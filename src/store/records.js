@@ -63,14 +63,20 @@ const listVisibleRecords = weakMapMemoize((bucket, blockedUserIds, collection) =
   [...bucket.values()].filter(record => !isFromBlockedUser(collection, record, blockedUserIds)),
 );
 
-// The three selectors below are the only way to read records, and they hide blocked members' content. A returned list
+// The selectors below are the only way to read records, and they hide blocked members' content. A returned list
 // is unordered, must not be mutated, and keeps its identity until one of its records changes.
 
+/** Returns `id => record | null`. The function keeps its identity until a record of `collection` changes. */
+export const selectRecordGetter = createSelector(
+  [selectBucket, selectBlockedUserIds, (state, collection) => collection],
+  (bucket, blockedUserIds, collection) => id => {
+    const record = bucket.get(id);
+    return record && !isFromBlockedUser(collection, record, blockedUserIds) ? record : null;
+  },
+);
+
 export function selectRecord(state, collection, id) {
-  const record = selectBucket(state, collection).get(id);
-  return record && !isFromBlockedUser(collection, record, selectBlockedUserIds(state))
-    ? record
-    : null;
+  return selectRecordGetter(state, collection)(id);
 }
 
 export function selectRecords(state, collection) {

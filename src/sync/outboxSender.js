@@ -35,7 +35,7 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
     outbox.removeEntry(entry);
     outbox.publishChanges();
     if (notice) {
-      onNotice(notice);
+      onNotice({...notice, paths: entry.writeKeys});
     }
   }
 

@@ -19,7 +19,7 @@ const PAST_SHARED_EVENT_MONTHS = 3;
  * Loads the cache of `userId` into a new store and returns the session that services work with. It uses no network
  * until `setConnected` is called, which must wait for Firebase Auth to have that user.
  *
- * `onNotice` receives `{type, reason}` for what the user must be told. `onAccountDenied` is called when the server
+ * `onNotice` receives `{type, reason, paths}` for what the user must be told. `onAccountDenied` is called when the server
  * refuses the user's own profile, as it does after an account deletion.
  */
 export async function openSession({

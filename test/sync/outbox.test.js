@@ -1,0 +1,161 @@
+import {seedCircle} from '../../dev/factories/circles.js';
+import {readDocument, readDocumentsWhere} from '../../dev/factories/documents.js';
+import {seedRequest} from '../../dev/factories/requests.js';
+import {seedUser, seedUsers} from '../../dev/factories/users.js';
+import {endMembership} from '../../functions/circles/endMembership.js';
+import {getSharingFields} from '../../functions/shared/collections.js';
+import {answerRequest} from '../../src/services/requests.js';
+import {
+  buildNoteFields,
+  startSyncedDevice,
+  waitForRecord,
+  waitUntilSent,
+} from '../helpers/syncedDevice.js';
+import {waitUntil} from '../helpers/waitUntil.js';
+
+async function startMemberDevice() {
+  const [owner, member] = await seedUsers('Tom', 'Maya');
+  const circle = await seedCircle({owner, members: [member]});
+  const device = await startSyncedDevice(member);
+  await waitForRecord(device, 'circles', circle.id);
+  const removeMember = () =>
+    endMembership({circleId: circle.id, userId: member.id, status: 'removed'});
+  return {device, circle, owner, removeMember};
+}
+
+async function createSentNote(device, fields) {
+  const id = device.session.createRecord('notes', buildNoteFields(fields));
+  await waitUntilSent(device);
+  return id;
+}
+
+test('sends a note that was created offline exactly once after a restart', async () => {
+  const device = await startSyncedDevice(await seedUser());
+  await device.setOnline(false);
+  device.session.createRecord('notes', buildNoteFields());
+
+  await device.restartApp();
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(device.listRecords('notes')).toHaveLength(1);
+  expect(await readDocumentsWhere('notes', 'userId', device.user.id)).toHaveLength(1);
+});
+
+test('stores one message when its acknowledgement is lost', async () => {
+  const {device, circle} = await startMemberDevice();
+  device.proxy.setMode('responses-lost');
+  const id = device.session.createRecord('messages', {
+    circleId: circle.id,
+    text: 'Hello',
+    sentAt: Date.now(),
+  });
+  await waitUntil(async () => expect(await readDocument(`messages/${id}`)).not.toBeNull());
+  const {sentAt} = await readDocument(`messages/${id}`);
+  expect(device.getUnsentCount()).toBe(1);
+
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readDocumentsWhere('messages', 'circleId', circle.id)).toMatchObject([{id, sentAt}]);
+  expect(device.notices).toEqual([]);
+});
+
+test('sends a list before its items', async () => {
+  const device = await startSyncedDevice(await seedUser());
+  await device.setOnline(false);
+  const listId = device.session.createRecord(
+    'lists',
+    {type: 'checklist', title: 'Shop', ...getSharingFields(null)},
+    {delayMs: 1_000},
+  );
+  device.session.createRecord('listItems', {listId, text: 'Milk', done: false, order: 1});
+
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readDocumentsWhere('listItems', 'listId', listId)).toHaveLength(1);
+});
+
+test('combines consecutive delayed edits into one entry', async () => {
+  const device = await startSyncedDevice(await seedUser());
+  const id = await createSentNote(device);
+
+  ['M', 'Mi', 'Mil'].forEach(body =>
+    device.session.updateRecord('notes', id, {body}, {delayMs: 60_000}),
+  );
+
+  expect(device.getUnsentCount()).toBe(1);
+});
+
+test('sends an unrelated entry while an earlier one waits', async () => {
+  const device = await startSyncedDevice(await seedUser());
+  device.session.createRecord('notes', buildNoteFields(), {delayMs: 60_000});
+
+  const id = device.session.createRecord('notes', buildNoteFields());
+
+  await waitUntil(async () => expect(await readDocument(`notes/${id}`)).not.toBeNull());
+});
+
+test('withdraws a delete on undo', async () => {
+  const device = await startSyncedDevice(await seedUser());
+  const id = await createSentNote(device);
+  const undo = device.session.deleteRecord('notes', id, {isUndoable: true});
+
+  expect(undo()).toBe(true);
+
+  expect(device.getRecord('notes', id)).toMatchObject({title: 'Groceries'});
+  expect(device.getUnsentCount()).toBe(0);
+});
+
+test('rolls a refused edit back and reports it', async () => {
+  const device = await startSyncedDevice(await seedUser());
+  const id = await createSentNote(device);
+
+  device.session.updateRecord('notes', id, {title: 'x'.repeat(81)});
+  await waitUntilSent(device);
+
+  expect(device.getRecord('notes', id).title).toBe('Groceries');
+  expect(device.notices).toMatchObject([{type: 'refused', reason: 'write-refused'}]);
+});
+
+test('keeps a new note as private when its author has lost the circle', async () => {
+  const {device, circle, removeMember} = await startMemberDevice();
+  await device.setOnline(false);
+  const id = device.session.createRecord('notes', buildNoteFields({circle}));
+  await removeMember();
+
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readDocument(`notes/${id}`)).toMatchObject({body: 'Milk', visibility: 'private'});
+  expect(device.notices).toMatchObject([{type: 'keptPrivate'}]);
+});
+
+test('drops a queued answer when its author has lost the circle', async () => {
+  const {device, circle, owner, removeMember} = await startMemberDevice();
+  const request = await seedRequest({circle, creator: owner, invitees: [device.user]});
+  await waitForRecord(device, 'planRequests', request.id);
+  await device.setOnline(false);
+  answerRequest(device.session, request, {answer: 'confirm'});
+  await removeMember();
+
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(device.notices[0]).toMatchObject({type: 'refused', reason: 'not-member'});
+  expect(await readDocumentsWhere('events', 'sourceRequestId', request.id)).toEqual([]);
+});
+
+test('marks a note that was made private offline as still visible to its circle', async () => {
+  const {device, circle} = await startMemberDevice();
+  const id = await createSentNote(device, {circle});
+  await device.setOnline(false);
+
+  device.session.updateRecord('notes', id, getSharingFields(null));
+
+  expect(device.getRecord('notes', id)).toMatchObject({
+    circleId: null,
+    unsentUnshareCircleId: circle.id,
+  });
+});

@@ -1,0 +1,77 @@
+// A seed fixes the operations. Their timing against the emulators varies from run to run.
+import fc from 'fast-check';
+import {setTimeout} from 'node:timers/promises';
+import {seedCircle} from '../../../dev/factories/circles.js';
+import {seedUsers} from '../../../dev/factories/users.js';
+import {HOUR_MS} from '../../../functions/shared/dates.js';
+import {startSyncedDevice} from '../../helpers/syncedDevice.js';
+import {waitUntil} from '../../helpers/waitUntil.js';
+import {
+  expectConvergence,
+  listLeakedPaths,
+  listPathsWithLostEdits,
+  listRestoredPaths,
+  readServerDocuments,
+} from './invariants.js';
+import {WEIGHTED_OPERATIONS} from './operations.js';
+
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
+const OPERATION_COUNT = 250;
+const OPERATION_INTERVAL_MS = 15;
+const CONVERGENCE_OPTIONS = {timeoutMs: 60_000};
+
+async function startSimulation() {
+  const [owner, member] = await seedUsers('Maya', 'Jonas');
+  const circle = await seedCircle({owner, members: [member]});
+  const devices = await Promise.all([
+    startSyncedDevice(owner),
+    startSyncedDevice(owner, {clockOffsetMs: -HOUR_MS}),
+    startSyncedDevice(member, {clockOffsetMs: 3 * HOUR_MS}),
+  ]);
+  return {owner, member, circle, devices, isMemberActive: true, edits: [], deletedPaths: new Set()};
+}
+
+async function runOperations(simulation, seed) {
+  const operations = WEIGHTED_OPERATIONS.flatMap(({weight, run}) => Array(weight).fill(run));
+  const randomTuples = fc.sample(fc.tuple(fc.nat(), fc.nat(), fc.nat()), {
+    seed,
+    numRuns: OPERATION_COUNT,
+    unbiased: true,
+  });
+  for (const [index, [operationNumber, deviceNumber, choiceNumber]] of randomTuples.entries()) {
+    await operations[operationNumber % operations.length]({
+      simulation,
+      device: simulation.devices[deviceNumber % simulation.devices.length],
+      choose: items => items[choiceNumber % items.length],
+      marker: `[${index}]`,
+    });
+    await setTimeout(OPERATION_INTERVAL_MS);
+  }
+}
+
+test.each(Array.from({length: SEED_COUNT}, (_, index) => index + 1))(
+  'loses and leaks nothing under the random operations of seed %i',
+  async seed => {
+    const simulation = await startSimulation();
+    const {devices} = simulation;
+
+    await runOperations(simulation, seed);
+    await Promise.all(devices.map(device => device.setOnline(true)));
+    await waitUntil(
+      () => expect(devices.map(device => device.getUnsentCount())).toEqual([0, 0, 0]),
+      CONVERGENCE_OPTIONS,
+    );
+
+    const documents = await readServerDocuments(simulation);
+    for (const device of devices) {
+      await waitUntil(() => expectConvergence(simulation, documents, device), CONVERGENCE_OPTIONS);
+      expect(await listLeakedPaths(simulation, documents, device)).toEqual([]);
+    }
+    expect(listRestoredPaths(simulation, documents)).toEqual([]);
+    // The server refuses a removed member's edit to what the circle reads, and their device must say so.
+    const refusedPaths = devices.at(-1).notices.flatMap(notice => notice.paths);
+    expect(
+      listPathsWithLostEdits(simulation, documents).filter(path => !refusedPaths.includes(path)),
+    ).toEqual([]);
+  },
+);
