@@ -22,14 +22,25 @@ test.each(['proposals', 'responses'])('the cursor query on the group %s has an i
   expect(indexes).toContainEqual(buildIndex(group, ['circleId', 'updatedAt'], 'COLLECTION_GROUP'));
 });
 
-test('the query for the latest messages has an index', () => {
-  expect(indexes).toContainEqual({
-    collectionGroup: 'messages',
-    queryScope: 'COLLECTION',
-    fields: [
-      {fieldPath: 'circleId', order: 'ASCENDING'},
-      {fieldPath: 'updatedAt', order: 'DESCENDING'},
-    ],
+test.each([
+  [['circleId'], 'updatedAt'],
+  [['circleId'], 'sentAt'],
+  [['circleId', 'senderId'], 'sentAt'],
+])('the query on messages by %j with the latest %s first has an index', (fields, orderField) => {
+  const index = buildIndex('messages', fields);
+  index.fields.push({fieldPath: orderField, order: 'DESCENDING'});
+
+  expect(indexes).toContainEqual(index);
+});
+
+test.each([
+  ['proposals', 'authorId'],
+  ['responses', 'userId'],
+])("the server's query on the group %s by %s has an index", (collectionGroup, fieldPath) => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath,
+    indexes: expect.arrayContaining([{order: 'ASCENDING', queryScope: 'COLLECTION_GROUP'}]),
   });
 });
 
