@@ -1,0 +1,36 @@
+// A reminder with `offsetMinutes` is relative: it follows each occurrence of its event. Any other is absolute: it fires
+// at `fireAt` and then by `repeat`.
+import {addDays, addMinutes, DAY_MS, MINUTE_MS} from '../../functions/shared/dates.js';
+import {fromWallClock, toWallClock} from '../../functions/shared/timeZones.js';
+import {DEFAULT_REMINDER_TIME} from '../config/reminderOffsets.js';
+
+export const REPEAT_VALUES = ['none', 'daily', 'weekly'];
+
+const DAY_MINUTES = DAY_MS / MINUTE_MS;
+
+export function isRelativeReminder(reminder) {
+  return Number.isInteger(reminder.offsetMinutes);
+}
+
+/** An all-day event has no start time, so only the whole days of `offsetMinutes` count. */
+export function countOffsetDays(offsetMinutes) {
+  return Math.floor(offsetMinutes / DAY_MINUTES);
+}
+
+/** Returns the instant at which a relative reminder fires for the time span `span`, on a phone in `timeZone`. */
+export function getRelativeFireAt(span, offsetMinutes, timeZone) {
+  if (!span.allDay) {
+    return addMinutes(span.start, -offsetMinutes);
+  }
+  const date = addDays(span.start, -countOffsetDays(offsetMinutes));
+  return fromWallClock({date, time: DEFAULT_REMINDER_TIME}, timeZone);
+}
+
+/**
+ * Returns the `{date, time}` at which an absolute reminder first fires on a phone in `timeZone`. A repeating reminder
+ * keeps its clock time in every zone, and a one-time reminder keeps its instant.
+ */
+export function getReminderWallClock(reminder, timeZone) {
+  const isFloating = reminder.repeat !== 'none' && Boolean(reminder.timeZone);
+  return toWallClock(reminder.fireAt, isFloating ? reminder.timeZone : timeZone);
+}
