@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
 import CalendarDaysIcon from 'react-native-heroicons/outline/esm/CalendarDaysIcon.js';
 import {useSelector} from 'react-redux';
 import {addDays} from '../../../functions/shared/dates.js';
@@ -14,18 +13,14 @@ import Skeleton from '../../components/ui/Skeleton.jsx';
 import {useDateFormatter, useRegion} from '../../context/clock.jsx';
 import {getSpanDates} from '../../domain/timeSpans.js';
 import {t} from '../../locales/i18n.js';
-import {selectEventsInRange} from '../../store/events.js';
+import {selectOccurrences} from '../../store/events.js';
 import {selectIsLoading} from '../../store/syncStatus.js';
 
 export default function UpcomingEventsSection() {
   const navigation = useNavigation();
   const {timeZone, today} = useRegion();
   const {formatTimeRange} = useDateFormatter();
-  const range = useMemo(
-    () => ({rangeStart: today, rangeEnd: addDays(today, 7), timeZone}),
-    [timeZone, today],
-  );
-  const events = useSelector(state => selectEventsInRange(state, range));
+  const events = useSelector(state => selectOccurrences(state, today, addDays(today, 7), timeZone));
   const isLoading = useSelector(state => selectIsLoading(state, 'events'));
 
   if (events.length === 0) {
@@ -50,7 +45,7 @@ export default function UpcomingEventsSection() {
       <RowGroup>
         {events.map(event => (
           <Row
-            key={event.id}
+            key={event.id + event.originalStart}
             leading={<DateBlock date={getSpanDates(event, timeZone).firstDate} />}
             title={event.title}
             subtitle={formatTimeRange(event)}
