@@ -1,0 +1,1 @@
+export {deleteEntriesOnTrackerDeleted} from './deleteTrackerEntries.js';
