@@ -7,3 +7,4 @@ export * from './lists/index.js';
 export * from './media/index.js';
 export * from './notifications/index.js';
 export * from './requests/index.js';
+export * from './trackers/index.js';

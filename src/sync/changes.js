@@ -17,6 +17,7 @@ const FIELD_GROUPS = {
   ],
   lists: [SHARING_FIELDS],
   notes: [SHARING_FIELDS],
+  trackers: [['target', 'period']],
   users: [['defaultVisibility', 'defaultCircleId']],
 };
 
