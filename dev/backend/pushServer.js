@@ -1,1 +1,70 @@
-export async function startPushServer() {}
+// The stand-in for a push vendor. It records every payload per token:
+// - PUT /<token> registers the token, and DELETE /<token> revokes it.
+// - POST /<token> sends a payload.
+// - GET /<token> lists the payloads. With `?from=<index>` it waits for those from that index on.
+import {EventEmitter, once} from 'node:events';
+import {createServer} from 'node:http';
+import {json} from 'node:stream/consumers';
+import {getServiceUrl, HOST, PORTS} from '../addresses.js';
+
+const payloadsByPath = new Map();
+const deliveries = new EventEmitter();
+
+function respond(response, statusCode, body = null) {
+  response.writeHead(statusCode, {
+    'content-type': 'application/json',
+    'cache-control': 'no-store',
+    'access-control-allow-origin': '*',
+    'access-control-allow-methods': 'PUT, DELETE',
+  });
+  response.end(JSON.stringify(body));
+}
+
+function servePayloads(response, {pathname, searchParams}) {
+  const payloads = payloadsByPath.get(pathname);
+  const startIndex = Number(searchParams.get('from'));
+  const sendPayloads = () => respond(response, 200, payloads.slice(startIndex));
+  if (searchParams.has('from') && payloads.length <= startIndex) {
+    deliveries.once(pathname, sendPayloads);
+    response.on('close', () => deliveries.off(pathname, sendPayloads));
+  } else {
+    sendPayloads();
+  }
+}
+
+async function handleRequest(request, response) {
+  const url = new URL(request.url, getServiceUrl('push'));
+  const payloads = payloadsByPath.get(url.pathname);
+  if (!payloads && ['GET', 'POST'].includes(request.method)) {
+    respond(response, 404);
+    return;
+  }
+  switch (request.method) {
+    case 'GET':
+      servePayloads(response, url);
+      return;
+    case 'PUT':
+      payloadsByPath.set(url.pathname, payloads ?? []);
+      break;
+    case 'DELETE':
+      payloadsByPath.delete(url.pathname);
+      break;
+    case 'POST':
+      payloads.push(await json(request));
+      deliveries.emit(url.pathname);
+      break;
+  }
+  respond(response, 200);
+}
+
+export async function startPushServer() {
+  const server = createServer((request, response) =>
+    handleRequest(request, response).catch(error => respond(response, 400, error.message)),
+  );
+  await once(server.listen(PORTS.push, HOST), 'listening');
+}
+
+/** Returns the payloads that were sent to `token`, oldest first, or null if it is not registered. */
+export async function readPushPayloads(token) {
+  return (await fetch(`${getServiceUrl('push')}/${token}`)).json();
+}

@@ -1,6 +1,7 @@
 import {lazy, mixed, object} from 'yup';
 import {auth, firestore} from '../common/admin.js';
 import {createRefusal, definePublicCallable} from '../common/callable.js';
+import {storeSignInNotification} from '../notifications/recordSignIn.js';
 import {emailSchema, signInCodeSchema} from '../shared/accounts.js';
 import {dateSchema, timeZoneSchema} from '../shared/fieldSchemas.js';
 import {MAX_SIGN_IN_CODE_ATTEMPTS} from '../shared/limits.js';
@@ -78,6 +79,10 @@ export const verifyCode = definePublicCallable(
   async ({input}) => {
     const {authUser, hasProfile} = await consumeCode(input);
     const {uid} = hasProfile ? authUser : await registerAuthUser(input, authUser);
+    if (hasProfile) {
+      // The entry is stored before the token exists, so no client can sign in by code without leaving it.
+      await storeSignInNotification({userId: uid, type: 'signIn', signInAtMs: Date.now()});
+    }
     return {token: await auth.createCustomToken(uid)};
   },
 );
