@@ -723,13 +723,14 @@ service cloud.firestore {
 
       function isValidEntry(entry) {
         let tracker = getDocument('trackers', entry.trackerId);
-        return hasOnlyFields(['userId', 'trackerId', 'date', 'value', 'note', 'loggedAt'])
+        return hasOnlyFields(['userId', 'trackerId', 'date', 'value', 'note', 'loggedAt', 'cleared'])
           && isCaller(tracker.userId)
           && hasIdForKind(entry, tracker.kind)
           && isDate(entry.date)
           && isValueForKind(entry.value, tracker.kind)
           && hasOptionalText('note', 500)
-          && isInstant(entry.loggedAt);
+          && isInstant(entry.loggedAt)
+          && hasOptionalBoolean('cleared');
       }
 
       function isEntryOrTombstone() {

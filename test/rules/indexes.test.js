@@ -23,11 +23,12 @@ test.each(['proposals', 'responses'])('the cursor query on the group %s has an i
 });
 
 test.each([
-  [['circleId'], 'updatedAt'],
-  [['circleId'], 'sentAt'],
-  [['circleId', 'senderId'], 'sentAt'],
-])('the query on messages by %j with the latest %s first has an index', (fields, orderField) => {
-  const index = buildIndex('messages', fields);
+  ['notifications', ['userId'], 'updatedAt'],
+  ['messages', ['circleId'], 'updatedAt'],
+  ['messages', ['circleId'], 'sentAt'],
+  ['messages', ['circleId', 'senderId'], 'sentAt'],
+])('the query on %s by %j and descending %s has an index', (collection, fields, orderField) => {
+  const index = buildIndex(collection, fields);
   index.fields.push({fieldPath: orderField, order: 'DESCENDING'});
 
   expect(indexes).toContainEqual(index);
