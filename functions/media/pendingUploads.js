@@ -1,0 +1,50 @@
+// An upload can finish without ever getting a document: the app is removed, or the PUT arrives after the image or the
+// account was deleted. Each signed key is therefore recorded, and checked once its URL has long expired.
+import {Timestamp} from 'firebase-admin/firestore';
+import {onSchedule} from 'firebase-functions/v2/scheduler';
+import {firestore} from '../common/admin.js';
+import {DAY_MS} from '../shared/dates.js';
+import {MEDIA_SECRETS} from './objectStore.js';
+import {removeUnreferencedObjects} from './removeMedia.js';
+
+const PENDING_UPLOAD_LIFETIME_MS = DAY_MS;
+const PAGE_SIZE = 50;
+
+export function getPendingUploadRef(key) {
+  return firestore.doc(`pendingUploads/${key.replaceAll('/', '~')}`);
+}
+
+export async function recordPendingUploads(keys) {
+  const expiresAt = Timestamp.fromMillis(Date.now() + PENDING_UPLOAD_LIFETIME_MS);
+  const batch = firestore.batch();
+  keys.forEach(key => batch.set(getPendingUploadRef(key), {key, expiresAt}));
+  await batch.commit();
+}
+
+/** The transaction's lock makes a new signature for the same key wait until the removal has finished. */
+function resolvePendingUpload(ref) {
+  return firestore.runTransaction(async transaction => {
+    const snapshot = await transaction.get(ref);
+    if (snapshot.exists && snapshot.get('expiresAt').toMillis() <= Date.now()) {
+      await removeUnreferencedObjects([snapshot.get('key')]);
+      transaction.delete(ref);
+    }
+  });
+}
+
+export async function removeOrphanedUploads() {
+  const query = firestore
+    .collection('pendingUploads')
+    .where('expiresAt', '<=', Timestamp.now())
+    .limit(PAGE_SIZE);
+  let page;
+  do {
+    page = await query.get();
+    await Promise.all(page.docs.map(({ref}) => resolvePendingUpload(ref)));
+  } while (page.size === PAGE_SIZE);
+}
+
+export const removeOrphanedUploadsOnSchedule = onSchedule(
+  {schedule: 'every 60 minutes', timeoutSeconds: 1_800, secrets: MEDIA_SECRETS},
+  removeOrphanedUploads,
+);
