@@ -1,0 +1,67 @@
+// The commands that change the upload queue. `uploadSender.js` sends it.
+import {getNextOrder} from '../domain/albumOrder.js';
+import {selectAlbumItems} from '../store/albums.js';
+import {selectAlbumUploads, selectUploads, UPLOADS_KEY} from '../store/uploads.js';
+import {createAlbum} from './albums.js';
+import {getImageCache} from './imageCache.js';
+import {prepareUploadFiles, removeUploadFiles} from './uploadFiles.js';
+
+function changeQueue(session, getNextUploads) {
+  session.setLocalValue(UPLOADS_KEY, getNextUploads(selectUploads(session.store.getState())));
+}
+
+export function updateUploads(session, uploads, fields) {
+  const ids = new Set(uploads.map(({id}) => id));
+  if (ids.size > 0) {
+    changeQueue(session, queue =>
+      queue.map(upload => (ids.has(upload.id) ? {...upload, ...fields} : upload)),
+    );
+  }
+}
+
+async function queueImage(session, platform, image, {albumId = null, circleId = null}) {
+  const preparedFields = await prepareUploadFiles(session, platform, image);
+  const state = session.store.getState();
+  const order =
+    albumId &&
+    getNextOrder([...selectAlbumItems(state, albumId), ...selectAlbumUploads(state, albumId)]);
+  changeQueue(session, queue => [
+    ...queue,
+    {...preparedFields, albumId, circleId, order, createdAtMs: Date.now(), uploadState: 'queued'},
+  ]);
+}
+
+/** Queues the picker's `images` for `destination`, `{albumId}` or `{circleId}`. Resolves to one error per refusal. */
+export async function queuePickedImages(session, platform, images, destination) {
+  const errors = [];
+  for (const image of images) {
+    await queueImage(session, platform, image, destination).catch(error => errors.push(error));
+    await platform.fileSystem.removePath(image.path);
+  }
+  return errors;
+}
+
+/** Queues a copy of the image of `record`, which gets its own stored files. */
+export async function queueImageCopy(session, platform, {collection, record, destination}) {
+  const path = await getImageCache(session, platform).loadImage({collection, record, size: 'full'});
+  await queueImage(session, platform, {path, byteCount: record.bytes}, destination);
+}
+
+export function retryUploads(session, uploads) {
+  updateUploads(session, uploads, {uploadState: 'queued'});
+}
+
+/** Redirects `uploads`, whose album or circle is gone, to a new private album. */
+export function keepUploadsPrivate(session, uploads, albumTitle) {
+  const albumId = createAlbum(session, {title: albumTitle, kind: 'album'});
+  updateUploads(session, uploads, {albumId, circleId: null, uploadState: 'queued'});
+}
+
+/** Takes `uploads` out of the queue, which cancels one that is being sent, and removes their files. */
+export async function removeUploads(session, platform, uploads) {
+  const ids = uploads.map(({id}) => id);
+  changeQueue(session, queue => queue.filter(({id}) => !ids.includes(id)));
+  // A stored upload without its files could never be sent.
+  await session.flushCache();
+  await Promise.all(ids.map(id => removeUploadFiles(session, platform, id)));
+}
