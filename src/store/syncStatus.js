@@ -19,8 +19,8 @@ export const syncStatusSlice = createSlice({
     syncStatusChanged(state, {payload}) {
       Object.assign(state, payload);
     },
-    sourceLoaded(state, {payload: {sourceKey, hasOlderRecords}}) {
-      state.loadedSources[sourceKey] = hasOlderRecords ? 'partial' : 'complete';
+    sourceLoaded(state, {payload: {sourceKey, partialRange}}) {
+      state.loadedSources[sourceKey] = partialRange;
     },
     sourceRemoved(state, {payload: sourceKey}) {
       delete state.loadedSources[sourceKey];
@@ -59,6 +59,11 @@ export function selectIsLoading(state, collection, circleId) {
   return !selectIsOffline(state) && !selectIsSourceLoaded(state, collection, field, value);
 }
 
+/** The `{oldestVersion, newestVersion}` that is loaded of a paged source, in microseconds, or null if no page remains. */
+export function selectPartialRange(state, collection, field, value) {
+  return state.syncStatus.loadedSources[getSourceKey(collection, field, value)] ?? null;
+}
+
 export function selectHasOlderRecords(state, collection, field, value) {
-  return state.syncStatus.loadedSources[getSourceKey(collection, field, value)] === 'partial';
+  return selectPartialRange(state, collection, field, value) !== null;
 }

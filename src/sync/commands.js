@@ -72,13 +72,14 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
   /**
    * Creates a record for each item of `fieldsList` and returns their IDs. An item may name its `id`; if that document
    * exists, the fields are merged into it. `delayMs` postpones sending, so that later edits join the same write.
+   * Of two devices' edits to a field, the one with the greater `editTimeMs` wins.
    */
-  function createRecords(collection, fieldsList, {delayMs} = {}) {
+  function createRecords(collection, fieldsList, {delayMs, editTimeMs = getNowMs()} = {}) {
     const ids = fieldsList.map(({id = createId(), ...givenFields}) => {
       const fields = {[OWNER_FIELDS[collection]]: userId, ...givenFields};
       const record = replica.getRecord({collection, id});
       addChange(
-        buildFieldChange({collection, id, type: 'create', fields, record, nowMs: getNowMs()}),
+        buildFieldChange({collection, id, type: 'create', fields, record, nowMs: editTimeMs}),
         fields,
         delayMs,
       );
@@ -89,7 +90,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
   }
 
   /** Writes those fields of each `{id, ...fields}` that differ from its record. A missing record is skipped. */
-  function updateRecords(collection, updates, {delayMs} = {}) {
+  function updateRecords(collection, updates, {delayMs, editTimeMs = getNowMs()} = {}) {
     for (const {id, ...givenFields} of updates) {
       const record = replica.getRecord({collection, id});
       const fields = record ? diffFields(collection, record, givenFields) : {};
@@ -100,7 +101,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
           type: 'update',
           fields,
           record,
-          nowMs: getNowMs(),
+          nowMs: editTimeMs,
         });
         addChange(change, {...record, ...fields}, delayMs);
       }
@@ -108,9 +109,23 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     publishAndSend();
   }
 
+  /**
+   * Keeps a queued text message from being delivered. Its tombstone is still sent, and wins if an attempt has reached
+   * the server. An image message stays queued, because the server finds the uploaded files through it.
+   */
+  function cancelQueuedMessage({id, mediaKey}) {
+    const entry = outbox.findLastEntry(getDocumentPath({collection: 'messages', id}));
+    if (entry && !mediaKey) {
+      outbox.removeEntry(entry);
+    }
+  }
+
   /** Deletes records and returns an undo function. A tombstone is final, so an undoable delete is sent late. */
   function deleteRecords(collection, ids, {isUndoable = false} = {}) {
     const records = ids.map(id => replica.getRecord({collection, id})).filter(Boolean);
+    if (collection === 'messages') {
+      records.forEach(cancelQueuedMessage);
+    }
     const entries = records.map(record => {
       const change = {
         collection,

@@ -24,7 +24,11 @@ export function createListeners({
   function setCursor(sourceKey, cursor) {
     cursors.set(sourceKey, cursor);
     if (!cursor.isIncomplete) {
-      store.dispatch(sourceLoaded({sourceKey, hasOlderRecords: Boolean(cursor.nextPageStart)}));
+      const {nextPageStart, newestVersion} = cursor;
+      const partialRange = nextPageStart
+        ? {oldestVersion: nextPageStart.version, newestVersion}
+        : null;
+      store.dispatch(sourceLoaded({sourceKey, partialRange}));
     }
   }
 

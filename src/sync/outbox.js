@@ -9,6 +9,8 @@ import {getDocumentPath} from './changes.js';
 export function createOutbox({store, cache, replica, cachedEntries}) {
   const entries = new Map();
   const changesByPath = new Map();
+  // Reading is not a change that the user made, so these entries are left out of the unsent count.
+  const readMarkerSequences = new Set();
   let lastSequence = 0;
 
   function setChange(sequence, path, change) {
@@ -23,6 +25,9 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
 
   function indexEntry(entry) {
     entries.set(entry.sequence, entry);
+    if (entry.changes[0]?.collection === 'readMarkers') {
+      readMarkerSequences.add(entry.sequence);
+    }
     lastSequence = Math.max(lastSequence, entry.sequence);
     entry.changes.forEach(change => setChange(entry.sequence, getDocumentPath(change), change));
   }
@@ -37,6 +42,7 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
 
   function removeEntry({sequence, changes}) {
     entries.delete(sequence);
+    readMarkerSequences.delete(sequence);
     changes.forEach(change => setChange(sequence, getDocumentPath(change), null));
     cache.writeValue('outbox', sequence, null);
   }
@@ -48,7 +54,7 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
   /** Makes the saved and removed entries visible in the store. */
   function publishChanges() {
     replica.publishRecords();
-    store.dispatch(syncStatusChanged({unsentCount: entries.size}));
+    store.dispatch(syncStatusChanged({unsentCount: entries.size - readMarkerSequences.size}));
   }
 
   Object.values(cachedEntries)

@@ -32,11 +32,12 @@ export async function countDocuments({firebase, source, afterVersion, lastVersio
 
 /**
  * Reads one page of `source`, newest first, after the document `pageStart` (`{version, id}`, or null for the first
- * page). `nextPageStart` is null after the last page.
+ * page). `nextPageStart` is null after the last page. `source.olderPageField` orders the pages after the first, and
+ * must equal `updatedAt` in each document that has it.
  */
 export async function fetchPage({firebase, source, pageStart}) {
   const query = buildLiteQuery(firebase, source, [
-    liteSdk.orderBy('updatedAt', 'desc'),
+    liteSdk.orderBy((pageStart && source.olderPageField) ?? 'updatedAt', 'desc'),
     liteSdk.orderBy(liteSdk.documentId(), 'desc'),
     ...(pageStart
       ? [liteSdk.startAfter(toTimestamp(liteSdk, pageStart.version), pageStart.id)]

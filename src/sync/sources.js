@@ -28,7 +28,8 @@ function listCircleSources({circleId, role}, eventHorizon) {
     createCircleSource('cursor', 'planRequests'),
     createCircleSource('cursor', 'proposals', {isCollectionGroup: true}),
     createCircleSource('cursor', 'responses', {isCollectionGroup: true}),
-    createCircleSource('cursor', 'messages', {pageSize: PAGE_SIZE}),
+    // A message's `sentAt` equals its `updatedAt` and a tombstone has none, so older pages skip tombstones.
+    createCircleSource('cursor', 'messages', {pageSize: PAGE_SIZE, olderPageField: 'sentAt'}),
     createCircleSource('snapshot', 'events', {
       filters: [SHARED_FILTER, ['lastEnd', '>=', eventHorizon]],
     }),
