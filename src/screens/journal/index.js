@@ -1,1 +1,3 @@
-export default {};
+import NoteEditorScreen from './NoteEditorScreen.jsx';
+
+export default {NoteEditor: NoteEditorScreen};

@@ -1,0 +1,23 @@
+import EyeIcon from 'react-native-heroicons/outline/esm/EyeIcon.js';
+import UnsentUnshareBanner from '../../components/UnsentUnshareBanner.jsx';
+import Banner from '../../components/ui/Banner.jsx';
+import {t} from '../../locales/i18n.js';
+import {useOwnership} from './useOwnership.js';
+
+/** Appears while a circle can still see `record`: after its owner left, or after it was made private offline. */
+export default function SharingBanner({record, onMakePrivate, style}) {
+  const {isInFormerCircle} = useOwnership(record);
+  if (!isInFormerCircle) {
+    return <UnsentUnshareBanner record={record} style={style} />;
+  }
+  return (
+    <Banner
+      icon={EyeIcon}
+      color="amber"
+      message={t('library.formerCircle')}
+      actionLabel={t('library.makePrivate')}
+      style={style}
+      onAction={onMakePrivate}
+    />
+  );
+}

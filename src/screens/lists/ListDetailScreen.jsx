@@ -1,0 +1,50 @@
+import {useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import SyncIndicator from '../../components/SyncIndicator.jsx';
+import Screen from '../../components/ui/Screen.jsx';
+import UnavailableScreen from '../../components/UnavailableScreen.jsx';
+import {useSession} from '../../context/session.js';
+import {useRecord} from '../../hooks/useRecord.js';
+import {t} from '../../locales/i18n.js';
+import {setListCircle} from '../../services/lists.js';
+import {spacing} from '../../theme.js';
+import SharingBanner from '../library/SharingBanner.jsx';
+import {useOwnership} from '../library/useOwnership.js';
+import ItemComposer from './ItemComposer.jsx';
+import ItemList from './ItemList.jsx';
+import ListHeader from './ListHeader.jsx';
+
+function ListDetail({list}) {
+  const session = useSession();
+  const itemListRef = useRef(null);
+  const {isInFormerCircle} = useOwnership(list);
+
+  return (
+    <Screen>
+      <ListHeader list={list} />
+      <SyncIndicator />
+      <SharingBanner
+        record={list}
+        style={styles.banner}
+        onMakePrivate={() => setListCircle(session, list, null)}
+      />
+      <ItemList ref={itemListRef} list={list} isReadOnly={isInFormerCircle} />
+      {!isInFormerCircle && (
+        <ItemComposer list={list} onAdd={() => itemListRef.current.revealNewItems()} />
+      )}
+    </Screen>
+  );
+}
+
+export default function ListDetailScreen({route}) {
+  const list = useRecord('lists', route.params.listId);
+  return list ? (
+    <ListDetail key={list.id} list={list} />
+  ) : (
+    <UnavailableScreen headerTitle={t('library.segments.lists')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md, marginHorizontal: spacing.lg},
+});
