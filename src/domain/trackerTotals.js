@@ -1,0 +1,63 @@
+// A `history` is `{tracker, entries, today, weekStartsOn}`. A total is null where nothing was logged.
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {addDays, countDaysBetween, getWeekStart, listDates} from '../../functions/shared/dates.js';
+import {addDecimals} from './decimals.js';
+import {PERIOD_DAY_COUNTS} from './trackers.js';
+
+/** Returns a map from each date in `entries` to the sum of its values. `entries` must not be mutated afterwards. */
+export const sumEntriesByDate = weakMapMemoize(entries => {
+  const totals = new Map();
+  for (const {date, value} of entries) {
+    totals.set(date, addDecimals(totals.get(date) ?? 0, value));
+  }
+  return totals;
+});
+
+/** Returns the dates that have an entry, oldest first. */
+export const listLoggedDates = weakMapMemoize(entries =>
+  [...sumEntriesByDate(entries).keys()].sort(),
+);
+
+function sumDays(entries, startDate, dayCount) {
+  const totalsByDate = sumEntriesByDate(entries);
+  const totals = listDates(startDate, dayCount)
+    .filter(date => totalsByDate.has(date))
+    .map(date => totalsByDate.get(date));
+  return totals.length > 0 ? totals.reduce(addDecimals) : null;
+}
+
+export function getPeriodStart({tracker, weekStartsOn}, date) {
+  return tracker.period === 'week' ? getWeekStart(date, weekStartsOn) : date;
+}
+
+export function getPeriodTotal({tracker, entries}, periodStart) {
+  return sumDays(entries, periodStart, PERIOD_DAY_COUNTS[tracker.period]);
+}
+
+/** Without a target, any entry meets the period. */
+export function isTargetMet(tracker, periodTotal) {
+  return periodTotal !== null && periodTotal >= (tracker.target ?? -Infinity);
+}
+
+/** A weekly target says nothing about one day, so there any day that adds to the week is complete. */
+function getDayStatus(tracker, total) {
+  if (total === null) {
+    return 'empty';
+  }
+  const isComplete = isTargetMet(tracker, total) || (tracker.period === 'week' && total > 0);
+  return isComplete ? 'complete' : 'partial';
+}
+
+/**
+ * Returns `{date, total, runningTotal, status}` for the `dayCount` days that end today. `runningTotal` is the total of
+ * the day's period up to that day.
+ */
+export function listRecentDays(history, dayCount) {
+  const {tracker, entries, today} = history;
+  return listDates(addDays(today, 1 - dayCount), dayCount).map(date => {
+    const total = sumDays(entries, date, 1);
+    const periodStart = getPeriodStart(history, date);
+    const runningTotal = sumDays(entries, periodStart, countDaysBetween(periodStart, date) + 1);
+    return {date, total, runningTotal, status: getDayStatus(tracker, total)};
+  });
+}
