@@ -63,8 +63,3 @@ export async function startPushServer() {
   );
   await once(server.listen(PORTS.push, HOST), 'listening');
 }
-
-/** Returns the payloads that were sent to `token`, oldest first, or null if it is not registered. */
-export async function readPushPayloads(token) {
-  return (await fetch(`${getServiceUrl('push')}/${token}`)).json();
-}

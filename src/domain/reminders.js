@@ -1,8 +1,9 @@
 // A reminder with `offsetMinutes` is relative: it follows each occurrence of its event. Any other is absolute: it fires
 // at `fireAt` and then by `repeat`.
-import {addDays, addMinutes, DAY_MS, MINUTE_MS} from '../../functions/shared/dates.js';
+import sortBy from 'lodash-es/sortBy.js';
+import {addDays, addMinutes, DAY_MS, MINUTE_MS, toInstant} from '../../functions/shared/dates.js';
 import {fromWallClock, toWallClock} from '../../functions/shared/timeZones.js';
-import {DEFAULT_REMINDER_TIME} from '../config/reminderOffsets.js';
+import {DEFAULT_REMINDER_TIME, SNOOZE_DURATIONS_MINUTES} from '../config/reminderOffsets.js';
 
 export const REPEAT_VALUES = ['none', 'daily', 'weekly'];
 
@@ -33,4 +34,29 @@ export function getRelativeFireAt(span, offsetMinutes, timeZone) {
 export function getReminderWallClock(reminder, timeZone) {
   const isFloating = reminder.repeat !== 'none' && Boolean(reminder.timeZone);
   return toWallClock(reminder.fireAt, isFloating ? reminder.timeZone : timeZone);
+}
+
+/**
+ * Returns the `{kind, until, minutes?}` choices for snoozing `alarm`, earliest first. `kind` is `duration`, `start` or
+ * `tomorrow`. None ends after the alarm expires.
+ */
+export function listSnoozeOptions({occurrence, expiresAtMs}, {nowMs, timeZone}) {
+  const currentMinute = toInstant(nowMs - (nowMs % MINUTE_MS));
+  const tomorrow = addDays(toWallClock(nowMs, timeZone).date, 1);
+  const options = [
+    ...SNOOZE_DURATIONS_MINUTES.map(minutes => ({
+      kind: 'duration',
+      minutes,
+      until: addMinutes(currentMinute, minutes),
+    })),
+    ...(occurrence && !occurrence.allDay ? [{kind: 'start', until: occurrence.start}] : []),
+    {
+      kind: 'tomorrow',
+      until: fromWallClock({date: tomorrow, time: DEFAULT_REMINDER_TIME}, timeZone),
+    },
+  ];
+  return sortBy(
+    options.filter(({until}) => until > currentMinute && Date.parse(until) < expiresAtMs),
+    'until',
+  );
 }

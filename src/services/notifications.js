@@ -9,6 +9,10 @@ export function recordSignIn(session, {isPinReset = false} = {}) {
   session.queueCall({name: 'recordSignIn', data: {isPinReset}});
 }
 
+export function loadOlderNotifications(session) {
+  return session.loadOlderRecords('notifications', 'userId', session.userId);
+}
+
 /** Removes the signed-out user's scheduled and displayed notifications, badge and push token. It works offline. */
 export async function eraseNotifications(platform) {
   const {localNotifications, pushService} = platform;

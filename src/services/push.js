@@ -1,6 +1,8 @@
-// Registers this phone with the `PushService` of docs/notifications.md.
-import {PUSH_STATUS_KEY} from '../store/notifications.js';
+// The app's side of the `PushService` that docs/notifications.md describes.
+import {applyNotificationStyle} from '../../functions/shared/notifications.js';
+import {PUSH_STATUS_KEY, selectNotificationStyle} from '../store/notifications.js';
 import {selectRecord} from '../store/records.js';
+import {waitForState} from '../store/waitForState.js';
 import {createId} from '../utils/ids.js';
 import {enqueueTask} from '../utils/taskQueue.js';
 import {applyTimeout} from '../utils/timing.js';
@@ -8,6 +10,7 @@ import {applyTimeout} from '../utils/timing.js';
 const INSTALLATION_ID_STORAGE_KEY = 'device/installationId';
 const STALE_TOKEN_STORAGE_KEY = 'device/hasStalePushToken';
 const PUSH_TIMEOUT_MS = 20_000;
+const NOTIFICATION_SYNC_TIMEOUT_MS = 3_000;
 
 async function getInstallationId(storage) {
   const installationId = (await storage.getItem(INSTALLATION_ID_STORAGE_KEY)) ?? createId();
@@ -31,23 +34,22 @@ function saveRegistration(session, fields) {
   }
 }
 
-/** Stores this phone's push token for the user. It rejects while the previous user's token cannot be revoked. */
-export function registerPush(session, platform) {
+/**
+ * Stores this phone's push token for the user, once a previous user's token is revoked. It does not reject: Settings
+ * shows a failure as "push unavailable".
+ */
+export async function registerPush(session, platform) {
   const {deviceInfo, pushService, storage} = platform;
-  return enqueueTask(pushService, async () => {
+  const registration = enqueueTask(pushService, async () => {
     await revokeStaleToken(platform);
     const {status, token} = await applyTimeout(pushService.register(), PUSH_TIMEOUT_MS);
-    session.setLocalValue(PUSH_STATUS_KEY, status);
     if (status === 'success') {
       const installationId = await getInstallationId(storage);
       saveRegistration(session, {installationId, token, ...deviceInfo.getDetails()});
     }
+    return status;
   });
-}
-
-/** Resolves to true while the phone's token still belongs to a user who has signed out. */
-export async function checkHasStaleToken({storage}) {
-  return (await storage.getItem(STALE_TOKEN_STORAGE_KEY)) !== null;
+  session.setLocalValue(PUSH_STATUS_KEY, await registration.catch(() => 'unavailable'));
 }
 
 /** Marks the token as stale and starts revoking it, without waiting for the network. */
@@ -55,5 +57,35 @@ export async function unregisterPush(platform) {
   await platform.storage.setItem(STALE_TOKEN_STORAGE_KEY, 'true');
   enqueueTask(platform.pushService, () => revokeStaleToken(platform)).catch(() => {
     // The mark remains, so the next `registerPush` revokes the token.
+  });
+}
+
+async function checkIsMessageOfCircle({store}, notificationId, circleId) {
+  const selectNotification = state => selectRecord(state, 'notifications', notificationId);
+  await waitForState(store, selectNotification, NOTIFICATION_SYNC_TIMEOUT_MS);
+  const notification = selectNotification(store.getState());
+  return notification?.type === 'message' && notification.circleId === circleId;
+}
+
+/** Displays `payload`, unless it is for a previous user or announces a message of the chat that is on screen. */
+export function displayPush(session, {localNotifications, storage}, {payload, openChatCircleId}) {
+  const {notificationId} = payload;
+  return enqueueTask(localNotifications, async () => {
+    const isSuppressed =
+      (await storage.getItem(STALE_TOKEN_STORAGE_KEY)) ||
+      (openChatCircleId &&
+        (await checkIsMessageOfCircle(session, notificationId, openChatCircleId)));
+    // The server does not know a style that is still in the outbox.
+    const content = applyNotificationStyle(
+      selectNotificationStyle(session.store.getState()),
+      payload,
+    );
+    if (content && !isSuppressed) {
+      await localNotifications.displayNotification({
+        id: notificationId,
+        ...content,
+        data: {notificationId},
+      });
+    }
   });
 }

@@ -1,9 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash-es/orderBy.js';
-import {selectCircles} from './circles.js';
 import {selectLocalValue} from './localValues.js';
 import {selectReadUntilMs} from './readMarkers.js';
-import {selectRecords} from './records.js';
+import {selectRecord, selectRecords} from './records.js';
 import {selectProfile} from './users.js';
 
 export const NOTIFICATIONS_READ_SCOPE = 'notifications';
@@ -13,37 +12,57 @@ export function selectNotificationStyle(state) {
   return selectProfile(state)?.notifStyle;
 }
 
-/** True if `PushService.register` last answered that this phone cannot receive push. */
+/** True if this phone's last push registration did not succeed. */
 export function selectIsPushUnavailable(state) {
   return selectLocalValue(state, PUSH_STATUS_KEY) === 'unavailable';
 }
 
-/** The loaded notifications, newest first, without those of circles that the user has left. */
-export const selectNotifications = createSelector(
-  [state => selectRecords(state, 'notifications'), selectCircles],
-  (notifications, circles) =>
+/** Returns the collection of the record that a notification of `type` is about. */
+function getTargetCollection(type) {
+  switch (type) {
+    case 'signIn':
+    case 'pinReset':
+      return 'users';
+    case 'message':
+    case 'memberJoined':
+      return 'circles';
+    case 'taskAssigned':
+      return 'listItems';
+    default:
+      return 'planRequests';
+  }
+}
+
+/** The profile, circle, task or request that `notification` is about, or null if it is not readable. */
+export function selectNotificationTarget(state, {type, targetId, circleId, userId}) {
+  return selectRecord(state, getTargetCollection(type), targetId ?? circleId ?? userId);
+}
+
+const selectNotificationsStoredAfter = createSelector(
+  [state => selectRecords(state, 'notifications'), (state, timeMs) => timeMs],
+  // A delayed trigger stores a notification long after its `createdAt`.
+  (notifications, timeMs) =>
     orderBy(
-      notifications.filter(({circleId}) => !circleId || circles.some(({id}) => id === circleId)),
+      notifications.filter(({updatedAt}) => updatedAt > timeMs),
       ['createdAt', 'id'],
       'desc',
     ),
 );
 
-/**
- * Returns whether `notification` was stored after `readUntilMs`. That is its `updatedAt`, which a delayed trigger makes
- * later than `createdAt`. Reading a chat also reads the notification of its messages.
- */
-function selectIsNotificationUnread(state, notification, readUntilMs) {
-  const {type, circleId, createdAt, updatedAt} = notification;
-  const isReadInChat = type === 'message' && createdAt <= selectReadUntilMs(state, circleId);
-  return updatedAt > readUntilMs && !isReadInChat;
+/** The loaded notifications whose target is still readable, newest first. Compare shallowly. */
+export function selectNotifications(state, storedAfterMs = 0) {
+  return selectNotificationsStoredAfter(state, storedAfterMs).filter(notification =>
+    selectNotificationTarget(state, notification),
+  );
 }
 
+/** As `selectNotifications`, after `readUntilMs`. Reading a chat also reads the notification of its messages. */
 export function selectUnreadNotifications(
   state,
   readUntilMs = selectReadUntilMs(state, NOTIFICATIONS_READ_SCOPE),
 ) {
-  return selectNotifications(state).filter(notification =>
-    selectIsNotificationUnread(state, notification, readUntilMs),
+  return selectNotifications(state, readUntilMs).filter(
+    ({type, circleId, createdAt}) =>
+      type !== 'message' || createdAt > selectReadUntilMs(state, circleId),
   );
 }

@@ -1,1 +1,3 @@
-export default {};
+import NotificationsScreen from './NotificationsScreen.jsx';
+
+export default {Notifications: NotificationsScreen};

@@ -20,17 +20,14 @@ export function getAlarmTitle({reminder, target, occurrence}) {
   }
 }
 
-/** Returns the `{name, params}` of the route that shows the alarm's target. */
-export function getAlarmRoute({reminder, target, occurrence}) {
+/** Returns the `{name, params}` of the route that shows a reminder's target. */
+export function getTargetRoute({reminder, target}, occurrenceStart) {
   switch (reminder.targetType) {
     case 'task':
       return {name: 'ListDetail', params: {listId: target.listId}};
     case 'tracker':
       return {name: 'TrackerDetail', params: {trackerId: target.id}};
     default:
-      return {
-        name: 'EventDetail',
-        params: {eventId: target.id, occurrenceStart: occurrence?.originalStart},
-      };
+      return {name: 'EventDetail', params: {eventId: target.id, occurrenceStart}};
   }
 }

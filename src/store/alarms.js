@@ -1,0 +1,88 @@
+// Joins reminders to their targets. Each result keeps its identity until a reminder or one of those targets changes, so
+// an unrelated edit computes no alarm.
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import groupBy from 'lodash-es/groupBy.js';
+import max from 'lodash-es/max.js';
+import {toInstant} from '../../functions/shared/dates.js';
+import {listDueAlarms} from '../domain/alarms.js';
+import {isRelativeReminder} from '../domain/reminders.js';
+import {selectRecordGetter, selectRecords, selectRecordsWhere} from './records.js';
+import {findLatestReminder} from './reminders.js';
+
+const STABLE_LIST_OPTIONS = {
+  memoizeOptions: {
+    resultEqualityCheck: (first, second) =>
+      first.length === second.length && first.every((item, index) => item === second[index]),
+  },
+};
+
+const getEntry = weakMapMemoize((reminder, target) => ({reminder, target}));
+
+function joinTargets(reminders, getTarget) {
+  return reminders
+    .map(reminder => getEntry(reminder, getTarget(reminder.targetId)))
+    .filter(({target}) => target);
+}
+
+const selectRemindersOfType = createSelector(
+  [state => selectRecords(state, 'reminders'), (state, targetType) => targetType],
+  (reminders, targetType) => {
+    const duplicateGroups = groupBy(
+      reminders.filter(reminder => reminder.targetType === targetType),
+      reminder => `${reminder.targetId}/${isRelativeReminder(reminder)}`,
+    );
+    return Object.values(duplicateGroups).map(findLatestReminder);
+  },
+);
+
+const selectEventEntries = createSelector(
+  [state => selectRemindersOfType(state, 'event'), state => selectRecordGetter(state, 'events')],
+  joinTargets,
+  STABLE_LIST_OPTIONS,
+);
+
+const selectTaskEntries = createSelector(
+  [
+    state => selectRemindersOfType(state, 'task'),
+    state => selectRecordGetter(state, 'listItems'),
+    state => selectRecordGetter(state, 'lists'),
+  ],
+  (reminders, getItem, getList) =>
+    joinTargets(reminders, getItem).filter(({target}) => !target.done && getList(target.listId)),
+  STABLE_LIST_OPTIONS,
+);
+
+const selectTrackerEntries = createSelector(
+  [
+    state => selectRemindersOfType(state, 'tracker'),
+    state => selectRecordGetter(state, 'trackers'),
+  ],
+  (reminders, getTracker) =>
+    joinTargets(reminders, getTracker).filter(({target}) => !target.archived),
+  STABLE_LIST_OPTIONS,
+);
+
+/** The `{reminder, target}` of each reminder whose target is readable, not done and not archived. */
+export const selectReminderEntries = createSelector(
+  [selectEventEntries, selectTaskEntries, selectTrackerEntries],
+  (...entryLists) => entryLists.flat(),
+);
+
+const selectFiredAlarms = createSelector(
+  [selectReminderEntries, (state, clock) => clock.nowMs, (state, clock) => clock.timeZone],
+  (entries, nowMs, timeZone) => listDueAlarms(entries, {nowMs, timeZone}),
+);
+
+const selectLastLoggedAt = createSelector(
+  [(state, trackerId) => selectRecordsWhere(state, 'trackerEntries', 'trackerId', trackerId)],
+  entries => max(entries.map(({loggedAt}) => loggedAt)) ?? '',
+);
+
+/** The alarms that are due at `clock`, `{nowMs, timeZone}`. Logging a tracker answers its alarm. Compare shallowly. */
+export function selectDueAlarms(state, clock) {
+  return selectFiredAlarms(state, clock).filter(
+    ({reminder, fireAtMs}) =>
+      reminder.targetType !== 'tracker' ||
+      selectLastLoggedAt(state, reminder.targetId) < toInstant(fireAtMs),
+  );
+}
