@@ -21,6 +21,7 @@ import {useDueAlarms} from '../reminders/useDueAlarms.js';
 import NotificationRow from './NotificationRow.jsx';
 import PermissionBanner from './PermissionBanner.jsx';
 import {useNotificationRedirect} from './useNotificationPresses.js';
+import {useNotificationSections} from './useNotificationSections.js';
 
 function renderSectionHeader({section}) {
   return <SectionHeader title={t(`notifications.${section.key}`)} />;

@@ -6,7 +6,7 @@ import {seedRequest} from '../../../dev/factories/requests.js';
 import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {createEmulatorToken} from '../../../dev/emulatorConnection.js';
 import {createFakePushService} from '../../fakes/pushService.js';
-import {openCircle, openTab, pressControl, screen} from '../../helpers/actions.js';
+import {openCircle, openTab, screen} from '../../helpers/actions.js';
 import {
   connectDevPushService,
   launchWithNotifications,
