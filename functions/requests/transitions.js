@@ -6,6 +6,7 @@ import {
   getParticipantIdsByAnswer,
   isRescheduling,
   MIN_PARTICIPANT_COUNT,
+  restoreConfirmedProposal,
 } from '../shared/requests.js';
 
 function excludeId(userIds, excludedId) {
@@ -20,17 +21,6 @@ function omitAnswers(answers, userIds) {
 
 function setLastAction(request, type, userId) {
   return {...request, lastAction: {type, userId}};
-}
-
-function restoreConfirmedProposal(request) {
-  const confirmations = Object.fromEntries(request.attendeeIds.map(userId => [userId, 'confirm']));
-  return {
-    ...request,
-    state: 'confirmed',
-    currentProposalId: request.confirmedProposalId,
-    currentProposal: request.confirmedProposal,
-    answers: {...request.answers, ...confirmations},
-  };
 }
 
 /** Ends the current proposal with `outcome`, which is `declined` or `expired`. A confirmed plan keeps its time. */

@@ -57,3 +57,15 @@ export function canConfirmPartially(request) {
     getParticipantIdsByAnswer(request, 'confirm').length >= MIN_PARTICIPANT_COUNT
   );
 }
+
+/** Returns `request` back at its `confirmedProposal`, as after a new time that was declined or has expired. */
+export function restoreConfirmedProposal(request) {
+  const confirmations = Object.fromEntries(request.attendeeIds.map(userId => [userId, 'confirm']));
+  return {
+    ...request,
+    state: 'confirmed',
+    currentProposalId: request.confirmedProposalId,
+    currentProposal: request.confirmedProposal,
+    answers: {...request.answers, ...confirmations},
+  };
+}

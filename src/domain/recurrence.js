@@ -1,10 +1,16 @@
 // An occurrence is an event's fields with one occurrence's `start`, `end` and overrides, plus `originalStart`, the
 // start that the series gives it and the key of its exception.
 import sortBy from 'lodash-es/sortBy.js';
-import {addDays, DAY_MS, toUtcDate} from '../../functions/shared/dates.js';
+import {addDays, DAY_MS, isValidDate, toUtcDate} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 import {listRuleDates} from './recurrenceRules.js';
-import {getDateOfStart, getOccurrenceBounds, getStartOnDate, readSeries} from './series.js';
+import {
+  getDateOfStart,
+  getOccurrenceBounds,
+  getStartOnDate,
+  isRepeating,
+  readSeries,
+} from './series.js';
 import {getSpanInstants} from './timeSpans.js';
 
 /** Bounds the occurrences of one series that can overlap a date, however long each one is. */
@@ -13,7 +19,8 @@ const MAX_LOOKBACK_MS = 366 * DAY_MS;
 /** The lengths of the ranges in which `findNextOccurrence` looks. The last one reaches the next 29 February. */
 const SEARCH_DAY_COUNTS = [31, 366, 8 * 366];
 
-function isOverlapping({start, end}, bounds) {
+/** Both arguments have a `start` and an exclusive `end`, all of them dates or all of them instants. */
+export function isOverlapping({start, end}, bounds) {
   return start < bounds.end && (end > bounds.start || start === bounds.start);
 }
 
@@ -81,7 +88,8 @@ export function sortSpans(spans, timeZone) {
   ]);
 }
 
-function isRuleStart(event, start) {
+/** Returns whether the rule of `event` gives an occurrence at `start`. */
+export function isRuleStart(event, start) {
   const {rule} = readSeries(event);
   if (!rule || start.length !== event.start.length) {
     return false;
@@ -109,6 +117,44 @@ export function findNextOccurrence(event, date, timeZone) {
     }
   }
   return null;
+}
+
+/**
+ * Returns the occurrence that a link to `originalStart` means after `event` may have moved: that one, or else the next
+ * from its date. Returns null if it was cancelled or the series now ends before it.
+ */
+export function findClosestOccurrence(event, originalStart) {
+  const series = readSeries(event);
+  if (!series || series.exceptions[originalStart]?.cancelled) {
+    return null;
+  }
+  if (!isRepeating(event)) {
+    return findOccurrence(event, event.start);
+  }
+  const date = isValidDate(originalStart)
+    ? originalStart
+    : toWallClock(originalStart, series.timeZone).date;
+  return findOccurrence(event, originalStart) ?? findNextOccurrence(event, date, series.timeZone);
+}
+
+/** Returns false for a series that ends and whose every occurrence is cancelled. */
+export function hasOccurrences(event) {
+  const {rule, exceptions} = readSeries(event);
+  const isLive = start => !exceptions[start]?.cancelled;
+  if (listStoredStarts(event).some(isLive)) {
+    return true;
+  }
+  if (!rule) {
+    return false;
+  }
+  // Listing every date comes last, because the end can be decades away.
+  return (
+    !rule.lastDate ||
+    Boolean(findNextOccurrence(event, rule.startDate, 'UTC')) ||
+    listRuleDates(rule, rule.startDate, rule.lastDate).some(date =>
+      isLive(getStartOnDate(event, date)),
+    )
+  );
 }
 
 /** Returns whether `occurrence` blocks its time. Without `isFree`, an all-day event is free and a timed one busy. */

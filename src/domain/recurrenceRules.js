@@ -11,12 +11,17 @@ import {
   getMonthStart,
   getWeekday,
   getWeekStart,
+  isValidDate,
 } from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 
 /** The BYDAY code of each weekday, from Sunday. */
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const MAX_INTERVAL = 999;
+
+// Dates compare as text, so arithmetic on one must not leave the four-digit years.
+export const MIN_YEAR = '1000';
+export const MAX_YEAR = '5000';
 
 const PERIOD_DAYS = {DAILY: 1, WEEKLY: 7};
 const PERIOD_MONTHS = {MONTHLY: 1, YEARLY: 12};
@@ -74,7 +79,7 @@ function iterateDates(recurData, firstDate, lastDate) {
   const iterator = new ICAL.Recur(recurData).iterator(ICAL.Time.fromDateString(firstDate));
   const dates = [];
   let date = iterator.next().toString();
-  while (date >= firstDate && date <= lastDate) {
+  while (date <= lastDate) {
     dates.push(date);
     date = iterator.next().toString();
   }
@@ -160,7 +165,7 @@ export function listRuleDates(rule, firstDate, lastDate) {
 
 /** Returns the date of occurrence number `count`, of which the start is the first, or null if it is out of reach. */
 function findCountedDate(rule, count) {
-  const horizon = `${Math.min(getYear(rule.startDate) + MAX_COUNTED_YEARS, 9998)}-12-31`;
+  const horizon = `${getYear(rule.startDate) + MAX_COUNTED_YEARS}-12-31`;
   const maxIndex = Math.min(getPeriodIndex(rule, horizon), MAX_COUNTED_PERIODS);
   const dates = [rule.startDate];
   let index = 0;
@@ -246,5 +251,6 @@ export function parseRule(rrule, {date, time}, timeZone) {
     startDate: date,
   };
   const countedDate = recur.count && findCountedDate(rule, recur.count);
-  return {...rule, lastDate: [untilDate, countedDate].filter(Boolean).sort()[0] ?? null};
+  const lastDates = [untilDate, countedDate].filter(end => isValidDate(end) && end < MAX_YEAR);
+  return {...rule, lastDate: lastDates.sort()[0] ?? null};
 }

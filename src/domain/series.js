@@ -3,7 +3,7 @@
 import pickBy from 'lodash-es/pickBy.js';
 import {isValidDate, isValidInstant, toInstant, toUtcDate} from '../../functions/shared/dates.js';
 import {fromWallClock, isValidTimeZone, toWallClock} from '../../functions/shared/timeZones.js';
-import {parseRule} from './recurrenceRules.js';
+import {MAX_YEAR, MIN_YEAR, parseRule} from './recurrenceRules.js';
 
 /** The `lastEnd` of a series without an end. */
 export const ENDLESS_LAST_END = '9999-12-31';
@@ -23,13 +23,13 @@ export function isRepeating(event) {
   return Boolean(event.rrule) || event.rdates?.length > 0;
 }
 
-function isValidBound(value, allDay) {
-  // Dates compare as text, so arithmetic on a bound must not leave the four-digit years.
-  const hasUsableYear = typeof value === 'string' && value >= '1000' && value < '5000';
+/** Returns whether `value` is a date, if `allDay`, or else an instant, in a year that the calendar can show. */
+export function isValidBound(value, allDay) {
+  const hasUsableYear = typeof value === 'string' && value >= MIN_YEAR && value < MAX_YEAR;
   return hasUsableYear && (allDay ? isValidDate(value) : isValidInstant(value));
 }
 
-function isValidSpan({start, end, allDay}) {
+export function isValidSpan({start, end, allDay}) {
   return isValidBound(start, allDay) && isValidBound(end, allDay) && end >= start;
 }
 
@@ -113,7 +113,7 @@ export function getDateOfStart(event, start) {
 /** Returns the `lastEnd` to store with `event`: no occurrence, moved ones included, ends after it. */
 export function computeLastEnd(event) {
   const {rule, rdates, exceptions} = readSeries(event);
-  if (rule && !isValidBound(rule.lastDate, true)) {
+  if (rule && !rule.lastDate) {
     return ENDLESS_LAST_END;
   }
   const starts = rule ? [...rdates, getStartOnDate(event, rule.lastDate)] : rdates;

@@ -9,6 +9,7 @@ const DATE_STYLES = {
   weekday: {weekday: 'long'},
   month: {month: 'long'},
   monthYear: {month: 'long', year: 'numeric'},
+  monthYearShort: {month: 'short', year: 'numeric'},
   dayMonth: {day: 'numeric', month: 'short'},
   dayMonthLong: {day: 'numeric', month: 'long'},
   dayMonthYear: {day: 'numeric', month: 'long', year: 'numeric'},

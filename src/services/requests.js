@@ -1,4 +1,4 @@
-import {getParticipantIdsByAnswer} from '../../functions/shared/requests.js';
+import {getParticipantIdsByAnswer, getPlanEventId} from '../../functions/shared/requests.js';
 import {createId} from '../utils/ids.js';
 
 /** Queues the callable `name` for `request`, and shows `expectedFields` on it until the server answers. */
@@ -99,8 +99,29 @@ export function proposeNewTime(session, request, proposal) {
   });
 }
 
+function buildPlanEventDeletion({userId}, request) {
+  return {collection: 'events', id: getPlanEventId(request.id, userId), type: 'delete'};
+}
+
+/** Cancels an open request, or a confirmed plan for all its attendees. */
 export function cancelRequest(session, request) {
-  queueRequestCall(session, request, {name: 'cancelRequest', expectedFields: {state: 'cancelled'}});
+  queueRequestCall(session, request, {
+    name: 'cancelRequest',
+    expectedFields: {state: 'cancelled'},
+    otherChanges: [buildPlanEventDeletion(session, request)],
+  });
+}
+
+/** Takes the user off a confirmed plan. It needs only the `id`, `circleId` and `attendeeIds` of `request`. */
+export function withdrawFromPlan(session, request) {
+  queueRequestCall(session, request, {
+    name: 'withdrawFromPlan',
+    expectedFields: {
+      attendeeIds: request.attendeeIds.filter(userId => userId !== session.userId),
+      [`answers/${session.userId}`]: 'decline',
+    },
+    otherChanges: [buildPlanEventDeletion(session, request)],
+  });
 }
 
 export function confirmPartialRequest(session, request) {
@@ -109,6 +130,7 @@ export function confirmPartialRequest(session, request) {
     data: {proposalId: request.currentProposalId},
     expectedFields: {
       state: 'confirmed',
+      confirmedProposalId: request.currentProposalId,
       attendeeIds: getParticipantIdsByAnswer(request, 'confirm'),
     },
   });

@@ -2,10 +2,13 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import keyBy from 'lodash-es/keyBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import uniqBy from 'lodash-es/uniqBy.js';
-import {addDays, addMonths, getMonthStart} from '../../functions/shared/dates.js';
-import {expandOccurrences} from '../domain/recurrence.js';
+import {addDays, addMonths, countDaysBetween, getMonthStart} from '../../functions/shared/dates.js';
+import {expandOccurrences, isBusy, isOverlapping} from '../domain/recurrence.js';
+import {isValidSpan} from '../domain/series.js';
+import {getSpanDates, getSpanInstants} from '../domain/timeSpans.js';
 import {ANY_MONTH} from './recordIndexes.js';
 import {selectRecords, selectRecordsWhere} from './records.js';
+import {selectIsSourceLoaded} from './syncStatus.js';
 import {selectUserId} from './users.js';
 
 /** Returns the `month` index values of a date range. They are UTC months, so the range is a day wider at each end. */
@@ -63,3 +66,32 @@ export const selectOccurrences = createSelector(
     );
   },
 );
+
+/** A proposal can be of any length, and only this many of its days are checked for a clash. */
+const MAX_CONFLICT_DAYS = 366;
+
+/**
+ * The user's own busy occurrences that overlap the current proposal of `request`, apart from that plan itself. It is
+ * null while that is unknown, as before the user's events have loaded. The result is not memoised.
+ */
+export function selectConflicts(state, request, timeZone) {
+  const proposal = request.currentProposal;
+  const userId = selectUserId(state);
+  if (!selectIsSourceLoaded(state, 'events', 'ownerId', userId) || !isValidSpan(proposal)) {
+    return null;
+  }
+  const {firstDate, lastDate} = getSpanDates(proposal, timeZone);
+  const dayCount = Math.min(countDaysBetween(firstDate, lastDate) + 1, MAX_CONFLICT_DAYS);
+  const bounds = getSpanInstants(proposal, timeZone);
+  return selectOccurrences(state, firstDate, addDays(firstDate, dayCount), timeZone).filter(
+    occurrence =>
+      occurrence.ownerId === userId &&
+      occurrence.sourceRequestId !== request.id &&
+      isBusy(occurrence) &&
+      isOverlapping(getSpanInstants(occurrence, timeZone), bounds),
+  );
+}
+
+export function selectHasOwnEvents(state) {
+  return selectRecords(state, 'events').some(({ownerId}) => ownerId === selectUserId(state));
+}

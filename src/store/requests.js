@@ -1,8 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash-es/orderBy.js';
-import {getAnswer, getParticipantIds, getRequestState} from '../../functions/shared/requests.js';
+import {
+  getAnswer,
+  getParticipantIds,
+  getRequestState,
+  restoreConfirmedProposal,
+} from '../../functions/shared/requests.js';
 import {getSpanInstants} from '../domain/timeSpans.js';
-import {selectRecordsWhere} from './records.js';
+import {selectRecord, selectRecordsWhere} from './records.js';
 import {selectUserId} from './users.js';
 
 export function canAnswerRequest(request, userId, nowMs) {
@@ -62,3 +67,38 @@ export const selectProposals = createSelector(
   [(state, requestId) => selectRecordsWhere(state, 'proposals', 'requestId', requestId)],
   proposals => orderBy(proposals, 'createdAt', 'desc'),
 );
+
+/** The time and place that the attendees of `request` agreed on, or null. */
+export function selectConfirmedProposal(state, request) {
+  return selectRecord(state, 'proposals', request?.confirmedProposalId);
+}
+
+function selectStoredRequest(state, requestId) {
+  return selectRecord(state, 'planRequests', requestId);
+}
+
+/**
+ * `selectRequest(state, requestId, nowMs)` is the request, or null. If a new time for a confirmed plan has expired and
+ * the server has not stored that yet, the result is already back at the confirmed time.
+ */
+export const selectRequest = createSelector(
+  [
+    selectStoredRequest,
+    (state, requestId) => selectConfirmedProposal(state, selectStoredRequest(state, requestId)),
+    (state, requestId, nowMs) => nowMs,
+  ],
+  (request, confirmedProposal, nowMs) => {
+    if (!confirmedProposal || getRequestState(request, nowMs) === request.state) {
+      return request;
+    }
+    return restoreConfirmedProposal({...request, confirmedProposal});
+  },
+);
+
+/** The open requests that may still become plans of the user's. The result is not memoised. */
+export function selectTentativeRequests(state, nowMs) {
+  const userId = selectUserId(state);
+  return selectRecordsWhere(state, 'planRequests', 'state', 'open').filter(
+    request => canAnswerRequest(request, userId, nowMs) && getAnswer(request, userId) !== 'decline',
+  );
+}

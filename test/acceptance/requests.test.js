@@ -1,16 +1,11 @@
-import {seedCircle} from '../../dev/factories/circles.js';
 import {readDocument} from '../../dev/factories/documents.js';
 import {seedRequest} from '../../dev/factories/requests.js';
-import {seedUsers} from '../../dev/factories/users.js';
 import {pickDateTime, pressControl, waitFor} from '../helpers/actions.js';
+import {openCalendarDate} from '../helpers/calendar.js';
 import {launchApp} from '../helpers/device.jsx';
+import {seedParticipants} from '../helpers/requests.js';
 
-async function seedParticipants() {
-  const [creator, ...invitees] = await seedUsers('Tom', 'Maya', 'Jonas');
-  return {creator, invitees, circle: await seedCircle({owner: creator, members: invitees})};
-}
-
-test('check 5: when both invitees confirm, the plan appears once on each Home', async () => {
+test('check 5: when both invitees confirm, the plan appears once on each Home and calendar', async () => {
   const participants = await seedParticipants();
   const request = await seedRequest({...participants, title: 'Board games'});
   const devices = [
@@ -26,6 +21,10 @@ test('check 5: when both invitees confirm, the plan appears once on each Home', 
     await view.findByText('Next 7 days');
     await waitFor(() => expect(view.queryByText('Waiting for your answer')).toBeNull());
     expect(view.getAllByText('Board games')).toHaveLength(1);
+    await openCalendarDate(request.currentProposal.start.slice(0, 10), {view});
+    expect(await view.findAllByRole('button', {name: /^Board games, .*Cabin crew$/})).toHaveLength(
+      1,
+    );
   }
   expect(await readDocument(`planRequests/${request.id}`)).toMatchObject({state: 'confirmed'});
 });

@@ -1,5 +1,6 @@
 import {seedCircle} from '../../factories/circles.js';
-import {seedRequest} from '../../factories/requests.js';
+import {seedEvent} from '../../factories/events.js';
+import {seedConfirmedPlan, seedRequest} from '../../factories/requests.js';
 import {seedUsers} from '../../factories/users.js';
 import {seedDemoBase} from '../../seed/index.js';
 import {seedDemoRequests} from '../../seed/requests.js';
@@ -80,4 +81,30 @@ export async function captureLongestContent({openPhone}) {
   await phone.captureScreen('longest-card');
   await phone.pressControl(/^Dress rehearsal/);
   await phone.captureScreen('longest-detail');
+}
+
+export async function captureRescheduling({openPhone}) {
+  const {maya, jonas, priya, friends, createSpan} = await seedDemoBase();
+  await seedConfirmedPlan({
+    circle: friends,
+    creator: jonas,
+    invitees: [maya, priya],
+    title: 'Climbing',
+    proposal: {...createSpan(3, '17:00', 90), place: 'The Depot'},
+  });
+  await seedEvent({owner: maya, title: 'Choir', ...createSpan(3, '19:30', 60)});
+  const creatorPhone = await openPhone({user: jonas});
+  await creatorPhone.pressControl(/^Climbing/);
+  await creatorPhone.pressControl('Request and history');
+  await creatorPhone.captureScreen('confirmed');
+  await creatorPhone.pressControl('Propose a new time');
+  await creatorPhone.pickDateTime(/^Start time/, '19:00');
+  await creatorPhone.captureScreen('new-time-form');
+  await creatorPhone.pressControl('Send proposal');
+
+  const phone = await openPhone({user: maya});
+  await phone.waitForText(/^Clashes with/);
+  await phone.captureScreen('new-time-card');
+  await phone.pressControl(/^Climbing/);
+  await phone.captureScreen('new-time-detail');
 }

@@ -1,14 +1,51 @@
 import {StyleSheet, View} from 'react-native';
+import ChevronDownIcon from 'react-native-heroicons/outline/esm/ChevronDownIcon.js';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import LinePattern from '../../assets/LinePattern.jsx';
 import {useColors} from '../../context/appearance.jsx';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
-import LinePattern from '../../assets/LinePattern.jsx';
+import Icon from './Icon.jsx';
 import Text from './Text.jsx';
+import Touchable from './Touchable.jsx';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
 
-/** The navy header. `leading` and `actions` are buttons beside the title; `children` go below it. */
-export default function Header({title, subtitle, leading, actions, children}) {
+function Title({text, hint, onPress}) {
+  const heading = (
+    <Text
+      role="heading"
+      variant="title"
+      color="onHeader"
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      style={styles.title}>
+      {text}
+    </Text>
+  );
+  if (!onPress) {
+    return heading;
+  }
+  return (
+    <Touchable accessibilityHint={hint} style={styles.titleButton} onPress={onPress}>
+      {heading}
+      <Icon icon={ChevronDownIcon} size={16} color="onHeaderMuted" strokeWidth={2.4} />
+    </Touchable>
+  );
+}
+
+/**
+ * The navy header. `leading` and `actions` are buttons beside the title; `children` go below it. `onTitlePress` makes
+ * the title a button, which `titleHint` explains to screen readers.
+ */
+export default function Header({
+  title,
+  titleHint,
+  onTitlePress,
+  subtitle,
+  leading,
+  actions,
+  children,
+}) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
@@ -21,16 +58,7 @@ export default function Header({title, subtitle, leading, actions, children}) {
       <View style={styles.bar}>
         {leading}
         <View style={styles.titles}>
-          {Boolean(title) && (
-            <Text
-              role="heading"
-              variant="title"
-              color="onHeader"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-              {title}
-            </Text>
-          )}
+          {Boolean(title) && <Title text={title} hint={titleHint} onPress={onTitlePress} />}
           {Boolean(subtitle) && (
             <Text
               variant="caption"
@@ -58,5 +86,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   bar: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flexShrink: 1},
+  titleButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+  },
   titles: {flex: 1, paddingLeft: spacing.xs},
 });

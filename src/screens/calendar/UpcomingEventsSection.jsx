@@ -1,57 +1,95 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import CalendarDaysIcon from 'react-native-heroicons/outline/esm/CalendarDaysIcon.js';
 import {useSelector} from 'react-redux';
 import {addDays} from '../../../functions/shared/dates.js';
-import VisibilityChip from '../../components/VisibilityChip.jsx';
 import Button from '../../components/ui/Button.jsx';
 import DateBlock from '../../components/ui/DateBlock.jsx';
 import PromptCard from '../../components/ui/PromptCard.jsx';
-import Row from '../../components/ui/Row.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import {useDateFormatter, useRegion} from '../../context/clock.jsx';
-import {getSpanDates} from '../../domain/timeSpans.js';
+import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
-import {selectOccurrences} from '../../store/events.js';
+import {selectHasOwnEvents} from '../../store/events.js';
 import {selectIsLoading} from '../../store/syncStatus.js';
+import MemberAvatars from '../requests/MemberAvatars.jsx';
+import EntryRow from './EntryRow.jsx';
+import {useEventEntries} from './useCalendarEntries.js';
+
+const DAY_COUNT = 7;
+const MAX_ROW_COUNT = 12;
+
+function EmptyWeekPrompt() {
+  const navigation = useNavigation();
+  const hasEvents = useSelector(selectHasOwnEvents);
+  return (
+    <PromptCard
+      icon={CalendarDaysIcon}
+      color="violet"
+      title={t('calendar.emptyTitle')}
+      message={t('calendar.emptyMessage')}>
+      <Button
+        label={t(hasEvents ? 'calendar.addEvent' : 'calendar.createFirst')}
+        onPress={() => navigation.navigate('EventForm')}
+      />
+    </PromptCard>
+  );
+}
+
+/** `date` is set on the first row of each day. */
+function UpcomingRow({entry, date}) {
+  const {formatSpan, formatTime} = useDateFormatter();
+  const request = useRecord('planRequests', entry.sourceRequestId);
+  const startText = entry.allDay ? t('dates.allDay') : formatTime(entry.start);
+  return (
+    <EntryRow
+      entry={entry}
+      timeText={entry.firstDate === entry.lastDate ? startText : formatSpan(entry)}
+      leading={<DateBlock date={date} />}
+      trailing={
+        request && <MemberAvatars circleId={request.circleId} userIds={request.attendeeIds} />
+      }
+    />
+  );
+}
 
 export default function UpcomingEventsSection() {
   const navigation = useNavigation();
-  const {timeZone, today} = useRegion();
-  const {formatTimeRange} = useDateFormatter();
-  const events = useSelector(state => selectOccurrences(state, today, addDays(today, 7), timeZone));
+  const {today} = useRegion();
+  const entries = useEventEntries(today, addDays(today, DAY_COUNT));
   const isLoading = useSelector(state => selectIsLoading(state, 'events'));
+  const [isExpanded, setIsExpanded] = useState(false);
 
-  if (events.length === 0) {
-    return isLoading ? (
-      <Skeleton />
-    ) : (
-      <PromptCard
-        icon={CalendarDaysIcon}
-        color="violet"
-        title={t('calendar.emptyTitle')}
-        message={t('calendar.emptyMessage')}>
-        <Button
-          label={t('calendar.createFirst')}
-          onPress={() => navigation.navigate('EventForm')}
-        />
-      </PromptCard>
-    );
+  if (entries.length === 0) {
+    return isLoading ? <Skeleton /> : <EmptyWeekPrompt />;
   }
+  const shownEntries = isExpanded ? entries : entries.slice(0, MAX_ROW_COUNT);
+  const hiddenCount = entries.length - shownEntries.length;
+  const dates = shownEntries.map(({firstDate}) => (firstDate < today ? today : firstDate));
   return (
     <>
-      <SectionHeader title={t('calendar.nextDays')} />
+      <SectionHeader
+        title={t('calendar.nextDays')}
+        detail={t('calendar.title')}
+        onDetailPress={() => navigation.navigate('Calendar')}
+      />
       <RowGroup>
-        {events.map(event => (
-          <Row
-            key={event.id + event.originalStart}
-            leading={<DateBlock date={getSpanDates(event, timeZone).firstDate} />}
-            title={event.title}
-            subtitle={formatTimeRange(event)}
-            trailing={<VisibilityChip circleId={event.circleId} />}
+        {shownEntries.map((entry, index) => (
+          <UpcomingRow
+            key={entry.key}
+            entry={entry}
+            date={dates[index] === dates[index - 1] ? null : dates[index]}
           />
         ))}
+        {hiddenCount > 0 && (
+          <Button
+            variant="plain"
+            label={t('calendar.showMore', {count: hiddenCount})}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -1,3 +1,4 @@
+import EventDetailScreen from './EventDetailScreen.jsx';
 import EventFormScreen from './EventFormScreen.jsx';
 
-export default {EventForm: EventFormScreen};
+export default {EventDetail: EventDetailScreen, EventForm: EventFormScreen};

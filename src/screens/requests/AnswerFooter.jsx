@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {getAnswer} from '../../../functions/shared/requests.js';
 import Button from '../../components/ui/Button.jsx';
@@ -6,6 +7,7 @@ import Footer from '../../components/ui/Footer.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {t} from '../../locales/i18n.js';
 import {selectUserId} from '../../store/users.js';
+import ConflictStatus from './ConflictStatus.jsx';
 import {useAnswerActions} from './useAnswerActions.jsx';
 
 /** The answers that a participant can still give to the open `request`. */
@@ -28,6 +30,7 @@ export default function AnswerFooter({request}) {
           {t(`requests.ownAnswer.${answer}`)}
         </Text>
       )}
+      {answer !== 'confirm' && <ConflictStatus request={request} style={styles.status} />}
       {answer !== 'confirm' && <Button label={t('requests.confirm')} onPress={handleConfirm} />}
       <ButtonRow>
         <Button
@@ -48,3 +51,7 @@ export default function AnswerFooter({request}) {
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {justifyContent: 'center'},
+});

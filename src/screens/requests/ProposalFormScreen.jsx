@@ -1,13 +1,16 @@
+import pick from 'lodash-es/pick.js';
 import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
-import UnavailableScreen from '../../components/UnavailableScreen.jsx';
+import {useSelector} from 'react-redux';
+import {proposalFields} from '../../../functions/shared/requests.js';
 import FormScreen from '../../components/form/FormScreen.jsx';
 import Banner from '../../components/ui/Banner.jsx';
-import {useDateFormatter, useRegion} from '../../context/clock.jsx';
+import UnavailableScreen from '../../components/UnavailableScreen.jsx';
+import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {useEditorForm} from '../../hooks/useForm.js';
-import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
-import {sendCounterProposal} from '../../services/requests.js';
+import {proposeNewTime, sendCounterProposal} from '../../services/requests.js';
+import {selectConfirmedProposal, selectRequest} from '../../store/requests.js';
 import {createReplacementSchema} from './formSchemas.js';
 import ProposalFields from './ProposalFields.jsx';
 
@@ -15,26 +18,44 @@ function ProposalForm({navigation, request}) {
   const session = useSession();
   const {timeZone} = useRegion();
   const {formatSpan} = useDateFormatter();
-  const {authorId, ...currentProposal} = request.currentProposal;
+  const currentProposal = pick(request.currentProposal, Object.keys(proposalFields));
+  const isPlan = Boolean(request.confirmedProposalId);
+  const confirmedProposal = useSelector(state => selectConfirmedProposal(state, request));
+
+  function showRequestDetail() {
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute.name === 'RequestDetail' && previousRoute.params.requestId === request.id) {
+      navigation.goBack();
+    } else {
+      navigation.replace('RequestDetail', {requestId: request.id});
+    }
+  }
 
   const form = useEditorForm({
     schema: createReplacementSchema(currentProposal),
-    initialValues: {...currentProposal, timeZone, note: ''},
+    // A plan's note is also its events' note, which an empty one would erase.
+    initialValues: {...currentProposal, timeZone, note: isPlan ? currentProposal.note : ''},
     onSubmit(proposal) {
-      sendCounterProposal(session, request, proposal);
-      navigation.popTo('RequestDetail', {requestId: request.id});
+      if (request.state === 'confirmed') {
+        proposeNewTime(session, request, proposal);
+      } else {
+        sendCounterProposal(session, request, proposal);
+      }
+      showRequestDetail();
     },
   });
 
   return (
     <FormScreen
       form={form}
-      title={t('requests.counterTitle')}
+      title={t(isPlan ? 'requests.reschedule.title' : 'requests.counterTitle')}
       subtitle={request.title}
-      submitLabel={t('requests.counterSend')}>
+      submitLabel={t(isPlan ? 'requests.reschedule.send' : 'requests.counterSend')}>
       <Banner
         icon={ArrowPathIcon}
-        message={t('requests.counterHint', {time: formatSpan(currentProposal)})}
+        message={t(isPlan ? 'requests.reschedule.hint' : 'requests.counterHint', {
+          time: formatSpan(confirmedProposal ?? currentProposal),
+        })}
       />
       <ProposalFields notePlaceholder={t('requests.counterNotePlaceholder')} />
     </FormScreen>
@@ -42,7 +63,8 @@ function ProposalForm({navigation, request}) {
 }
 
 export default function ProposalFormScreen({navigation, route}) {
-  const request = useRecord('planRequests', route.params.requestId);
+  const nowMs = useNowMs();
+  const request = useSelector(state => selectRequest(state, route.params.requestId, nowMs));
   return request ? (
     <ProposalForm navigation={navigation} request={request} />
   ) : (

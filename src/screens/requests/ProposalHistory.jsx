@@ -12,7 +12,7 @@ import {t} from '../../locales/i18n.js';
 import {selectProposals} from '../../store/requests.js';
 import {spacing} from '../../theme.js';
 
-function ProposalRow({proposal, isFirst, isCurrent}) {
+function ProposalRow({proposal, isFirst, isCurrent, isAgreed}) {
   const {timeZone} = useRegion();
   const {formatRelativeDate, formatSpan} = useDateFormatter();
   const {getLabel, getName} = useMemberNames(proposal.circleId);
@@ -27,15 +27,21 @@ function ProposalRow({proposal, isFirst, isCurrent}) {
               name: getLabel(proposal.authorId),
             })}
           </Text>
-          {isCurrent ? (
-            <Chip label={t('requests.current')} color="teal" />
+          {isCurrent || isAgreed ? (
+            <Chip
+              label={t(isAgreed ? 'requests.agreed' : 'requests.current')}
+              color={isAgreed ? 'success' : 'teal'}
+            />
           ) : (
             <Text variant="caption" color="textMuted">
               {formatRelativeDate(toWallClock(proposal.createdAt, timeZone).date, 'dayMonth')}
             </Text>
           )}
         </View>
-        <Text variant="caption" color="textMuted" style={!isCurrent && styles.replaced}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          style={!isCurrent && !isAgreed && styles.replaced}>
           {[formatSpan(proposal), proposal.place].filter(Boolean).join(' · ')}
         </Text>
         {Boolean(proposal.note) && (
@@ -66,6 +72,7 @@ export default function ProposalHistory({request}) {
             proposal={proposal}
             isFirst={proposal === proposals.at(-1)}
             isCurrent={proposal.id === request.currentProposalId}
+            isAgreed={proposal.id === request.confirmedProposalId && request.state !== 'cancelled'}
           />
         ))}
       </RowGroup>

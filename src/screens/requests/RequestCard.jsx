@@ -1,32 +1,40 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
 import {useSelector} from 'react-redux';
-import UnsentStatus from '../../components/UnsentStatus.jsx';
-import VisibilityChip from '../../components/VisibilityChip.jsx';
+import {isRescheduling} from '../../../functions/shared/requests.js';
 import Avatar from '../../components/ui/Avatar.jsx';
 import Button from '../../components/ui/Button.jsx';
 import ButtonRow from '../../components/ui/ButtonRow.jsx';
 import Card from '../../components/ui/Card.jsx';
+import InlineMessage from '../../components/ui/InlineMessage.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
+import UnsentStatus from '../../components/UnsentStatus.jsx';
+import VisibilityChip from '../../components/VisibilityChip.jsx';
 import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {t} from '../../locales/i18n.js';
-import {isAwaitingAnswer} from '../../store/requests.js';
+import {isAwaitingAnswer, selectConfirmedProposal, selectRequest} from '../../store/requests.js';
 import {selectUserId} from '../../store/users.js';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme.js';
+import ConflictStatus from './ConflictStatus.jsx';
 import RequestProgress from './RequestProgress.jsx';
 import {useAnswerActions} from './useAnswerActions.jsx';
 
 /** A request that can be answered in place. `showsCircle` adds the circle's chip, for lists across circles. */
-export default function RequestCard({request, showsCircle}) {
+export default function RequestCard({request: storedRequest, showsCircle}) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
+  const request =
+    useSelector(state => selectRequest(state, storedRequest.id, nowMs)) ?? storedRequest;
   const userId = useSelector(selectUserId);
+  const confirmedProposal = useSelector(state => selectConfirmedProposal(state, request));
   const {formatSpan} = useDateFormatter();
   const {getName} = useMemberNames(request.circleId);
   const {handleConfirm, handleCounter, handleDecline} = useAnswerActions(request);
   const proposal = request.currentProposal;
+  const isUnanswered = isAwaitingAnswer(request, userId, nowMs);
 
   return (
     <Card>
@@ -46,7 +54,13 @@ export default function RequestCard({request, showsCircle}) {
           </Text>
         </View>
       </Touchable>
-      {isAwaitingAnswer(request, userId, nowMs) ? (
+      {isRescheduling(request) && confirmedProposal && (
+        <InlineMessage icon={ArrowPathIcon}>
+          {t('requests.reschedule.summary', {time: formatSpan(confirmedProposal)})}
+        </InlineMessage>
+      )}
+      {isUnanswered && <ConflictStatus request={request} />}
+      {isUnanswered ? (
         <ButtonRow>
           <Button isCompact label={t('requests.confirm')} onPress={handleConfirm} />
           <Button

@@ -1,15 +1,17 @@
-import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
-import InformationCircleIcon from 'react-native-heroicons/outline/esm/InformationCircleIcon.js';
-import {canConfirmPartially, getRequestState} from '../../../functions/shared/requests.js';
-import MapLinkRow, {hasLocation} from '../../components/MapLinkRow.jsx';
+import {useSelector} from 'react-redux';
+import {
+  canConfirmPartially,
+  getPlanEventId,
+  getRequestState,
+} from '../../../functions/shared/requests.js';
 import DetailHeader from '../../components/DetailHeader.jsx';
-import UnavailableScreen from '../../components/UnavailableScreen.jsx';
-import UnsentStatus from '../../components/UnsentStatus.jsx';
-import Banner from '../../components/ui/Banner.jsx';
+import MapLinkRow, {hasLocation} from '../../components/MapLinkRow.jsx';
 import Button from '../../components/ui/Button.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import ScrollContent from '../../components/ui/ScrollContent.jsx';
+import UnavailableScreen from '../../components/UnavailableScreen.jsx';
+import UnsentStatus from '../../components/UnsentStatus.jsx';
 import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
@@ -17,19 +19,23 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {cancelRequest} from '../../services/requests.js';
-import {canAnswerRequest} from '../../store/requests.js';
+import {canAnswerRequest, selectRequest} from '../../store/requests.js';
+import SavedReminderRow from '../events/SavedReminderRow.jsx';
 import AnswerFooter from './AnswerFooter.jsx';
 import AnswerList from './AnswerList.jsx';
 import PartialConfirmationBanner from './PartialConfirmationBanner.jsx';
+import PlanActions from './PlanActions.jsx';
 import ProposalHistory from './ProposalHistory.jsx';
-import {REQUEST_STATE_COLORS} from './requestPresentation.js';
+import RequestStateBanner from './RequestStateBanner.jsx';
 
 export default function RequestDetailScreen({route}) {
+  const {requestId} = route.params;
   const session = useSession();
   const nowMs = useNowMs();
   const {formatSpan} = useDateFormatter();
   const {askConfirmation} = useOverlays();
-  const request = useRecord('planRequests', route.params.requestId);
+  const request = useSelector(state => selectRequest(state, requestId, nowMs));
+  const ownEvent = useRecord('events', getPlanEventId(requestId, session.userId));
   const circle = useRecord('circles', request?.circleId);
   const {getName} = useMemberNames(request?.circleId);
 
@@ -39,7 +45,8 @@ export default function RequestDetailScreen({route}) {
   const proposal = request.currentProposal;
   const state = getRequestState(request, nowMs);
   const isCreator = request.creatorId === session.userId;
-  const canManage = isCreator && state === 'open';
+  const isPlan = Boolean(request.confirmedProposalId) && state !== 'cancelled';
+  const canManage = isCreator && state === 'open' && !isPlan;
   const creatorText = isCreator
     ? t('requests.askedByYou')
     : t('requests.askedBy', {name: getName(request.creatorId)});
@@ -67,16 +74,15 @@ export default function RequestDetailScreen({route}) {
       />
       <ScrollContent>
         <UnsentStatus record={request} />
-        {state !== 'open' && (
-          <Banner
-            icon={state === 'confirmed' ? CheckCircleIcon : InformationCircleIcon}
-            color={REQUEST_STATE_COLORS[state]}
-            message={t(`requests.outcome.${state}`)}
-          />
-        )}
+        <RequestStateBanner request={request} />
         <AnswerList request={request} />
         {canManage && !request.isUnsent && canConfirmPartially(request) && (
           <PartialConfirmationBanner request={request} />
+        )}
+        {isPlan && ownEvent && (
+          <RowGroup>
+            <SavedReminderRow event={ownEvent} />
+          </RowGroup>
         )}
         <ProposalHistory request={request} />
         {hasLocation(proposal) && (
@@ -84,6 +90,7 @@ export default function RequestDetailScreen({route}) {
             <MapLinkRow location={proposal} />
           </RowGroup>
         )}
+        {isPlan && <PlanActions requestId={requestId} />}
         {canManage && (
           <Button variant="dangerPlain" label={t('requests.cancel')} onPress={handleCancel} />
         )}

@@ -11,9 +11,7 @@ export function useAnswerActions(request) {
   const {showOverlay} = useOverlays();
 
   async function handleDecline() {
-    const values = await showOverlay(close => (
-      <DeclineSheet requestTitle={request.title} onSubmit={close} />
-    ));
+    const values = await showOverlay(close => <DeclineSheet request={request} onSubmit={close} />);
     if (values) {
       answerRequest(session, request, {answer: 'decline', reason: values.reason});
     }

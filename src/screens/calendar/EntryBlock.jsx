@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native';
+import Text from '../../components/ui/Text.jsx';
+import Touchable from '../../components/ui/Touchable.jsx';
+import {useColors} from '../../context/appearance.jsx';
+import {useDateFormatter} from '../../context/clock.jsx';
+import {t} from '../../locales/i18n.js';
+import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography} from '../../theme.js';
+import {getSurfaceStyle} from './entryStyles.js';
+import EntryTitle from './EntryTitle.jsx';
+import OwnerInitial from './OwnerInitial.jsx';
+import {useEntryButton} from './useEntryButton.js';
+
+const VERTICAL_INSET = 7;
+
+function WideContent({entry, lineCount}) {
+  const {formatTimeRange} = useDateFormatter();
+  const details = [formatTimeRange(entry), entry.requestId && t('calendar.tentative'), entry.place];
+  const textProps = {color: entry.color, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE};
+  return (
+    <View style={styles.wideContent}>
+      <View style={styles.titleRow}>
+        {Boolean(entry.ownerName) && <OwnerInitial entry={entry} size={15} />}
+        <Text variant="captionStrong" numberOfLines={1} style={styles.title} {...textProps}>
+          {entry.title}
+        </Text>
+      </View>
+      {lineCount > 1 && (
+        <Text variant="caption" numberOfLines={lineCount - 1} {...textProps}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A timed entry in the time grid. It shows as many lines as fit in `height`. */
+export default function EntryBlock({entry, height, isWide, style}) {
+  const colors = useColors();
+  const {lineHeight} = typography[isWide ? 'caption' : 'label'];
+  const lineCount = Math.max(1, Math.floor((height - VERTICAL_INSET) / lineHeight));
+  const slop = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
+  return (
+    <Touchable
+      hitSlop={{top: slop, bottom: slop}}
+      style={[styles.frame, {height, backgroundColor: colors.card}, style]}
+      {...useEntryButton(entry)}>
+      <View style={[styles.block, getSurfaceStyle(entry, colors)]}>
+        {!entry.requestId && <View style={[styles.edge, {backgroundColor: colors[entry.color]}]} />}
+        {isWide ? (
+          <WideContent entry={entry} lineCount={lineCount} />
+        ) : (
+          <EntryTitle entry={entry} lineCount={lineCount} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {padding: 1, borderRadius: 7},
+  block: {flex: 1, paddingTop: spacing.xs, borderRadius: 6, overflow: 'hidden'},
+  edge: {position: 'absolute', top: 0, left: 0, right: 0, height: 3},
+  wideContent: {paddingHorizontal: spacing.sm},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  title: {flexShrink: 1},
+});

@@ -1,0 +1,144 @@
+import {readDocumentsWhere} from '../../../dev/factories/documents.js';
+import {seedEvent} from '../../../dev/factories/events.js';
+import {buildProposal, createProposalId, seedRequest} from '../../../dev/factories/requests.js';
+import {HOUR_MS, toInstant} from '../../../functions/shared/dates.js';
+import {fillField, openCircle, pressControl, screen} from '../../helpers/actions.js';
+import {createSignedInClient} from '../../helpers/clients.js';
+import {launchApp} from '../../helpers/device.jsx';
+import {seedParticipants, waitForStoredRequest} from '../../helpers/requests.js';
+import {waitUntil} from '../../helpers/waitUntil.js';
+
+async function openRequestAsCreator({creator, circle}) {
+  await launchApp({user: creator});
+  await openCircle(circle.name);
+  await pressControl('Dinner');
+}
+
+test('a decline shows its reason to the creator', async () => {
+  const participants = await seedParticipants();
+  await seedRequest(participants);
+  await openRequestAsCreator(participants);
+  const {view} = await launchApp({user: participants.invitees[0]});
+
+  await pressControl('Decline', {view});
+  await fillField('Reason (optional)', 'I work late', {view});
+  await pressControl('Decline', {view});
+
+  expect(await screen.findByText('“I work late”')).toBeOnTheScreen();
+});
+
+test('the creator cancels an open request', async () => {
+  const participants = await seedParticipants();
+  const request = await seedRequest(participants);
+  await openRequestAsCreator(participants);
+
+  await pressControl('Cancel request');
+  await pressControl('Cancel request');
+
+  expect(await screen.findByText('This plan was cancelled.')).toBeOnTheScreen();
+  await waitForStoredRequest(request, {state: 'cancelled'});
+});
+
+test('the creator goes ahead with those who confirmed', async () => {
+  const participants = await seedParticipants();
+  const [maya] = participants.invitees;
+  const request = await seedRequest({...participants, answers: {[maya.id]: 'confirm'}});
+  await openRequestAsCreator(participants);
+
+  await pressControl('Go ahead');
+  await pressControl('Go ahead');
+
+  await waitForStoredRequest(request, {
+    state: 'confirmed',
+    attendeeIds: [participants.creator.id, maya.id],
+  });
+});
+
+test('a request whose start has passed is expired and has no actions', async () => {
+  const participants = await seedParticipants();
+  await seedRequest({...participants, proposal: {start: toInstant(Date.now() - HOUR_MS)}});
+
+  await openRequestAsCreator(participants);
+
+  expect(await screen.findByText(/The proposed time passed/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Cancel request|Change time or place/)).toBeNull();
+});
+
+test('an offline answer to a replaced proposal is refused and asked again', async () => {
+  const participants = await seedParticipants();
+  const [maya, jonas] = participants.invitees;
+  const request = await seedRequest(participants);
+  const device = await launchApp({user: maya});
+  await screen.findByText('Confirm');
+  device.setOnline(false);
+  await pressControl('Confirm');
+  const client = await createSignedInClient(jonas);
+  await client.callFunction('respondToRequest', {
+    requestId: request.id,
+    proposalId: request.currentProposalId,
+    answer: 'counter',
+    counterProposal: {id: createProposalId(request.id), ...buildProposal({place: 'Lupa'})},
+  });
+
+  device.setOnline(true);
+
+  expect(await screen.findByText(/The plan changed before your answer arrived/)).toBeOnTheScreen();
+  expect(await screen.findByText('Confirm')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a busy event', {}, /^Clashes with Dentist/],
+  ['an event shown as free', {isFree: true}, "You're free then"],
+])('the card and the detail report on %s at the proposed time', async (_, fields, expected) => {
+  const participants = await seedParticipants();
+  const [maya] = participants.invitees;
+  const request = await seedRequest(participants);
+  await seedEvent({owner: maya, start: request.currentProposal.start, ...fields});
+  await launchApp({user: maya});
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  await pressControl('Dinner');
+  await screen.findByText('Answers');
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('another member’s event and an adjacent own event are no clash', async () => {
+  const participants = await seedParticipants();
+  const [maya, jonas] = participants.invitees;
+  const {start, end} = (await seedRequest(participants)).currentProposal;
+  await seedEvent({owner: jonas, circle: participants.circle, title: 'Choir', start});
+  await seedEvent({owner: maya, start: end});
+  await launchApp({user: maya});
+  await screen.findByText('Choir');
+
+  expect(await screen.findByText("You're free then")).toBeOnTheScreen();
+});
+
+test('a request carries the current location', async () => {
+  const {creator, circle} = await seedParticipants();
+  const {platform} = await launchApp({user: creator});
+  platform.location.setNextResult({status: 'success', lat: 59.91, lng: 10.75});
+  await pressControl('New request');
+  await fillField("What's the plan?", 'Picnic');
+
+  await pressControl('Use my current location');
+  await screen.findByText(/Your current position is attached/);
+  await pressControl('Send request');
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('planRequests', 'circleId', circle.id)).toMatchObject([
+      {currentProposal: {lat: 59.91, lng: 10.75}},
+    ]),
+  );
+});
+
+test('with location denied, the place is text only', async () => {
+  const {platform} = await launchApp({user: (await seedParticipants()).creator});
+  platform.location.setNextResult({status: 'denied'});
+  await pressControl('New request');
+
+  await pressControl('Use my current location');
+
+  expect(await screen.findByText(/Location is off for Alcove/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Use my current location')).toBeNull();
+});
