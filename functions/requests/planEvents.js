@@ -1,4 +1,5 @@
 // A confirmed plan is one event per attendee.
+import {hasBlocked} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, buildFieldUpdate, writeTombstone} from '../common/documents.js';
 import {unshareDocument} from '../common/unshareDocument.js';
@@ -73,15 +74,28 @@ function movePlanEvent(transaction, snapshot, {request, nextRequest}) {
   transaction.update(snapshot.ref, buildFieldUpdate(snapshot, fields));
 }
 
+/** Returns a map from each attendee to `request`, without the proposal's note if they have blocked its author. */
+async function readRequestByAttendee(transaction, request) {
+  const {attendeeIds, currentProposal} = request;
+  const redactedRequest = {...request, currentProposal: {...currentProposal, note: null}};
+  const entries = attendeeIds.map(async attendeeId => {
+    const isAuthorBlocked = await hasBlocked(transaction, attendeeId, currentProposal.authorId);
+    return [attendeeId, isAuthorBlocked ? redactedRequest : request];
+  });
+  return new Map(await Promise.all(entries));
+}
+
 async function upsertPlanEvents(transaction, request, nextRequest) {
   const attendeeEvents = await readPlanEvents(transaction, request, nextRequest.attendeeIds);
   const formerMemberEvents = await readFormerMemberEvents(transaction, request);
+  const requestByAttendee = await readRequestByAttendee(transaction, nextRequest);
 
   for (const [ownerId, snapshot] of attendeeEvents) {
+    const visibleRequest = requestByAttendee.get(ownerId);
     if (!snapshot.exists) {
-      transaction.create(snapshot.ref, addUpdatedAt(buildPlanEvent(nextRequest, ownerId)));
+      transaction.create(snapshot.ref, addUpdatedAt(buildPlanEvent(visibleRequest, ownerId)));
     } else if (isPlanEvent(snapshot, request)) {
-      movePlanEvent(transaction, snapshot, {request, nextRequest});
+      movePlanEvent(transaction, snapshot, {request, nextRequest: visibleRequest});
     }
   }
   // A former member must not learn the new time and place, and the circle must not see the old ones.
