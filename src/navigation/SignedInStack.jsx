@@ -13,6 +13,7 @@ import settingsScreens from '../screens/settings/index.js';
 import sharedItemScreens from '../screens/sharedItems/index.js';
 import trackerScreens from '../screens/trackers/index.js';
 import MediaSync from '../screens/albums/MediaSync.jsx';
+import UnreadCountSync from '../screens/chat/UnreadCountSync.jsx';
 import InviteLinkHandler from '../screens/invites/InviteLinkHandler.jsx';
 import NotificationHandler from '../screens/notifications/NotificationHandler.jsx';
 import ReminderScheduler from '../screens/reminders/ReminderScheduler.jsx';
@@ -44,6 +45,7 @@ export default function SignedInStack() {
       <MediaSync />
       <NotificationHandler />
       <ReminderScheduler />
+      <UnreadCountSync />
     </StackContainer>
   );
 }

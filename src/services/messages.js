@@ -1,9 +1,27 @@
 import {MESSAGE_DELETION_TIMEOUT_SECONDS} from '../../functions/shared/messages.js';
-import {selectRecordsWhere} from '../store/records.js';
+import {getDraftKey, selectLastMessage, selectMessages} from '../store/messages.js';
+
+export function saveDraft(session, circleId, text) {
+  session.setLocalValue(getDraftKey(circleId), text === '' ? null : text);
+}
+
+export function sendMessage(session, circleId, text) {
+  // The server replaces `sentAt`. Until then it orders the unsent messages, also if the clock is set back.
+  const lastSentAt = selectLastMessage(session.store.getState(), circleId)?.sentAt ?? 0;
+  return session.createRecord('messages', {
+    circleId,
+    text,
+    sentAt: Math.max(Date.now(), lastSentAt + 1),
+  });
+}
+
+export function deleteMessage(session, messageId) {
+  session.deleteRecord('messages', messageId);
+}
 
 /** Deletes all of the user's messages in a present or former circle. It resolves when the server has finished. */
 export function deleteOwnMessages(session, circleId) {
-  const unsentIds = selectRecordsWhere(session.store.getState(), 'messages', 'circleId', circleId)
+  const unsentIds = selectMessages(session.store.getState(), circleId)
     .filter(message => message.isUnsent)
     .map(message => message.id);
   session.deleteRecords('messages', unsentIds);
@@ -12,4 +30,8 @@ export function deleteOwnMessages(session, circleId) {
     {circleId},
     {timeoutMs: MESSAGE_DELETION_TIMEOUT_SECONDS * 1000},
   );
+}
+
+export function loadOlderMessages(session, circleId) {
+  return session.loadOlderRecords('messages', 'circleId', circleId);
 }

@@ -1,7 +1,72 @@
-export function selectUnreadCount() {
-  return 0;
+import {createSelector} from '@reduxjs/toolkit';
+import sumBy from 'lodash-es/sumBy.js';
+import {listLatestMessages} from '../domain/chatTimeline.js';
+import {selectCircles, selectMembership} from './circles.js';
+import {selectLocalValue} from './localValues.js';
+import {selectAreReadMarkersLoaded, selectReadUntilMs} from './readMarkers.js';
+import {selectRecordsWhere} from './records.js';
+import {selectPartialRange} from './syncStatus.js';
+import {selectUserId} from './users.js';
+
+export function getDraftKey(circleId) {
+  return `chatDraft/${circleId}`;
 }
 
-export function selectTotalUnreadCount() {
-  return 0;
+export function getUnloadedUnreadKey(circleId) {
+  return `unloadedUnread/${circleId}`;
+}
+
+export function selectDraft(state, circleId) {
+  return selectLocalValue(state, getDraftKey(circleId)) ?? '';
+}
+
+/** The messages of `circleId` that are on this device, unordered. */
+export function selectMessages(state, circleId) {
+  return selectRecordsWhere(state, 'messages', 'circleId', circleId);
+}
+
+export const selectLastMessage = createSelector(
+  [selectMessages],
+  messages => listLatestMessages(messages, 1).at(-1) ?? null,
+);
+
+/** The time from which this device has every message of `circleId`. It is 0 once the first message is loaded. */
+export function selectLoadedFromMs(state, circleId) {
+  const range = selectPartialRange(state, 'messages', 'circleId', circleId);
+  return range ? Math.floor(range.oldestVersion / 1000) : 0;
+}
+
+/** The time up to which the chat counts as read, or null while unknown. What preceded the user's joining is read. */
+export function selectChatReadUntilMs(state, circleId) {
+  const membership = selectMembership(state, circleId, state.userId);
+  return membership && selectAreReadMarkersLoaded(state)
+    ? Math.max(membership.joinedAt, selectReadUntilMs(state, circleId))
+    : null;
+}
+
+/** Other members' messages on this device that the user has not read. */
+export const selectUnreadMessages = createSelector(
+  [selectMessages, selectChatReadUntilMs, selectUserId],
+  (messages, readUntilMs, userId) =>
+    readUntilMs === null
+      ? []
+      : messages.filter(({sentAt, senderId}) => sentAt > readUntilMs && senderId !== userId),
+);
+
+/** Adds the server's count of unread messages that are older than those on this device. */
+export function selectUnreadCount(state, circleId) {
+  const unreadMessages = selectUnreadMessages(state, circleId);
+  const unloaded = selectLocalValue(state, getUnloadedUnreadKey(circleId));
+  if (
+    !unloaded ||
+    unloaded.afterMs !== selectChatReadUntilMs(state, circleId) ||
+    unloaded.afterMs >= selectLoadedFromMs(state, circleId)
+  ) {
+    return unreadMessages.length;
+  }
+  return unloaded.count + unreadMessages.filter(({sentAt}) => sentAt >= unloaded.beforeMs).length;
+}
+
+export function selectTotalUnreadCount(state) {
+  return sumBy(selectCircles(state), circle => selectUnreadCount(state, circle.id));
 }

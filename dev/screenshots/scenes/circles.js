@@ -2,6 +2,7 @@ import {seedCircle} from '../../factories/circles.js';
 import {updateDocument} from '../../factories/documents.js';
 import {seedInvite} from '../../factories/invites.js';
 import {seedUser, seedUsers} from '../../factories/users.js';
+import {seedDemoChat} from '../../seed/chat.js';
 import {seedDemoBase} from '../../seed/index.js';
 import {seedDemoRequests} from '../../seed/requests.js';
 
@@ -30,14 +31,17 @@ export async function captureFirstCircle({openPhone}) {
 export async function captureCircles({openPhone}) {
   const demo = await seedDemoBase();
   await seedDemoRequests(demo);
+  await seedDemoChat(demo);
   await seedInvite({circle: demo.friends, ageHours: 67});
   await seedInvite({circle: demo.friends});
   const phone = await openPhone({user: demo.maya});
   await phone.pressControl(/^Circles/, 'tab');
   await phone.waitForText('1 plan to answer');
+  await phone.page.getByLabel('Circles, 3 new').waitFor();
   await phone.captureScreen('list');
 
   await phone.pressControl(/^Cabin crew/);
+  await phone.pressControl('Plans', 'tab');
   await phone.captureScreen('plans');
   await phone.pressControl('Members', 'tab');
   await phone.captureScreen('members');

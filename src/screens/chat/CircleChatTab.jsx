@@ -1,3 +1,63 @@
-export default function CircleChatTab() {
-  return null;
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useSession} from '../../context/session.js';
+import {markChatRead} from '../../services/unreadMessages.js';
+import {selectUnreadCount} from '../../store/messages.js';
+import ChatRowList from './ChatRowList.jsx';
+import EmptyChat from './EmptyChat.jsx';
+import MessageComposer from './MessageComposer.jsx';
+import OlderMessagesStatus from './OlderMessagesStatus.jsx';
+import ScrollButtons from './ScrollButtons.jsx';
+import {useChatRows} from './useChatRows.js';
+import {useChatScroll} from './useChatScroll.js';
+import {useIsChatVisible} from './useIsChatVisible.js';
+import {useMessagePages} from './useMessagePages.js';
+import {useUnreadRange} from './useUnreadRange.js';
+
+export default function CircleChatTab({circleId}) {
+  const session = useSession();
+  const isVisible = useIsChatVisible();
+  const unreadCount = useSelector(state => selectUnreadCount(state, circleId));
+  const unreadRange = useUnreadRange(circleId, isVisible);
+  const {messages, startMs, olderStatus, showOlder, retryLoading} = useMessagePages(circleId);
+  const rows = useChatRows({circleId, messages, startMs, unreadRange});
+  const scroll = useChatScroll({rows, unreadRange, olderStatus});
+  const isReading = isVisible && scroll.isAtLatest;
+
+  useEffect(() => {
+    if (isReading && unreadCount > 0) {
+      markChatRead(session, circleId);
+    }
+  }, [circleId, isReading, messages, session, unreadCount]);
+
+  return (
+    <>
+      {rows.length === 0 && olderStatus === 'none' ? (
+        <EmptyChat circleId={circleId} />
+      ) : (
+        <View style={styles.conversation}>
+          <ChatRowList
+            circleId={circleId}
+            data={rows}
+            ListFooterComponent={
+              <OlderMessagesStatus
+                status={olderStatus}
+                onShowOlder={showOlder}
+                onRetry={retryLoading}
+              />
+            }
+            onEndReached={showOlder}
+            {...scroll.listProps}
+          />
+          <ScrollButtons scroll={scroll} unreadCount={unreadCount} />
+        </View>
+      )}
+      <MessageComposer circleId={circleId} onSend={scroll.scrollToLatest} />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  conversation: {flex: 1},
+});

@@ -1,5 +1,7 @@
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/esm/EllipsisHorizontalIcon.js';
+import NoSymbolIcon from 'react-native-heroicons/outline/esm/NoSymbolIcon.js';
 import UserMinusIcon from 'react-native-heroicons/outline/esm/UserMinusIcon.js';
+import {useSelector} from 'react-redux';
 import {toWallClock} from '../../../functions/shared/timeZones.js';
 import Avatar from '../../components/ui/Avatar.jsx';
 import Chip from '../../components/ui/Chip.jsx';
@@ -12,6 +14,8 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useServerAction} from '../../hooks/useServerAction.js';
 import {t} from '../../locales/i18n.js';
 import {removeMember} from '../../services/circles.js';
+import {selectIsBlocked} from '../../store/blocks.js';
+import {useBlockActions} from '../blocks/useBlockActions.js';
 
 export default function MemberRow({member, canRemove}) {
   const session = useSession();
@@ -20,6 +24,8 @@ export default function MemberRow({member, canRemove}) {
   const {askConfirmation, showMenu} = useOverlays();
   const name = member.displayName;
   const isCurrentUser = member.userId === session.userId;
+  const isBlocked = useSelector(state => selectIsBlocked(state, member.userId));
+  const {confirmBlock, confirmUnblock} = useBlockActions(member);
   const removal = useServerAction(removeMember, {
     onSuccess: () => showToast(t('circles.removed', {name})),
   });
@@ -41,6 +47,11 @@ export default function MemberRow({member, canRemove}) {
       title: name,
       options: [
         {
+          label: t(isBlocked ? 'blocks.unblock' : 'blocks.block'),
+          icon: NoSymbolIcon,
+          onPress: isBlocked ? confirmUnblock : confirmBlock,
+        },
+        canRemove && {
           label: t('circles.remove'),
           icon: UserMinusIcon,
           isDestructive: true,
@@ -59,8 +70,9 @@ export default function MemberRow({member, canRemove}) {
       })}
       trailing={
         <>
-          {member.role === 'owner' && <Chip label={t('circles.owner')} />}
-          {canRemove && !isCurrentUser && (
+          {isBlocked && <Chip color="danger" label={t('blocks.blocked')} />}
+          {member.role === 'owner' && !isBlocked && <Chip label={t('circles.owner')} />}
+          {!isCurrentUser && (
             <IconButton
               icon={EllipsisHorizontalIcon}
               label={t('circles.memberOptions', {name})}

@@ -1,0 +1,70 @@
+import {useCallback} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import DocumentDuplicateIcon from 'react-native-heroicons/outline/esm/DocumentDuplicateIcon.js';
+import LinkIcon from 'react-native-heroicons/outline/esm/LinkIcon.js';
+import TrashIcon from 'react-native-heroicons/outline/esm/TrashIcon.js';
+import {useDateFormatter} from '../../context/clock.jsx';
+import {usePlatform} from '../../context/platform.js';
+import {useSession} from '../../context/session.js';
+import {splitTextByLinks} from '../../domain/textLinks.js';
+import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {useOverlays} from '../../hooks/useOverlays.jsx';
+import {t} from '../../locales/i18n.js';
+import {deleteMessage} from '../../services/messages.js';
+import {useOpenLink} from './useOpenLink.js';
+
+/** Returns `showMessageMenu(message)`. The menu repeats the links, which a screen reader cannot reach in a bubble. */
+export function useMessageMenu(circleId) {
+  const session = useSession();
+  const {clipboard} = usePlatform();
+  const {formatDateTime} = useDateFormatter();
+  const {getName} = useMemberNames(circleId);
+  const {askConfirmation, showMenu} = useOverlays();
+  const openLink = useOpenLink();
+
+  return useCallback(
+    message => {
+      const isOwn = message.senderId === session.userId;
+      const links = splitTextByLinks(message.text ?? '').filter(segment => segment.url);
+
+      // A toast would cover the composer, into which the user is likely to paste.
+      async function handleCopy() {
+        await clipboard.copyText(message.text);
+        AccessibilityInfo.announceForAccessibility(t('chat.copied'));
+      }
+
+      async function handleDelete() {
+        const isConfirmed = await askConfirmation({
+          title: t(message.mediaKey ? 'chat.deletePhotoTitle' : 'chat.deleteTitle'),
+          message: t('chat.deleteMessage'),
+          confirmLabel: t('common.delete'),
+          isDestructive: true,
+        });
+        if (isConfirmed) {
+          deleteMessage(session, message.id);
+        }
+      }
+
+      return showMenu({
+        title: isOwn ? t('chat.ownMessage') : getName(message.senderId),
+        subtitle: message.isUnsent ? t('chat.unsent') : formatDateTime(message.sentAt),
+        options: [
+          message.text && {label: t('chat.copy'), icon: DocumentDuplicateIcon, onPress: handleCopy},
+          ...links.map(({text, url}) => ({
+            label: t('chat.openLink'),
+            subtitle: text,
+            icon: LinkIcon,
+            onPress: () => openLink(url),
+          })),
+          isOwn && {
+            label: t('chat.delete'),
+            icon: TrashIcon,
+            isDestructive: true,
+            onPress: handleDelete,
+          },
+        ],
+      });
+    },
+    [askConfirmation, clipboard, formatDateTime, getName, openLink, session, showMenu],
+  );
+}
