@@ -25,7 +25,7 @@ export async function seedDemoChat({maya, jonas, priya, tom, couple, friends, fa
     [1_700, jonas, 'Who has the key to the cabin?'],
     [1_680, tom, 'Me. I’ll bring it to climbing'],
     [95, priya, 'The view from the top!', {mediaKey: storageKey, ...image}],
-    [64, tom, 'We should all go. Who’s driving?'],
+    [64, tom, 'That works. Who’s driving?'],
     [58, maya, 'We can take four in ours'],
     [57, maya, 'I’ll bring the big flask too'],
     [9, tom, 'Pastries are on me'],

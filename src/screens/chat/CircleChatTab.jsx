@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useSession} from '../../context/session.js';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible.js';
 import {markChatRead} from '../../services/unreadMessages.js';
 import {selectUnreadCount} from '../../store/messages.js';
 import ChatRowList from './ChatRowList.jsx';
@@ -11,13 +12,12 @@ import OlderMessagesStatus from './OlderMessagesStatus.jsx';
 import ScrollButtons from './ScrollButtons.jsx';
 import {useChatRows} from './useChatRows.js';
 import {useChatScroll} from './useChatScroll.js';
-import {useIsChatVisible} from './useIsChatVisible.js';
 import {useMessagePages} from './useMessagePages.js';
 import {useUnreadRange} from './useUnreadRange.js';
 
 export default function CircleChatTab({circleId}) {
   const session = useSession();
-  const isVisible = useIsChatVisible();
+  const isVisible = useIsScreenVisible();
   const unreadCount = useSelector(state => selectUnreadCount(state, circleId));
   const unreadRange = useUnreadRange(circleId, isVisible);
   const {messages, startMs, olderStatus, showOlder, retryLoading} = useMessagePages(circleId);
