@@ -9,7 +9,7 @@ import {useNotificationPermission} from './useNotificationPermission.js';
 
 /** Asks for the notification permission, or explains its denial. It renders nothing if neither is needed. */
 export default function PermissionBanner({style}) {
-  const {links} = usePlatform();
+  const {links, pushService} = usePlatform();
   const isStyleOff = useSelector(selectNotificationStyle) === 'off';
   const {status, shouldRequest, requestPermissionIfNeeded} = useNotificationPermission();
 
@@ -18,7 +18,11 @@ export default function PermissionBanner({style}) {
       <Banner
         icon={BellAlertIcon}
         color="blue"
-        message={t('notifications.permissionReason')}
+        message={t(
+          pushService
+            ? 'notifications.permissionReason'
+            : 'notifications.permissionReasonWithoutPush',
+        )}
         actionLabel={t('notifications.allow')}
         style={style}
         onAction={requestPermissionIfNeeded}

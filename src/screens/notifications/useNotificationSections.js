@@ -10,15 +10,25 @@ import {
   selectNotifications,
   selectUnreadNotifications,
 } from '../../store/notifications.js';
-import {selectReadUntilMs} from '../../store/readMarkers.js';
+import {selectAreReadMarkersLoaded, selectReadUntilMs} from '../../store/readMarkers.js';
+
+/** Returns the read marker as it was when the screen opened. Until the markers have synced, nothing counts as unread. */
+function useInitialReadUntilMs() {
+  const readUntilMs = useSelector(state =>
+    selectAreReadMarkersLoaded(state) ? selectReadUntilMs(state, NOTIFICATIONS_READ_SCOPE) : null,
+  );
+  const [initialReadUntilMs, setInitialReadUntilMs] = useState(readUntilMs);
+  if (initialReadUntilMs === null && readUntilMs !== null) {
+    setInitialReadUntilMs(readUntilMs);
+  }
+  return initialReadUntilMs ?? Infinity;
+}
 
 /** Marks the shown notifications as read, and returns their sections. What was unread stays under "New" until closing. */
 export function useNotificationSections() {
   const session = useSession();
   const isVisible = useIsScreenVisible();
-  const [initialReadUntilMs] = useState(() =>
-    selectReadUntilMs(session.store.getState(), NOTIFICATIONS_READ_SCOPE),
-  );
+  const initialReadUntilMs = useInitialReadUntilMs();
   const notifications = useSelector(state => selectNotifications(state), shallowEqual);
   const unread = useSelector(
     state => selectUnreadNotifications(state, initialReadUntilMs),

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import ChartBarIcon from 'react-native-heroicons/outline/esm/ChartBarIcon.js';
 import BellSnoozeIcon from 'react-native-heroicons/outline/esm/BellSnoozeIcon.js';
@@ -22,10 +22,14 @@ import {getAlarmTitle, getTargetRoute} from './reminderPresentation.js';
 
 const TARGET_ICONS = {event: CalendarIcon, task: ListBulletIcon, tracker: ChartBarIcon};
 
+/** Below this window width, the title needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** A due alarm in a `RowGroup`, which opens its target and can be snoozed or dismissed. */
 export default function AlarmRow({alarm}) {
   const navigation = useNavigation();
   const session = useSession();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const {showMenu} = useOverlays();
   const {formatDateTime, formatSpan} = useDateFormatter();
   const snoozeOptions = listSnoozeOptions(alarm, {
@@ -58,7 +62,7 @@ export default function AlarmRow({alarm}) {
   return (
     <View style={styles.row}>
       <Touchable style={styles.target} onPress={openTarget}>
-        <IconTile icon={TARGET_ICONS[reminder.targetType]} color="amber" />
+        {hasIcon && <IconTile icon={TARGET_ICONS[reminder.targetType]} color="amber" />}
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}

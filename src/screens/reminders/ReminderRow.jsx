@@ -39,6 +39,11 @@ export default function ReminderRow({targetType, targetId, defaultDate}) {
     return {...wallClock, repeat: targetType === 'tracker' ? 'daily' : 'none'};
   }
 
+  function formatSummary() {
+    const text = formatSchedule(schedule, dateFormatter);
+    return isInAppOnly ? `${text} · ${t('reminders.inAppOnly')}` : text;
+  }
+
   async function handlePress() {
     const nextSchedule = await showOverlay(close => (
       <ReminderSheet
@@ -60,8 +65,8 @@ export default function ReminderRow({targetType, targetId, defaultDate}) {
     <Row
       icon={isEvent ? ClockIcon : BellIcon}
       title={title}
-      subtitle={reminder && isInAppOnly ? t('reminders.inAppOnly') : null}
-      value={schedule ? formatSchedule(schedule, dateFormatter) : t('common.none')}
+      subtitle={schedule && formatSummary()}
+      value={schedule ? null : t('common.none')}
       onPress={handlePress}
     />
   );

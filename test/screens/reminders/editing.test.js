@@ -64,7 +64,7 @@ test('a one-time reminder in the past is refused beside its time', async () => {
   await pickDateTime(/^Reminder date/, '2020-01-01');
   await pressControl('Save reminder');
 
-  expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a time in the future.')).toBeOnTheScreen();
 });
 
 test('changing a reminder replaces its notification', async () => {
