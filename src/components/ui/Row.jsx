@@ -46,6 +46,6 @@ export default function Row({
 
 const styles = StyleSheet.create({
   row: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1, paddingVertical: 10},
-  value: {maxWidth: '50%', paddingVertical: 10},
+  text: {flex: 1, minWidth: '32%', paddingVertical: 10},
+  value: {flexShrink: 1, maxWidth: '50%', paddingVertical: 10},
 });
