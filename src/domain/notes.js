@@ -32,8 +32,8 @@ export function getNoteDate(note, timeZone) {
 }
 
 /**
- * Returns the journal's rows, newest first: `{id}` for a note, and `{id, section}` for the heading above it. `section`
- * is `pinned` or a `YYYY-MM` month.
+ * Returns the journal's rows, newest first: `{id, pinned}` for a note, and `{id, section}` for the heading above it.
+ * `section` is `pinned` or a `YYYY-MM` month.
  */
 export function buildJournalRows(notes, timeZone) {
   const entries = notes.map(note => {
@@ -55,7 +55,7 @@ export function buildJournalRows(notes, timeZone) {
       rows.push({id: `section/${section}`, section});
       previousSection = section;
     }
-    rows.push({id: note.id});
+    rows.push({id: note.id, pinned: note.pinned});
   }
   return rows;
 }

@@ -34,7 +34,7 @@ function renderRow({item}) {
   return item.section ? (
     <JournalSectionHeader section={item.section} />
   ) : (
-    <NoteCard noteId={item.id} />
+    <NoteCard noteId={item.id} showsDay={!item.pinned} />
   );
 }
 

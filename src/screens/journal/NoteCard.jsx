@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import Card from '../../components/ui/Card.jsx';
 import Chip from '../../components/ui/Chip.jsx';
 import DateBlock from '../../components/ui/DateBlock.jsx';
+import IconTile from '../../components/ui/IconTile.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {getNoteDate, summarizeNote} from '../../domain/notes.js';
@@ -12,11 +13,14 @@ import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {selectOverflowField} from '../../store/notes.js';
 import CardFooter from '../library/CardFooter.jsx';
+import {NOTE_ICONS} from './noteTypeOptions.js';
 
-function NoteCard({noteId}) {
+/** Below a month's heading (`showsDay`) the card starts with its day, and elsewhere with its type's icon. */
+function NoteCard({noteId, showsDay}) {
   const navigation = useNavigation();
   const {timeZone} = useRegion();
   const note = useRecord('notes', noteId);
+  const circle = useRecord('circles', note?.circleId);
   const overflowField = useSelector(state => selectOverflowField(state, noteId));
   if (!note) {
     return null;
@@ -25,7 +29,11 @@ function NoteCard({noteId}) {
   const {title, excerpt} = summarizeNote(note);
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('NoteEditor', {noteId})}>
-      <DateBlock date={getNoteDate(note, timeZone)} />
+      {showsDay ? (
+        <DateBlock date={getNoteDate(note, timeZone)} />
+      ) : (
+        <IconTile icon={NOTE_ICONS[note.type]} color={circle?.color} />
+      )}
       <View style={styles.content}>
         <Text variant="heading" color={title ? 'text' : 'textMuted'} numberOfLines={2}>
           {title || t('journal.untitled')}

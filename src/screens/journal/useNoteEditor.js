@@ -67,6 +67,7 @@ export function useNoteEditor({noteId: existingNoteId, type = 'note', circleId})
     }
   }
 
+  /** A diary entry always starts private, also when another note becomes one. */
   function setType(nextType) {
     if (nextType === 'diary' && note.type !== 'diary') {
       setCircle(null);

@@ -17,6 +17,8 @@ export default function CheckableRow({
   onPress,
 }) {
   const circle = useRecord('circles', circleId);
+  // A disabled `Touchable` would dim the text of a read-only list.
+  const Body = disabled ? View : Touchable;
   return (
     <View style={styles.row}>
       <Touchable
@@ -28,7 +30,7 @@ export default function CheckableRow({
         onPress={onToggle}>
         <CheckMark isChecked={item.done} color={circle?.color} />
       </Touchable>
-      <Touchable disabled={disabled} style={styles.body} onPress={onPress}>
+      <Body style={styles.body} onPress={onPress}>
         <View style={styles.text}>
           <Text
             variant={item.done ? 'body' : 'bodyStrong'}
@@ -41,7 +43,7 @@ export default function CheckableRow({
           )}
         </View>
         {trailing}
-      </Touchable>
+      </Body>
     </View>
   );
 }

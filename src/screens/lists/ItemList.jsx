@@ -112,7 +112,7 @@ export default function ItemList({ref, list, isReadOnly}) {
       renderItem={renderRow}
       ListHeaderComponent={openItems.length === 0 && doneItems.length > 0 ? allDoneBanner : null}
       ListEmptyComponent={isLoading ? <Skeleton /> : emptyState}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       onReorder={(itemId, toIndex) => moveListItem(session, list, itemId, toIndex)}
       onContentSizeChange={handleContentSizeChange}
       onScrollBeginDrag={clearPendingScroll}

@@ -30,7 +30,11 @@ function ListDetail({list}) {
       />
       <ItemList ref={itemListRef} list={list} isReadOnly={isInFormerCircle} />
       {!isInFormerCircle && (
-        <ItemComposer list={list} onAdd={() => itemListRef.current.revealNewItems()} />
+        <ItemComposer
+          key={list.circleId}
+          list={list}
+          onAdd={() => itemListRef.current.revealNewItems()}
+        />
       )}
     </Screen>
   );
