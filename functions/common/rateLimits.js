@@ -24,13 +24,14 @@ export async function checkRateLimit(transaction, limit, subjectId) {
       retryAfterSeconds: Math.ceil((allowedTimeMs - timeMs) / 1000),
     });
   }
-  return {ref: snapshot.ref, limit, earlierTimesMs, timeMs};
+  return {ref: snapshot.ref, limit, subjectId, earlierTimesMs, timeMs};
 }
 
-export function recordAttempt(transaction, {ref, limit, earlierTimesMs, timeMs}) {
+export function recordAttempt(transaction, {ref, limit, subjectId, earlierTimesMs, timeMs}) {
   const retentionMs = Math.max(...limit.windows.map(window => window.durationMs));
   const retainedTimesMs = earlierTimesMs.filter(earlierMs => earlierMs > timeMs - retentionMs);
   transaction.set(ref, {
+    subjectId,
     attemptTimesMs: [...retainedTimesMs, timeMs],
     expiresAt: Timestamp.fromMillis(timeMs + retentionMs),
   });

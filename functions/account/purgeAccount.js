@@ -1,0 +1,128 @@
+import {Timestamp} from 'firebase-admin/firestore';
+import {onSchedule} from 'firebase-functions/v2/scheduler';
+import {findAuthUser} from '../auth/accounts.js';
+import {auth, firestore} from '../common/admin.js';
+import {toRecord} from '../common/documents.js';
+import {deleteQueryResults, writeAllQueryResults} from '../common/pagedWrites.js';
+import {MEDIA_SECRETS, removeObjectsWithPrefix} from '../media/objectStore.js';
+import {rehomeOtherMembersImages} from '../media/rehomeImages.js';
+import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../shared/collections.js';
+import {MINUTE_MS} from '../shared/dates.js';
+import {anonymizeRequests} from './anonymizeRequests.js';
+import {writeAnonymousTombstone} from './anonymousTombstones.js';
+import {closeAccount, listCircleIds} from './closeAccount.js';
+import {deleteExportJobs} from './exportJobs.js';
+import {queryOwnedDocuments} from './ownedDocuments.js';
+import {rehomeOtherMembersItems} from './rehomeListItems.js';
+
+/** Outlasts every callable and signed upload URL that was under way when the account was deleted. */
+export const PURGE_DELAY_MS = 15 * MINUTE_MS;
+
+/** The original title is the deleted user's text. */
+const REHOMED_PARENT_TITLE = 'Shared with a former member';
+
+function queryWhere(collection, field, value) {
+  return firestore.collection(collection).where(field, '==', value);
+}
+
+function replaceWithTombstones(query, options) {
+  return writeAllQueryResults(query, (transaction, snapshot) =>
+    writeAnonymousTombstone(transaction, snapshot, options),
+  );
+}
+
+/** Returns other members' children to them, and removes the user's own from every parent. */
+async function purgeChildren(userId, {parentCollection, childCollection, rehomeChildren}) {
+  const {docs: parents} = await queryOwnedDocuments(parentCollection, userId).get();
+  for (const parent of parents.filter(snapshot => snapshot.get('boundCircleId'))) {
+    await rehomeChildren({...toRecord(parent), title: REHOMED_PARENT_TITLE});
+  }
+  const ownParentIds = new Set(parents.map(({id}) => id));
+  const queryField = READER_QUERY_FIELDS[childCollection];
+  await writeAllQueryResults(queryOwnedDocuments(childCollection, userId), (transaction, child) => {
+    // A device drops the children of a parent that disappears, so these need no tombstone.
+    if (ownParentIds.has(child.get(queryField))) {
+      transaction.delete(child.ref);
+    } else {
+      writeAnonymousTombstone(transaction, child, {queryField, userId});
+    }
+  });
+}
+
+async function purgeOwnedDocuments(userId) {
+  await purgeChildren(userId, {
+    parentCollection: 'lists',
+    childCollection: 'listItems',
+    rehomeChildren: rehomeOtherMembersItems,
+  });
+  await purgeChildren(userId, {
+    parentCollection: 'albums',
+    childCollection: 'mediaItems',
+    rehomeChildren: rehomeOtherMembersImages,
+  });
+  await replaceWithTombstones(queryOwnedDocuments('messages', userId), {
+    queryField: 'circleId',
+    userId,
+  });
+  for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications']) {
+    await deleteQueryResults(queryOwnedDocuments(collection, userId).select());
+  }
+  await deleteExportJobs(queryOwnedDocuments('exportJobs', userId));
+}
+
+/** Removes the user from the documents that belong to other members or to the server. */
+async function purgeReferences(userId) {
+  await anonymizeRequests(userId, await listCircleIds(userId));
+  await replaceWithTombstones(queryWhere('notifications', 'actorId', userId), {
+    queryField: 'userId',
+    userId,
+  });
+  await replaceWithTombstones(queryWhere('blocks', 'blockedId', userId), {
+    queryField: 'blockerId',
+    userId,
+  });
+  await deleteQueryResults(queryWhere('invites', 'createdBy', userId));
+  await deleteQueryResults(queryWhere('invites', 'usedBy', userId));
+  await deleteQueryResults(queryWhere('rateLimits', 'subjectId', userId));
+}
+
+/** Every step can be repeated, and the profile is deleted last, so the next run resumes an interrupted one. */
+export async function purgeAccount(userId) {
+  const userRef = firestore.doc(`users/${userId}`);
+  if ((await userRef.get()).get('deletionState') !== 'pending') {
+    return;
+  }
+  await closeAccount(userId);
+  await purgeReferences(userId);
+  await purgeOwnedDocuments(userId);
+  await removeObjectsWithPrefix(`${userId}/`);
+  await deleteQueryResults(queryOwnedDocuments('memberships', userId));
+  if (await findAuthUser({uid: userId})) {
+    await auth.deleteUser(userId);
+  }
+  await userRef.delete();
+}
+
+/** One account's failure does not hold up the others. */
+export async function purgeDeletedAccounts() {
+  const cutoff = Timestamp.fromMillis(Date.now() - PURGE_DELAY_MS);
+  const {docs} = await firestore
+    .collection('users')
+    .where('deletionRequestedAt', '<=', cutoff)
+    .select()
+    .get();
+  const errors = [];
+  for (const {id} of docs) {
+    await purgeAccount(id).catch(cause =>
+      errors.push(new Error(`cannot purge userId "${id}"`, {cause})),
+    );
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${docs.length} purges failed`);
+  }
+}
+
+export const purgeDeletedAccountsOnSchedule = onSchedule(
+  {schedule: 'every 60 minutes', timeoutSeconds: 1_800, memory: '512MiB', secrets: MEDIA_SECRETS},
+  purgeDeletedAccounts,
+);

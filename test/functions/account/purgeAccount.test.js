@@ -1,0 +1,196 @@
+import {seedCircle} from '../../../dev/factories/circles.js';
+import {
+  readDocument,
+  readDocumentsWhere,
+  updateDocument,
+} from '../../../dev/factories/documents.js';
+import {seedList} from '../../../dev/factories/lists.js';
+import {listStoredKeys} from '../../../dev/factories/media.js';
+import {seedMessage} from '../../../dev/factories/messages.js';
+import {
+  buildProposal,
+  createProposalId,
+  seedConfirmedPlan,
+  seedRequest,
+} from '../../../dev/factories/requests.js';
+import {seedUser, seedUsers} from '../../../dev/factories/users.js';
+import {
+  PURGE_DELAY_MS,
+  purgeAccount,
+  purgeDeletedAccounts,
+} from '../../../functions/account/purgeAccount.js';
+import {findAuthUser} from '../../../functions/auth/accounts.js';
+import {firestore} from '../../../functions/common/admin.js';
+import {createSignedInClient} from '../../helpers/clients.js';
+import {readStorageText, startSyncedDevice, waitForRecord} from '../../helpers/syncedDevice.js';
+import {waitUntil} from '../../helpers/waitUntil.js';
+import {seedLinkedAccounts} from './fixtures.js';
+
+const SUBCOLLECTIONS = ['proposals', 'responses', 'pages'];
+
+afterEach(() => jest.restoreAllMocks());
+
+async function requestDeletion(user, {ageMs = PURGE_DELAY_MS} = {}) {
+  const client = await createSignedInClient(user);
+  await client.callFunction('createExport', {});
+  await client.callFunction('deleteAccount', {});
+  await updateDocument(`users/${user.id}`, {deletionRequestedAt: new Date(Date.now() - ageMs)});
+}
+
+async function deleteAndPurge(user) {
+  await requestDeletion(user);
+  await purgeDeletedAccounts();
+}
+
+/** Walks every collection, and returns the documents whose path or fields contain one of `texts`. */
+async function findDocumentsContaining(...texts) {
+  const collections = [...(await firestore.listCollections()).map(({id}) => id), ...SUBCOLLECTIONS];
+  const results = await Promise.all(collections.map(id => firestore.collectionGroup(id).get()));
+  return results
+    .flatMap(({docs}) => docs.map(snapshot => ({path: snapshot.ref.path, ...snapshot.data()})))
+    .filter(document => texts.some(text => JSON.stringify(document).includes(text)));
+}
+
+/** Two documents have the user's ID in their own ID, and remain as empty tombstones until `purgeAt`. */
+async function expectNothingLeftOf(user, {otherUser, circle}) {
+  const tombstone = {deleted: true, updatedAt: expect.anything(), purgeAt: expect.anything()};
+  expect(await findDocumentsContaining(user.id, user.email, user.displayName)).toEqual([
+    {...tombstone, path: `blocks/${otherUser.id}_${user.id}`, blockerId: otherUser.id},
+    {...tombstone, path: expect.stringContaining('/responses/'), circleId: circle.id},
+  ]);
+  expect(await listStoredKeys(user.id)).toEqual([]);
+  expect(await findAuthUser({uid: user.id})).toBeNull();
+}
+
+test("leaves nothing of the user's in any collection, the object store or Auth", async () => {
+  const {user, ...others} = await seedLinkedAccounts();
+
+  await deleteAndPurge(user);
+
+  await expectNothingLeftOf(user, others);
+});
+
+test("keeps every text and file of the other member's", async () => {
+  const {user, otherUser} = await seedLinkedAccounts();
+  async function listTextCollections() {
+    const documents = await findDocumentsContaining(otherUser.displayName);
+    return documents.filter(({blockerId}) => !blockerId).map(({path}) => path.split('/').at(-2));
+  }
+  const expectedCollections = await listTextCollections();
+  const expectedKeys = await listStoredKeys(otherUser.id);
+
+  await deleteAndPurge(user);
+
+  expect(await listTextCollections()).toEqual(expectedCollections);
+  expect(await listStoredKeys(otherUser.id)).toEqual(expectedKeys);
+});
+
+test.each([
+  ['listItems', 'userId', item => `lists/${item.listId}`],
+  ['mediaItems', 'ownerId', item => `albums/${item.albumId}`],
+])(
+  "moves the other member's %s to a private parent of their own",
+  async (collection, ownerField, getParentPath) => {
+    const {user, otherUser} = await seedLinkedAccounts();
+
+    await deleteAndPurge(user);
+
+    const items = await readDocumentsWhere(collection, ownerField, otherUser.id);
+    const parents = await Promise.all(
+      items.filter(item => !item.deleted).map(item => readDocument(getParentPath(item))),
+    );
+    expect(parents.map(parent => parent[ownerField])).toEqual([otherUser.id, otherUser.id]);
+    expect(parents.map(parent => parent.visibility).sort()).toEqual(['circle', 'private']);
+  },
+);
+
+test('finishes on the next run after failing halfway', async () => {
+  const {user, ...others} = await seedLinkedAccounts();
+  await requestDeletion(user);
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  const spy = jest
+    .spyOn(firestore, 'runTransaction')
+    .mockImplementation(update =>
+      spy.mock.calls.length > 15
+        ? Promise.reject(new Error('UNAVAILABLE'))
+        : runTransaction(update),
+    );
+  await expect(purgeDeletedAccounts()).rejects.toThrow('purges failed');
+  spy.mockRestore();
+
+  await purgeDeletedAccounts();
+
+  await expectNothingLeftOf(user, others);
+});
+
+test("keeps the user's plan for its other attendees, who can still move it", async () => {
+  const [maya, ...invitees] = await seedUsers('Maya', 'Jonas', 'Priya');
+  const circle = await seedCircle({owner: maya, members: invitees});
+  const plan = await seedConfirmedPlan({
+    circle,
+    creator: maya,
+    invitees,
+    proposal: {place: 'Lupa'},
+  });
+  const eventPath = `events/${plan.id}_${invitees[0].id}`;
+
+  await deleteAndPurge(maya);
+
+  expect(await findDocumentsContaining(maya.id)).toEqual([]);
+  expect(await readDocument(eventPath)).toMatchObject({title: 'Dinner', place: 'Lupa'});
+  const [jonas, priya] = await Promise.all(invitees.map(createSignedInClient));
+  const proposal = {
+    id: createProposalId(plan.id),
+    ...buildProposal({start: plan.currentProposal.end}),
+  };
+  await jonas.callFunction('proposeNewTime', {
+    requestId: plan.id,
+    proposalId: plan.currentProposalId,
+    proposal,
+  });
+  await priya.callFunction('respondToRequest', {
+    requestId: plan.id,
+    proposalId: proposal.id,
+    answer: 'confirm',
+  });
+  expect(await readDocument(eventPath)).toMatchObject({start: proposal.start});
+});
+
+test("reaches the cache of a member's phone that was offline", async () => {
+  const [maya, jonas] = await seedUsers('Maya', 'Jonas');
+  const circle = await seedCircle({owner: maya, members: [jonas]});
+  const message = await seedMessage({circle, sender: maya, text: 'Secret'});
+  const list = await seedList({owner: jonas, circle, items: [{author: maya, text: 'Secret'}]});
+  const request = await seedRequest({
+    circle,
+    creator: maya,
+    invitees: [jonas],
+    title: 'Secret',
+    proposal: {note: 'Secret'},
+  });
+  const device = await startSyncedDevice(jonas);
+  await waitForRecord(device, 'messages', message.id);
+  await waitForRecord(device, 'listItems', list.items[0].id);
+  await waitForRecord(device, 'proposals', request.currentProposalId);
+
+  await device.restartApp(() => deleteAndPurge(maya));
+
+  await waitUntil(async () => expect(await readStorageText(device)).not.toMatch(/Secret|Maya/));
+});
+
+test('waits for work that was under way at the deletion', async () => {
+  const user = await seedUser();
+  await requestDeletion(user, {ageMs: 0});
+
+  await purgeDeletedAccounts();
+
+  expect(await readDocument(`users/${user.id}`)).toMatchObject({deletionState: 'pending'});
+});
+
+test('never purges an active account', async () => {
+  const user = await seedUser();
+
+  await purgeAccount(user.id);
+
+  expect(await readDocument(`users/${user.id}`)).toMatchObject({deletionState: 'active'});
+});
