@@ -9,6 +9,7 @@ const FIREBASE_OPTIONS = {
 /** A provider's button is hidden until it is configured here. */
 export const SIGN_IN_OPTIONS = {
   isAppleEnabled: false,
+  appleBundleId: 'app.alcove.planner',
   googleWebClientId: '',
 };
 

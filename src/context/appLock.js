@@ -6,3 +6,6 @@ export const IsLockedContext = createContext(false);
 export function useIsLocked() {
   return useContext(IsLockedContext);
 }
+
+/** The function that tells the lock that the user has just chosen a PIN, so that it does not ask for it. */
+export const MarkAuthenticatedContext = createContext(null);

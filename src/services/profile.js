@@ -5,3 +5,11 @@ export function createProfile(session, {displayName, birthDate, timeZone}) {
 export function updateProfile(session, fields) {
   session.updateRecord('users', session.userId, fields);
 }
+
+/** A null `circleId` makes new items private. */
+export function setDefaultCircle(session, circleId) {
+  updateProfile(session, {
+    defaultVisibility: circleId ? 'circle' : 'private',
+    defaultCircleId: circleId,
+  });
+}

@@ -1,5 +1,11 @@
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 import {openSession} from '../sync/session.js';
+import {isAccountDeleted} from './accountDeletion.js';
+import {eraseAppLock} from './appLock.js';
+import {eraseExports} from './exportFiles.js';
+import {eraseCachedImages} from './imageCache.js';
+import {eraseNotifications} from './notifications.js';
+import {eraseUploadFiles} from './uploadFiles.js';
 
 const USER_ID_STORAGE_KEY = 'device/userId';
 
@@ -16,12 +22,22 @@ function followConnectivity(session, {appState, connectivity}) {
   return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 }
 
+/** Faulty rules can deny a profile too, so unsent changes are erased only if the server confirms a deletion. */
+async function handleDeniedAccount(session, platform) {
+  const {auth} = platform.firebase;
+  if (await isAccountDeleted(session)) {
+    await signOutUser(session, platform);
+  } else if (auth.currentUser?.uid === session.userId) {
+    await signOut(auth);
+  }
+}
+
 /**
  * Opens and closes the session as users sign in and out, and returns a function that stops doing so. `onStateChange`
  * receives `{status, session}`, where `status` is signedIn, signedOut or failed.
  */
 export function watchSession({platform, onStateChange, onNotice}) {
-  const {firebase, storage} = platform;
+  const {fileSystem, firebase, storage} = platform;
   let session = null;
   let stopFollowingConnectivity = () => {};
   let lastTransition = Promise.resolve();
@@ -36,7 +52,7 @@ export function watchSession({platform, onStateChange, onNotice}) {
       storage,
       userId,
       onNotice,
-      onAccountDenied: () => signOut(firebase.auth),
+      onAccountDenied: () => handleDeniedAccount(session, platform),
     });
     onStateChange({status: 'signedIn', session});
   }
@@ -45,6 +61,13 @@ export function watchSession({platform, onStateChange, onNotice}) {
     onStateChange({status: 'signedOut'});
     await storage.removeItem(USER_ID_STORAGE_KEY);
     await session.closeAndEraseRecords();
+    await Promise.all([
+      eraseCachedImages(session, platform),
+      eraseExports(platform),
+      eraseNotifications(platform),
+      // The image picker's copies remain here after a crash.
+      fileSystem.removePath(`${fileSystem.cacheDirectory}/picked`),
+    ]);
     session = null;
   }
 
@@ -72,6 +95,7 @@ export function watchSession({platform, onStateChange, onNotice}) {
     stopFollowingConnectivity = followConnectivity(session, platform);
   }
 
+  eraseExports(platform);
   queueTransition(restoreSession);
   const unsubscribeFromAuth = onAuthStateChanged(firebase.auth, user =>
     queueTransition(() => applyAuthUser(user)),
@@ -88,8 +112,14 @@ export function watchSession({platform, onStateChange, onNotice}) {
 
 /** Signs out at the user's request, and erases everything of theirs from the phone. */
 export async function signOutUser(session, platform) {
+  const {currentUser} = platform.firebase.auth;
+  // The reply to a deletion can arrive after the next user has signed in.
+  if (currentUser && currentUser.uid !== session.userId) {
+    return;
+  }
   try {
     await session.closeAndEraseAll();
+    await Promise.all([eraseUploadFiles(session, platform), eraseAppLock(session, platform)]);
   } finally {
     await signOut(platform.firebase.auth);
   }

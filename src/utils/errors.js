@@ -14,3 +14,9 @@ export function getErrorReason(error) {
     (CONNECTION_ERROR_CODES.includes(error.code) ? 'no-connection' : 'unknown')
   );
 }
+
+/** Returns an error in the shape of a callable's refusal, so that `formatError` finds the text for `reason`. */
+export function createReasonError(reason, {cause, ...details} = {}) {
+  const error = new Error(`operation failed with reason "${reason}"`, {cause});
+  return Object.assign(error, {details: {...details, reason}});
+}

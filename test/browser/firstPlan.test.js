@@ -15,6 +15,7 @@ async function signUpUser(displayName) {
   await phone.fillField('6-digit code', code);
   await phone.fillField('Your name', displayName);
   await phone.pressControl('Start planning');
+  await phone.pressControl('Not now');
   return phone;
 }
 

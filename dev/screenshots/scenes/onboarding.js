@@ -31,4 +31,7 @@ export async function captureSignUp({openPhone}) {
 
   await phone.fillField('Your name', 'Maya');
   await phone.captureScreen('name');
+  await phone.pressControl('Start planning');
+  await phone.waitForText('Set up app lock');
+  await phone.captureScreen('lock-offer');
 }

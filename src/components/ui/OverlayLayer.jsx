@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {Animated, BackHandler, KeyboardAvoidingView, Pressable} from 'react-native';
 import {createThemedStyles} from '../../context/appearance.jsx';
+import {useIsLocked} from '../../context/appLock.js';
 import {OverlayContext} from '../../context/overlay.js';
 import {t} from '../../locales/i18n.js';
 
@@ -16,6 +17,7 @@ export default function OverlayLayer({
   children,
 }) {
   const styles = useStyles();
+  const isLocked = useIsLocked();
   const [progress] = useState(() => new Animated.Value(0));
   const contextValue = useMemo(() => ({close: onClose, progress}), [onClose, progress]);
 
@@ -30,7 +32,7 @@ export default function OverlayLayer({
   }, [isMotionReduced, isOpen, onExited, progress]);
 
   useEffect(() => {
-    if (!isTopmost) {
+    if (!isTopmost || isLocked) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -38,7 +40,7 @@ export default function OverlayLayer({
       return true;
     });
     return () => subscription.remove();
-  }, [isTopmost, onClose]);
+  }, [isLocked, isTopmost, onClose]);
 
   return (
     <Animated.View

@@ -13,7 +13,7 @@ import BirthDateField, {createBirthDateSchema} from './BirthDateField.jsx';
 
 /** The route's `{email, code}` are set when a user signed in with an address that has no account. */
 export default function BirthDateScreen({navigation, route}) {
-  const {firebase} = usePlatform();
+  const platform = usePlatform();
   const {timeZone, today} = useRegion();
   const [, setDraft] = useSignUpDraft();
   const credentials = route.params;
@@ -24,7 +24,7 @@ export default function BirthDateScreen({navigation, route}) {
     async onSubmit({birthDate}) {
       setDraft({birthDate});
       if (credentials) {
-        await signInWithCode(firebase, {...credentials, birthDate, timeZone});
+        await signInWithCode(platform, {...credentials, birthDate, timeZone});
       } else {
         navigation.navigate('EmailSignIn');
       }

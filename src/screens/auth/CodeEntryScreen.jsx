@@ -1,26 +1,23 @@
-import {StyleSheet} from 'react-native';
 import BackButton from '../../components/ui/BackButton.jsx';
 import Header from '../../components/ui/Header.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import ScrollContent from '../../components/ui/ScrollContent.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {usePlatform} from '../../context/platform.js';
 import {useSignUpDraft} from '../../context/signUpDraft.jsx';
 import {t} from '../../locales/i18n.js';
 import {signInWithCode} from '../../services/signIn.js';
-import {spacing} from '../../theme.js';
 import {getErrorReason} from '../../utils/errors.js';
 import CodeForm from './CodeForm.jsx';
 
 export default function CodeEntryScreen({navigation, route}) {
   const {email} = route.params;
-  const {firebase} = usePlatform();
+  const platform = usePlatform();
   const {timeZone} = useRegion();
   const [{birthDate}] = useSignUpDraft();
 
   async function handleSubmit(code) {
     try {
-      await signInWithCode(firebase, {email, code, birthDate, timeZone});
+      await signInWithCode(platform, {email, code, birthDate, timeZone});
     } catch (error) {
       if (getErrorReason(error) !== 'birth-date-required') {
         throw error;
@@ -32,13 +29,7 @@ export default function CodeEntryScreen({navigation, route}) {
   return (
     <Screen>
       <Header title={t('auth.codeTitle')} leading={<BackButton />} />
-      <ScrollContent contentContainerStyle={styles.content}>
-        <CodeForm email={email} onSubmit={handleSubmit} />
-      </ScrollContent>
+      <CodeForm email={email} onSubmit={handleSubmit} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.lg, paddingTop: spacing.xl, paddingHorizontal: 20},
-});

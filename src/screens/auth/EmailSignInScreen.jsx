@@ -6,29 +6,37 @@ import SubmitError from '../../components/form/SubmitError.jsx';
 import TextField from '../../components/form/TextField.jsx';
 import Button from '../../components/ui/Button.jsx';
 import {usePlatform} from '../../context/platform.js';
+import {useSignUpDraft} from '../../context/signUpDraft.jsx';
 import {useForm} from '../../hooks/useForm.js';
 import {t} from '../../locales/i18n.js';
-import {requestSignInCode} from '../../services/signIn.js';
+import {requestSignInCode, signInWithProvider} from '../../services/signIn.js';
 import {getErrorReason} from '../../utils/errors.js';
 import BrandLayout from './BrandLayout.jsx';
+import ProviderSignInButton from './ProviderSignInButton.jsx';
 
 const emailFormSchema = object({email: emailSchema});
 
 export default function EmailSignInScreen({navigation}) {
-  const {firebase} = usePlatform();
+  const platform = usePlatform();
+  const [draft, setDraft] = useSignUpDraft();
   const openCodeEntry = email => navigation.navigate('CodeEntry', {email});
 
   const form = useForm({
     schema: emailFormSchema,
     initialValues: {email: ''},
     async onSubmit({email}) {
-      await requestSignInCode(firebase, email);
+      await requestSignInCode(platform.firebase, email);
       openCodeEntry(email);
     },
   });
   // The last code that was sent still works when no further one can be requested.
   const canUseEarlierCode =
     Boolean(form.status) && getErrorReason(form.status) === 'rate-limited' && form.isValid;
+
+  function handleCredential({credential, displayName}) {
+    setDraft({...draft, displayName});
+    return signInWithProvider(platform, credential);
+  }
 
   return (
     <FormikProvider value={form}>
@@ -54,6 +62,7 @@ export default function EmailSignInScreen({navigation}) {
             onPress={() => openCodeEntry(emailSchema.cast(form.values.email))}
           />
         )}
+        <ProviderSignInButton onCredential={handleCredential} />
       </BrandLayout>
     </FormikProvider>
   );

@@ -1,17 +1,19 @@
 import {useEffect, useState} from 'react';
 import {SIGN_IN_CODE_RESEND_SECONDS} from '../../../functions/shared/limits.js';
 import Button from '../../components/ui/Button.jsx';
-import {showErrorToast, showToast} from '../../components/ui/toasts.js';
+import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
+import Text from '../../components/ui/Text.jsx';
 import {usePlatform} from '../../context/platform.js';
 import {t} from '../../locales/i18n.js';
 import {formatError} from '../../locales/phrases.js';
 import {requestSignInCode} from '../../services/signIn.js';
 
+/** It reports its result in place, because the app lock, which also uses it, hides toasts. */
 export default function ResendCodeButton({email, onSent}) {
   const {firebase} = usePlatform();
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] = useState(SIGN_IN_CODE_RESEND_SECONDS);
-  const [isSending, setIsSending] = useState(false);
+  const [{status, error}, setRequest] = useState({status: 'idle'});
 
   useEffect(() => {
     // Timers pause while the user is in the mail app, so each tick reads the clock.
@@ -23,17 +25,16 @@ export default function ResendCodeButton({email, onSent}) {
   }, [sentAtMs]);
 
   async function handlePress() {
-    setIsSending(true);
+    setRequest({status: 'sending'});
     try {
       await requestSignInCode(firebase, email);
       setSentAtMs(Date.now());
       setRemainingSeconds(SIGN_IN_CODE_RESEND_SECONDS);
-      showToast(t('auth.resent'));
+      setRequest({status: 'sent'});
       onSent();
-    } catch (error) {
-      showErrorToast(formatError(error));
+    } catch (requestError) {
+      setRequest({status: 'failed', error: requestError});
     }
-    setIsSending(false);
   }
 
   const label =
@@ -41,13 +42,21 @@ export default function ResendCodeButton({email, onSent}) {
       ? t('auth.resendIn', {seconds: String(remainingSeconds).padStart(2, '0')})
       : t('auth.resend');
   return (
-    <Button
-      isCompact
-      variant="plain"
-      label={label}
-      isBusy={isSending}
-      disabled={remainingSeconds > 0}
-      onPress={handlePress}
-    />
+    <>
+      <Button
+        isCompact
+        variant="plain"
+        label={label}
+        isBusy={status === 'sending'}
+        disabled={remainingSeconds > 0}
+        onPress={handlePress}
+      />
+      {status === 'sent' && (
+        <Text role="alert" variant="caption" color="success" align="center">
+          {t('auth.resent')}
+        </Text>
+      )}
+      <ErrorMessage message={error && formatError(error)} />
+    </>
   );
 }

@@ -1,1 +1,4 @@
-export default {};
+import DisableLockScreen from './DisableLockScreen.jsx';
+import PinSetupScreen from './PinSetupScreen.jsx';
+
+export default {PinSetup: PinSetupScreen, DisableLock: DisableLockScreen};

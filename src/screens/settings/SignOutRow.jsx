@@ -6,11 +6,11 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useServerAction} from '../../hooks/useServerAction.js';
 import {t} from '../../locales/i18n.js';
 import {signOutUser} from '../../services/sessionLifecycle.js';
-import {selectUnsentCount} from '../../store/syncStatus.js';
+import {selectLocalOnlyCount} from '../../store/unsentChanges.js';
 
 export default function SignOutRow() {
   const platform = usePlatform();
-  const unsentCount = useSelector(selectUnsentCount);
+  const unsentCount = useSelector(selectLocalOnlyCount);
   const {askConfirmation} = useOverlays();
   const signOut = useServerAction(signOutUser);
 

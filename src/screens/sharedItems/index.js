@@ -1,1 +1,3 @@
-export default {};
+import SharedItemsScreen from './SharedItemsScreen.jsx';
+
+export default {SharedItems: SharedItemsScreen};

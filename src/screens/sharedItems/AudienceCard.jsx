@@ -1,0 +1,36 @@
+import UsersIcon from 'react-native-heroicons/outline/esm/UsersIcon.js';
+import {useSelector} from 'react-redux';
+import AvatarStack from '../../components/ui/AvatarStack.jsx';
+import IconTile from '../../components/ui/IconTile.jsx';
+import Row from '../../components/ui/Row.jsx';
+import RowGroup from '../../components/ui/RowGroup.jsx';
+import {t} from '../../locales/i18n.js';
+import {formatNameList} from '../../locales/phrases.js';
+import {selectOtherMembers} from '../../store/circles.js';
+
+/** Says who can see the user's items in `circle`. A former member can no longer read the members' names. */
+export default function AudienceCard({circle}) {
+  const members = useSelector(state => selectOtherMembers(state, circle.id));
+
+  if (circle.isFormer || members.length === 0) {
+    const keyPrefix = circle.isFormer ? 'sharedItems.formerAudience' : 'sharedItems.noAudience';
+    return (
+      <RowGroup>
+        <Row
+          leading={<IconTile icon={UsersIcon} color={circle.color} />}
+          title={t(`${keyPrefix}.title`)}
+          subtitle={t(`${keyPrefix}.text`)}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <RowGroup>
+      <Row
+        leading={<AvatarStack members={members} />}
+        title={formatNameList(members.map(member => member.displayName))}
+        subtitle={t('sharedItems.audience')}
+      />
+    </RowGroup>
+  );
+}
