@@ -29,7 +29,8 @@ export function deleteAlbum(session, album) {
 }
 
 /** Returns an undo function. */
-export function deleteMediaItems(session, itemIds) {
+export function deleteMediaItems(session, items) {
+  const itemIds = items.map(({id}) => id);
   return session.deleteRecords('mediaItems', itemIds, {isUndoable: true});
 }
 

@@ -41,10 +41,19 @@ export async function queuePickedImages(session, platform, images, destination) 
   return errors;
 }
 
-/** Queues a copy of the image of `record`, which gets its own stored files. */
-export async function queueImageCopy(session, platform, {collection, record, destination}) {
-  const path = await getImageCache(session, platform).loadImage({collection, record, size: 'full'});
-  await queueImage(session, platform, {path, byteCount: record.bytes}, destination);
+/** Queues a copy of each of `records`, which gets its own stored files. Resolves to one error per failure. */
+export async function queueImageCopies(session, platform, {collection, records, destination}) {
+  const imageCache = getImageCache(session, platform);
+  const errors = [];
+  for (const record of records) {
+    try {
+      const path = await imageCache.loadImage({collection, record, size: 'full'});
+      await queueImage(session, platform, {path, byteCount: record.bytes}, destination);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  return errors;
 }
 
 export function retryUploads(session, uploads) {

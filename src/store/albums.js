@@ -43,3 +43,29 @@ export function selectAreAlbumItemsLoading(state, album) {
     ? selectIsLoading(state, 'mediaItems')
     : !selectIsOffline(state) && !selectIsSourceLoaded(state, 'mediaItems', 'albumId', album.id);
 }
+
+const NO_IMAGES = [];
+
+const selectImageMessages = createSelector(
+  [(state, circleId) => selectRecordsWhere(state, 'messages', 'circleId', circleId)],
+  messages =>
+    orderBy(
+      messages.filter(({mediaKey}) => mediaKey),
+      ['sentAt', 'id'],
+    ),
+);
+
+/** Every image in the album or chat of the record `id`, in display order. It is empty if that record is gone. */
+export function selectSiblingImages(state, collection, id) {
+  const record = selectRecord(state, collection, id);
+  if (!record) {
+    return NO_IMAGES;
+  }
+  return collection === 'messages'
+    ? selectImageMessages(state, record.circleId)
+    : selectAlbumItems(state, record.albumId);
+}
+
+export function selectHasOtherMembersItems(state, albumId) {
+  return selectAlbumItems(state, albumId).some(({ownerId}) => ownerId !== state.userId);
+}
