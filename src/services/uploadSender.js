@@ -53,8 +53,9 @@ export function startUploadSender(session, platform, {onFailure}) {
   let isStopped = false;
   let wasOffline = selectIsOffline(store.getState());
 
-  function isInQueue(upload) {
-    return selectUploads(store.getState()).some(({id}) => id === upload.id);
+  /** Returns undefined once `upload` has left the queue. */
+  function getCurrentState(upload) {
+    return selectUploads(store.getState()).find(({id}) => id === upload.id)?.uploadState;
   }
 
   function requeueUploads(uploadState) {
@@ -99,7 +100,7 @@ export function startUploadSender(session, platform, {onFailure}) {
 
   async function sendUpload(upload, signal) {
     await transferFiles(upload, signal);
-    if (!isInQueue(upload)) {
+    if (!getCurrentState(upload)) {
       // If this fails, the server removes the cancelled upload's files as orphans.
       await Promise.allSettled(IMAGE_SIZES.map(size => mediaStore.remove(upload.files[size].key)));
     } else if (!signal.aborted) {
@@ -114,8 +115,8 @@ export function startUploadSender(session, platform, {onFailure}) {
   async function attemptUpload(upload) {
     const controller = new AbortController();
     activeTransfer = {upload, controller};
-    session.setLocalValue(UPLOAD_FRACTION_KEY, 0);
     updateUploads(session, [upload], {uploadState: 'uploading'});
+    session.setLocalValue(UPLOAD_FRACTION_KEY, 0);
     try {
       await sendUpload(upload, controller.signal);
     } catch (error) {
@@ -139,7 +140,8 @@ export function startUploadSender(session, platform, {onFailure}) {
     if (isReconnected) {
       requeueUploads('failed');
     }
-    if (activeTransfer && !isInQueue(activeTransfer.upload)) {
+    // The user has discarded the active upload, or given it another destination.
+    if (activeTransfer && getCurrentState(activeTransfer.upload) !== 'uploading') {
       activeTransfer.controller.abort();
     }
     const nextUpload = activeTransfer ? null : selectNextUpload(store.getState());

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash-es/orderBy.js';
 import {sortAlbumItems} from '../domain/albumOrder.js';
-import {selectCircle} from './circles.js';
+import {selectMembership} from './circles.js';
 import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 import {selectIsLoading, selectIsOffline, selectIsSourceLoaded} from './syncStatus.js';
 
@@ -35,7 +35,8 @@ export function selectCoverItem(state, album) {
 /** False for an album that is shared with a circle which the user has left. */
 export function selectIsAlbumWritable(state, albumId) {
   const album = selectRecord(state, 'albums', albumId);
-  return Boolean(album && (!album.circleId || selectCircle(state, album.circleId)));
+  const membership = album?.circleId && selectMembership(state, album.circleId, state.userId);
+  return Boolean(album) && (!membership || membership.status === 'active');
 }
 
 export function selectAreAlbumItemsLoading(state, album) {

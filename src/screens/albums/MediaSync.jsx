@@ -14,20 +14,22 @@ const PRUNE_INTERVAL_MS = 1_000;
 
 /** Prunes `imageCache` now and after each change to a record that can hold an image. Returns a function that stops. */
 function startPruning(store, imageCache) {
-  let prunedRecordLists = null;
-  const pruneIfChanged = throttle(() => {
-    const recordLists = IMAGE_COLLECTIONS.map(name => selectRecords(store.getState(), name));
-    if (!shallowEqual(recordLists, prunedRecordLists)) {
-      prunedRecordLists = recordLists;
-      imageCache.pruneImages();
-    }
-  }, PRUNE_INTERVAL_MS);
+  const schedulePruning = throttle(imageCache.pruneImages, PRUNE_INTERVAL_MS, {leading: false});
+  let lastRecordLists = null;
 
-  pruneIfChanged();
-  const unsubscribe = store.subscribe(pruneIfChanged);
+  function handleStateChange() {
+    const recordLists = IMAGE_COLLECTIONS.map(name => selectRecords(store.getState(), name));
+    if (!shallowEqual(recordLists, lastRecordLists)) {
+      lastRecordLists = recordLists;
+      schedulePruning();
+    }
+  }
+
+  handleStateChange();
+  const unsubscribe = store.subscribe(handleStateChange);
   return () => {
     unsubscribe();
-    pruneIfChanged.cancel();
+    schedulePruning.cancel();
   };
 }
 
