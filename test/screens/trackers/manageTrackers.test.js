@@ -1,0 +1,101 @@
+import {
+  readDocument,
+  readDocumentsWhere,
+  updateDocument,
+} from '../../../dev/factories/documents.js';
+import {seedUser} from '../../../dev/factories/users.js';
+import {fillField, openTab, pressControl, screen} from '../../helpers/actions.js';
+import {launchApp} from '../../helpers/device.jsx';
+import {waitUntil} from '../../helpers/waitUntil.js';
+import {launchWithTracker} from './fixtures.js';
+
+test('a template creates a tracker', async () => {
+  await launchApp({user: await seedUser()});
+  await pressControl('Log a tracker');
+
+  await pressControl(/^Exercise/);
+  await pressControl('Create tracker');
+
+  expect(await screen.findByText('0 of 3 days this week')).toBeOnTheScreen();
+});
+
+test('the form stores every field of a new tracker', async () => {
+  const user = await seedUser();
+  await launchApp({user});
+  await openTab('Trackers');
+  await pressControl('New tracker');
+
+  await fillField('Tracker name', ' Cycling ');
+  for (const name of ['Number', 'Weekly', 'Blue', 'Sun']) {
+    await pressControl(name, {role: 'radio'});
+  }
+  await fillField('Unit', 'km');
+  await fillField('Target per week', '42,5');
+  await pressControl('Create tracker');
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('trackers', 'userId', user.id)).toMatchObject([
+      {
+        name: 'Cycling',
+        kind: 'number',
+        unit: 'km',
+        target: 42.5,
+        period: 'week',
+        color: 'blue',
+        icon: 'sun',
+      },
+    ]),
+  );
+});
+
+test('an edit keeps a field that another device changed while the form was open', async () => {
+  const {tracker} = await launchWithTracker({target: 8});
+  await pressControl('Water');
+  await pressControl('Edit tracker');
+  await updateDocument(`trackers/${tracker.id}`, {name: 'Tea'});
+  await screen.findAllByText('Tea', {includeHiddenElements: true});
+
+  await fillField('Target per day', '6');
+  await pressControl('Save');
+
+  await waitUntil(async () =>
+    expect(await readDocument(`trackers/${tracker.id}`)).toMatchObject({name: 'Tea', target: 6}),
+  );
+});
+
+test('archiving takes a tracker off Home', async () => {
+  await launchWithTracker();
+  await pressControl('Water');
+
+  await pressControl('More options');
+  await pressControl(/^Archive tracker/);
+
+  await screen.findByRole('button', {name: 'Log a tracker'});
+  expect(screen.queryByText('Water')).not.toBeOnTheScreen();
+});
+
+test('restoring an archived tracker returns it to the list with its history', async () => {
+  await launchWithTracker({archived: true, entries: [{value: 3}]});
+  await openTab('Trackers');
+  await pressControl('Archived trackers');
+
+  await pressControl('Restore Water');
+  await pressControl('Back');
+
+  expect(await screen.findByText('3 today')).toBeOnTheScreen();
+});
+
+test('deleting a tracker deletes its entries', async () => {
+  const {user} = await launchWithTracker({entries: [{value: 3}]});
+  await pressControl('Water');
+
+  await pressControl('More options');
+  await pressControl('Delete tracker');
+  await pressControl('Delete');
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('trackerEntries', 'userId', user.id)).toMatchObject([
+      {deleted: true},
+    ]),
+  );
+});
