@@ -1,14 +1,16 @@
 // Each function takes a `history`: `{tracker, entries, today, weekStartsOn}`. `today` is `YYYY-MM-DD`, and Sunday is 0.
 import {addDays} from '../../functions/shared/dates.js';
-import {CHART_DAY_COUNT, PERIOD_DAY_COUNTS} from './trackers.js';
-import {getPeriodStart, getPeriodTotal, isTargetMet, listLoggedDates} from './trackerTotals.js';
+import {CHART_DAY_COUNT} from './trackers.js';
+import {
+  getPeriodStart,
+  getPeriodTotal,
+  getPreviousPeriodStart,
+  isTargetMet,
+  listLoggedDates,
+} from './trackerTotals.js';
 
 function isPeriodMet(history, periodStart) {
   return isTargetMet(history.tracker, getPeriodTotal(history, periodStart));
-}
-
-function getPreviousPeriodStart({tracker}, periodStart) {
-  return addDays(periodStart, -PERIOD_DAY_COUNTS[tracker.period]);
 }
 
 /** The current period is still in progress, so it counts only once it is met. */

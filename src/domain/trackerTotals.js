@@ -4,6 +4,11 @@ import {addDays, countDaysBetween, getWeekStart, listDates} from '../../function
 import {addDecimals} from './decimals.js';
 import {PERIOD_DAY_COUNTS} from './trackers.js';
 
+// A streak visits the same dates after every edit, and date arithmetic is slow on Hermes.
+const addDaysCached = weakMapMemoize(addDays);
+const getWeekStartCached = weakMapMemoize(getWeekStart);
+const listDatesCached = weakMapMemoize(listDates);
+
 /** Returns a map from each date in `entries` to the sum of its values. `entries` must not be mutated afterwards. */
 export const sumEntriesByDate = weakMapMemoize(entries => {
   const totals = new Map();
@@ -20,14 +25,18 @@ export const listLoggedDates = weakMapMemoize(entries =>
 
 function sumDays(entries, startDate, dayCount) {
   const totalsByDate = sumEntriesByDate(entries);
-  const totals = listDates(startDate, dayCount)
+  const totals = listDatesCached(startDate, dayCount)
     .filter(date => totalsByDate.has(date))
     .map(date => totalsByDate.get(date));
   return totals.length > 0 ? totals.reduce(addDecimals) : null;
 }
 
 export function getPeriodStart({tracker, weekStartsOn}, date) {
-  return tracker.period === 'week' ? getWeekStart(date, weekStartsOn) : date;
+  return tracker.period === 'week' ? getWeekStartCached(date, weekStartsOn) : date;
+}
+
+export function getPreviousPeriodStart({tracker}, periodStart) {
+  return addDaysCached(periodStart, -PERIOD_DAY_COUNTS[tracker.period]);
 }
 
 export function getPeriodTotal({tracker, entries}, periodStart) {
