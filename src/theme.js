@@ -81,7 +81,7 @@ export const MIN_TOUCH_SIZE = 44;
 /** The largest text scale in a control of fixed size, such as a tab or an avatar. */
 export const MAX_COMPACT_FONT_SCALE = 1.2;
 
-/** Returns the six-digit hex `color` at `opacity`. A chip's background is its colour at the default opacity. */
+/** Returns the six-digit hex `color` at `opacity`. */
 export function getTint(color, opacity = 0.12) {
   return (
     color +

@@ -97,7 +97,7 @@ export async function captureFirstAlbum({openPhone}) {
   await phone.pressControl('New shared album');
   await phone.fillField(
     'Title',
-    'The long weekend at the cabin when it snowed and nobody wanted to go back to town',
+    'The long weekend at the cabin when it snowed and nobody wanted to drive home',
   );
   await phone.captureScreen('form');
   await phone.pressControl('Create album');

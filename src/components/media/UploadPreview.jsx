@@ -37,6 +37,7 @@ export default function UploadPreview({upload, style}) {
   });
   const {uploadState} = upload;
   const title = t(`uploads.titles.${uploadState}`);
+  const stateLabel = t(`uploads.states.${uploadState}`, {percent: Math.round(fraction * 100)});
   const color = uploadState === 'failed' ? 'accent' : 'onHeader';
 
   function showOptions() {
@@ -61,7 +62,7 @@ export default function UploadPreview({upload, style}) {
   return (
     <ImageFrame uri={uri} style={style}>
       <Touchable
-        aria-label={title}
+        aria-label={`${title}, ${stateLabel}`}
         style={[StyleSheet.absoluteFill, styles.overlay]}
         onPress={showOptions}>
         <Icon icon={STATE_ICONS[uploadState]} size={26} color={color} />
@@ -69,7 +70,7 @@ export default function UploadPreview({upload, style}) {
           variant="captionStrong"
           color="onHeader"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {t(`uploads.states.${uploadState}`, {percent: Math.round(fraction * 100)})}
+          {stateLabel}
         </Text>
         {uploadState === 'uploading' && (
           <View aria-hidden style={styles.progress}>

@@ -39,12 +39,13 @@ export default function CaptionFormScreen({navigation, route}) {
       subtitle={album.title}
       submitLabel={t('common.save')}>
       <TextField autoFocus multiline name="caption" label={t('viewer.caption')} />
-      <VisibilityChip circleId={album.circleId} />
+      <VisibilityChip circleId={album.circleId} style={styles.chip} />
       <StoredImage collection="mediaItems" record={item} style={styles.image} />
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  chip: {alignSelf: 'flex-start'},
   image: {aspectRatio: 4 / 3, borderRadius: radii.card},
 });

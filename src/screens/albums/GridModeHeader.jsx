@@ -16,12 +16,7 @@ export default function GridModeHeader({album, grid: {mode, selectedItems, setMo
     <Header
       {...titles}
       actions={
-        <Button
-          isCompact
-          variant="header"
-          label={t('common.done')}
-          onPress={() => setMode('browse')}
-        />
+        <Button variant="header" label={t('common.done')} onPress={() => setMode('browse')} />
       }
     />
   );

@@ -157,7 +157,7 @@ test('discarding an upload in progress leaves no document and no file', async ()
   await pickImage(device);
   await waitUntil(async () => expect(await listStoredKeys(member.id)).toHaveLength(2));
 
-  await pressControl('Photo uploading');
+  await pressControl(/^Photo uploading/);
   await pressControl('Discard photo');
   endStall();
 

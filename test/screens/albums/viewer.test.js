@@ -1,4 +1,5 @@
 import {fireEvent} from '@testing-library/react-native/pure.js';
+import {signOut} from 'firebase/auth';
 import {Dimensions} from 'react-native';
 import {
   readDocument,
@@ -134,6 +135,14 @@ describe('the image cache', () => {
     await pressControl(/^Photo 1/);
 
     expect(await findFullImage(items[0])).toBeOnTheScreen();
+  });
+
+  test('is emptied at sign-out', async () => {
+    const {owner, device} = await launchInViewer();
+
+    await signOut(device.platform.firebase.auth);
+
+    await waitForEmptyCache(device, owner);
   });
 
   test('is emptied when the member is removed', async () => {
