@@ -30,8 +30,8 @@ function NotePage({editor}) {
       <View style={styles.details}>
         <NoteDetailsRow editor={editor} isEditable={isEditable} />
         <SharingBanner record={note} onMakePrivate={() => editor.setCircle(null)} />
-        {isEditable && <ConflictBanner editor={editor} />}
-        {isEditable && <OverflowBanner noteId={note.id} />}
+        {isEditable && !isKeyboardVisible && <ConflictBanner editor={editor} />}
+        {isEditable && <OverflowBanner noteId={note.id} isCompact={isKeyboardVisible} />}
       </View>
       <NoteText editor={editor} isEditable={isEditable} />
       {hasFooter && <IdeaFooter note={note} circleId={circle?.id} />}

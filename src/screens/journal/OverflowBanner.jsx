@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/esm/ExclamationTriangleIcon.js';
 import {useSelector} from 'react-redux';
 import Banner from '../../components/ui/Banner.jsx';
+import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
 import {showToast} from '../../components/ui/toasts.js';
 import {useSession} from '../../context/session.js';
 import {NOTE_TEXT_LIMITS} from '../../domain/notes.js';
@@ -12,7 +13,7 @@ import {selectOverflowField} from '../../store/notes.js';
 import {selectRecord} from '../../store/records.js';
 
 /** Appears while a note's title or body is past its limit, and asks about the excess before the screen closes. */
-export default function OverflowBanner({noteId}) {
+export default function OverflowBanner({noteId, isCompact}) {
   const session = useSession();
   const navigation = useNavigation();
   const {askConfirmation} = useOverlays();
@@ -45,6 +46,10 @@ export default function OverflowBanner({noteId}) {
 
   if (!field) {
     return null;
+  }
+  // On a small phone, the banner and the keyboard together would leave no room for the text.
+  if (isCompact) {
+    return <ErrorMessage message={t('validation.tooLong', {max: NOTE_TEXT_LIMITS[field]})} />;
   }
   return (
     <Banner
