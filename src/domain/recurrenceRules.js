@@ -2,6 +2,7 @@
 // that limit those dates are applied here, because its iterator gets them wrong or never returns: see docs/calendar.md.
 import ICAL from 'ical.js';
 import groupBy from 'lodash-es/groupBy.js';
+import memoize from 'lodash-es/memoize.js';
 import range from 'lodash-es/range.js';
 import {
   addDays,
@@ -27,6 +28,8 @@ const PERIOD_DAYS = {DAILY: 1, WEEKLY: 7};
 const PERIOD_MONTHS = {MONTHLY: 1, YEARLY: 12};
 const MAX_COUNTED_PERIODS = 5_000;
 const MAX_COUNTED_YEARS = 100;
+/** Counting stops after a longer gap than the longest between two 29 Februaries. */
+const MAX_GAP_YEARS = 8;
 const COUNTED_PERIODS_PER_STEP = 10;
 
 function getMonth(date) {
@@ -94,12 +97,20 @@ function resolveMonthDays(monthDays, date) {
     .filter(day => day >= 1 && day <= dayCount);
 }
 
+/** Returns the days of a month that one BYDAY value names. They depend only on its length and first weekday. */
+const resolveWeekday = memoize(
+  (byday, monthStart) => {
+    const monthEnd = addDays(monthStart, countDaysInMonth(monthStart) - 1);
+    return iterateDates({freq: 'MONTHLY', byday}, monthStart, monthEnd).map(getDayOfMonth);
+  },
+  (byday, monthStart) => `${byday} ${countDaysInMonth(monthStart)} ${getWeekday(monthStart)}`,
+);
+
 function listMonthCandidates({BYDAY, BYMONTHDAY}, monthStart) {
-  if (!BYDAY) {
-    return resolveMonthDays(BYMONTHDAY, monthStart).map(day => addDays(monthStart, day - 1));
-  }
-  const monthEnd = addDays(monthStart, countDaysInMonth(monthStart) - 1);
-  return BYDAY.flatMap(byday => iterateDates({freq: 'MONTHLY', byday}, monthStart, monthEnd));
+  const days = BYDAY
+    ? BYDAY.flatMap(byday => resolveWeekday(byday, monthStart))
+    : resolveMonthDays(BYMONTHDAY, monthStart);
+  return days.map(day => addDays(monthStart, day - 1));
 }
 
 /** Returns the sorted dates of the periods from `firstIndex` to `lastIndex`, before the limiting parts apply. */
@@ -169,9 +180,14 @@ function findCountedDate(rule, count) {
   const maxIndex = Math.min(getPeriodIndex(rule, horizon), MAX_COUNTED_PERIODS);
   const dates = [rule.startDate];
   let index = 0;
+  const getGapYears = () => getYear(getPeriodStartAt(rule, index)) - getYear(dates.at(-1));
   while (dates.length < count && index <= maxIndex) {
     const lastIndex = Math.min(index + COUNTED_PERIODS_PER_STEP - 1, maxIndex);
-    dates.push(...listPeriodDates(rule, index, lastIndex).filter(date => date > rule.startDate));
+    const stepDates = listPeriodDates(rule, index, lastIndex).filter(date => date > rule.startDate);
+    if (stepDates.length === 0 && getGapYears() > MAX_GAP_YEARS) {
+      return null;
+    }
+    dates.push(...stepDates);
     index = lastIndex + 1;
   }
   return dates[count - 1] ?? null;

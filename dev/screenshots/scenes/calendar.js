@@ -16,10 +16,12 @@ export async function captureViews({openPhone}) {
   await phone.pressControl('Calendar', 'tab');
   await phone.captureScreen('month');
   await phone.pressControl('Week', 'tab');
-  await phone.getText('Flat').scrollIntoViewIfNeeded();
+  await phone
+    .getText('8')
+    .last()
+    .evaluate(hourLabel => hourLabel.scrollIntoView());
   await phone.captureScreen('week');
   await phone.pressControl('Day', 'tab');
-  await phone.getText('20').last().scrollIntoViewIfNeeded();
   await phone.captureScreen('day');
 
   await phone.pressControl('Month', 'tab');

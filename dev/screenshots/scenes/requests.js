@@ -94,7 +94,7 @@ export async function captureRescheduling({openPhone}) {
   });
   await seedEvent({owner: maya, title: 'Choir', ...createSpan(3, '19:30', 60)});
   const creatorPhone = await openPhone({user: jonas});
-  await creatorPhone.pressControl(/^Climbing/);
+  await creatorPhone.pressControl(/Climbing/);
   await creatorPhone.pressControl('Request and history');
   await creatorPhone.captureScreen('confirmed');
   await creatorPhone.pressControl('Propose a new time');

@@ -17,6 +17,7 @@ import {spacing} from '../../theme.js';
 import CalendarFilterSheet from './CalendarFilterSheet.jsx';
 import {useCalendarFilter} from './useCalendarFilter.js';
 
+const PICKER_RANGE = {minimumDate: '1900-01-01', maximumDate: '2199-12-31'};
 const MIN_WIDTH_FOR_LONG_MONTH = 350;
 
 function formatPeriodTitle({view, dates, selectedDate, isNarrow, formatDate}) {
@@ -57,6 +58,7 @@ export default function CalendarHeader({
       title: t('calendar.goToDate'),
       mode: 'date',
       value: selectedDate,
+      ...PICKER_RANGE,
       weekStartsOn,
     });
     if (date) {

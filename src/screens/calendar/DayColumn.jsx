@@ -75,6 +75,7 @@ export default function DayColumn({date, entries, isWide}) {
             key={entry.key}
             entry={entry}
             isWide={isWide}
+            laneCount={laneCount}
             height={(endMinute - startMinute) * MINUTE_HEIGHT}
             style={[
               getColumnStyle({index: laneIndex, columnCount: laneCount}),

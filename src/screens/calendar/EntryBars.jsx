@@ -5,15 +5,11 @@ import {useColors} from '../../context/appearance.jsx';
 import {layOutBars} from '../../domain/calendarLayout.js';
 import {t} from '../../locales/i18n.js';
 import {spacing} from '../../theme.js';
+import EntryButton from './EntryButton.jsx';
 import {getColumnStyle, getSurfaceStyle} from './entryStyles.js';
 import EntryTitle from './EntryTitle.jsx';
-import {useEntryButton} from './useEntryButton.js';
 
 const BAR_GAP = 2;
-
-function PressableBar({entry, ...touchableProps}) {
-  return <Touchable hitSlop={spacing.sm} {...useEntryButton(entry)} {...touchableProps} />;
-}
 
 /**
  * Draws `entries` as bars across `dates`, with a count on each date whose bars do not all fit. With `onOverflowPress`
@@ -43,9 +39,13 @@ export default function EntryBars({entries, dates, maxLaneCount, laneHeight, onO
     return (
       <View key={entry.key} style={getFrame(laneIndex, firstIndex, lastIndex - firstIndex + 1)}>
         {isInteractive ? (
-          <PressableBar entry={entry} style={style}>
+          <EntryButton
+            entry={entry}
+            hitSlop={spacing.sm}
+            style={styles.button}
+            surfaceStyle={style}>
             {title}
-          </PressableBar>
+          </EntryButton>
         ) : (
           <View style={style}>{title}</View>
         )}
@@ -87,6 +87,7 @@ export default function EntryBars({entries, dates, maxLaneCount, laneHeight, onO
 }
 
 const styles = StyleSheet.create({
+  button: {flex: 1},
   inert: {pointerEvents: 'none'},
   frame: {paddingHorizontal: BAR_GAP / 2},
   bar: {flex: 1, justifyContent: 'center', borderRadius: 5, overflow: 'hidden'},

@@ -1,16 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import Text from '../../components/ui/Text.jsx';
-import Touchable from '../../components/ui/Touchable.jsx';
 import {useColors} from '../../context/appearance.jsx';
 import {useDateFormatter} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography} from '../../theme.js';
+import EntryButton from './EntryButton.jsx';
 import {getSurfaceStyle} from './entryStyles.js';
 import EntryTitle from './EntryTitle.jsx';
 import OwnerInitial from './OwnerInitial.jsx';
-import {useEntryButton} from './useEntryButton.js';
 
 const VERTICAL_INSET = 7;
+/** With more lanes in a week's column, a line holds only a letter or two. */
+const MAX_READABLE_LANES = 2;
 
 function WideContent({entry, lineCount}) {
   const {formatTimeRange} = useDateFormatter();
@@ -34,25 +35,24 @@ function WideContent({entry, lineCount}) {
 }
 
 /** A timed entry in the time grid. It shows as many lines as fit in `height`. */
-export default function EntryBlock({entry, height, isWide, style}) {
+export default function EntryBlock({entry, height, isWide, laneCount, style}) {
   const colors = useColors();
   const {lineHeight} = typography[isWide ? 'caption' : 'label'];
   const lineCount = Math.max(1, Math.floor((height - VERTICAL_INSET) / lineHeight));
   const slop = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
   return (
-    <Touchable
+    <EntryButton
+      entry={entry}
       hitSlop={{top: slop, bottom: slop}}
       style={[styles.frame, {height, backgroundColor: colors.card}, style]}
-      {...useEntryButton(entry)}>
-      <View style={[styles.block, getSurfaceStyle(entry, colors)]}>
-        {!entry.requestId && <View style={[styles.edge, {backgroundColor: colors[entry.color]}]} />}
-        {isWide ? (
-          <WideContent entry={entry} lineCount={lineCount} />
-        ) : (
-          <EntryTitle entry={entry} lineCount={lineCount} />
-        )}
-      </View>
-    </Touchable>
+      surfaceStyle={[styles.block, getSurfaceStyle(entry, colors)]}>
+      {!entry.requestId && <View style={[styles.edge, {backgroundColor: colors[entry.color]}]} />}
+      {isWide ? (
+        <WideContent entry={entry} lineCount={lineCount} />
+      ) : (
+        <EntryTitle entry={entry} lineCount={laneCount > MAX_READABLE_LANES ? 1 : lineCount} />
+      )}
+    </EntryButton>
   );
 }
 

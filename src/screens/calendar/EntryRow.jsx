@@ -3,13 +3,16 @@ import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import VisibilityChip from '../../components/VisibilityChip.jsx';
 import {useColors} from '../../context/appearance.jsx';
+import {useDateFormatter} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {getSurfaceStyle} from './entryStyles.js';
-import {useEntryButton} from './useEntryButton.js';
+import {useOpenEntry} from './useOpenEntry.js';
 
 /** One line of an agenda. It ends with the entry's visibility, unless `trailing` replaces that. */
 export default function EntryRow({entry, timeText, leading, trailing}) {
   const colors = useColors();
+  const openEntry = useOpenEntry(entry);
+  const {formatSpan} = useDateFormatter();
   const details = [
     timeText,
     entry.requestId && t('calendar.tentative'),
@@ -20,7 +23,7 @@ export default function EntryRow({entry, timeText, leading, trailing}) {
     ? getSurfaceStyle(entry, colors)
     : {backgroundColor: colors[entry.color]};
   return (
-    <Touchable style={styles.row} {...useEntryButton(entry)}>
+    <Touchable style={styles.row} accessibilityHint={formatSpan(entry)} onPress={openEntry}>
       {leading}
       <View style={[styles.marker, markerStyle]} />
       <View style={styles.text}>

@@ -3,7 +3,7 @@ import Text from '../../components/ui/Text.jsx';
 import {isFilled} from './entryStyles.js';
 import OwnerInitial from './OwnerInitial.jsx';
 
-/** The small title of a bar or block, after the initial of another member who owns it. Its parent clips it. */
+/** The small title of a bar or block, after the initial of another member who owns it. */
 export default function EntryTitle({entry, lineCount = 1}) {
   const color = isFilled(entry) ? 'onPrimary' : entry.color;
   // A column is narrower than many words, so lines break only between words and are clipped instead of ellipsised.
@@ -12,30 +12,34 @@ export default function EntryTitle({entry, lineCount = 1}) {
     Boolean,
   );
 
-  return lines.map((line, index) => (
-    <View key={index} style={styles.line}>
-      {index === 0 && Boolean(entry.ownerName) && <OwnerInitial entry={entry} size={11} />}
-      <Text
-        variant="label"
-        color={color}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={styles.title}>
-        {line}
-      </Text>
+  return (
+    <View style={styles.clip}>
+      {lines.map((line, index) => (
+        <View key={index} style={styles.line}>
+          {index === 0 && Boolean(entry.ownerName) && <OwnerInitial entry={entry} size={11} />}
+          <Text
+            variant="label"
+            color={color}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.title}>
+            {line}
+          </Text>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const UNCONSTRAINED_WIDTH = 1000;
 
 const styles = StyleSheet.create({
+  clip: {marginLeft: 3, marginRight: 2, overflow: 'hidden'},
   line: {
     width: UNCONSTRAINED_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingLeft: 3,
   },
-  title: {letterSpacing: -0.3},
+  title: {fontSize: 10, letterSpacing: -0.1},
 });

@@ -5,22 +5,29 @@ import {useDateFormatter} from '../../context/clock.jsx';
 import {MAX_COMPACT_FONT_SCALE} from '../../theme.js';
 import DayNumber from './DayNumber.jsx';
 
-/** A button for each of `dates`, with its weekday and day number. */
+/** A button for each of `dates`, under its weekday's initial. */
 export default function WeekStrip({dates, selectedDate, onDatePress}) {
   const {formatDate} = useDateFormatter();
   return (
     <View style={styles.strip}>
       {dates.map(date => (
-        <Touchable
-          key={date}
-          aria-label={formatDate(date, 'long')}
-          style={styles.day}
-          onPress={() => onDatePress(date)}>
-          <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <View key={date} style={styles.column}>
+          <Text
+            aria-hidden
+            variant="label"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.heading}>
             {formatDate(date, 'weekdayInitial')}
           </Text>
-          <DayNumber date={date} isSelected={date === selectedDate} />
-        </Touchable>
+          <Touchable
+            aria-label={formatDate(date, 'long')}
+            style={styles.button}
+            onPress={() => onDatePress(date)}>
+            <DayNumber date={date} isSelected={date === selectedDate} />
+          </Touchable>
+        </View>
       ))}
     </View>
   );
@@ -28,5 +35,7 @@ export default function WeekStrip({dates, selectedDate, onDatePress}) {
 
 const styles = StyleSheet.create({
   strip: {flexDirection: 'row'},
-  day: {flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: 6},
+  column: {flex: 1},
+  heading: {position: 'absolute', top: 9, left: 0, right: 0},
+  button: {alignItems: 'center', paddingTop: 26, paddingBottom: 6},
 });

@@ -36,7 +36,7 @@ import FreeSwitchRow from './FreeSwitchRow.jsx';
 import PlanAttendees from './PlanAttendees.jsx';
 import RepeatRow from './RepeatRow.jsx';
 import SavedReminderRow from './SavedReminderRow.jsx';
-import {useEventActions} from './useEventActions.js';
+import {useEventActions} from './useEventActions.jsx';
 import VisibilityRow from './VisibilityRow.jsx';
 
 function EventDetail({event, occurrence}) {
@@ -53,6 +53,8 @@ function EventDetail({event, occurrence}) {
   const isPlan = Boolean(event.sourceRequestId);
   const isActivePlan = isPlan && Boolean(event.circleId) && !isInFormerCircle;
   const canRemove = isOwner && !isActivePlan;
+  // A plan can only be taken out of a circle that the user has left.
+  const canShare = isOwner && (!isPlan || isInFormerCircle);
   const canEdit = isOwner && !isPlan && !isInFormerCircle;
   const ownerName = getName(event.ownerId);
   const ownerCaption = isOwner ? t('events.ownedByYou') : t('events.ownedBy', {name: ownerName});
@@ -83,7 +85,7 @@ function EventDetail({event, occurrence}) {
               subtitle={t('events.ownerHint')}
             />
           )}
-          <VisibilityRow circleId={event.circleId} onPress={canRemove ? handleShare : undefined} />
+          <VisibilityRow circleId={event.circleId} onPress={canShare ? handleShare : undefined} />
           {isRepeating(event) && (
             <RepeatRow
               settings={readRepeatSettings(event)}

@@ -12,7 +12,7 @@ import {t} from '../../locales/i18n.js';
 import {selectProposals} from '../../store/requests.js';
 import {spacing} from '../../theme.js';
 
-function ProposalRow({proposal, isFirst, isCurrent, isAgreed}) {
+function ProposalRow({proposal, titleKey, isCurrent, isAgreed}) {
   const {timeZone} = useRegion();
   const {formatRelativeDate, formatSpan} = useDateFormatter();
   const {getLabel, getName} = useMemberNames(proposal.circleId);
@@ -23,7 +23,7 @@ function ProposalRow({proposal, isFirst, isCurrent, isAgreed}) {
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text variant="bodyStrong" style={styles.text}>
-            {t(isFirst ? 'requests.proposed' : 'requests.countered', {
+            {t(titleKey, {
               name: getLabel(proposal.authorId),
             })}
           </Text>
@@ -59,6 +59,15 @@ export default function ProposalHistory({request}) {
   if (proposals.length === 0) {
     return null;
   }
+  const agreedIndex = proposals.findIndex(({id}) => id === request.confirmedProposalId);
+
+  function getTitleKey(index) {
+    if (index < agreedIndex) {
+      return 'requests.proposedNewTime';
+    }
+    return index === proposals.length - 1 ? 'requests.proposed' : 'requests.countered';
+  }
+
   return (
     <>
       <SectionHeader
@@ -66,11 +75,11 @@ export default function ProposalHistory({request}) {
         detail={t('requests.proposalCount', {count: proposals.length})}
       />
       <RowGroup>
-        {proposals.map(proposal => (
+        {proposals.map((proposal, index) => (
           <ProposalRow
             key={proposal.id}
             proposal={proposal}
-            isFirst={proposal === proposals.at(-1)}
+            titleKey={getTitleKey(index)}
             isCurrent={proposal.id === request.currentProposalId}
             isAgreed={proposal.id === request.confirmedProposalId && request.state !== 'cancelled'}
           />

@@ -39,7 +39,7 @@ async function openSeriesOccurrence() {
   });
   await launchApp({user});
   await openCalendarDate('2027-03-08');
-  await pressControl(/^Yoga,/);
+  await pressControl('Yoga');
   return user;
 }
 
@@ -48,7 +48,7 @@ async function openOwnEvent(fields) {
   const circle = await seedCircle({owner: user});
   const event = await seedEvent({owner: user, title: 'Dentist', ...fields});
   const device = await launchApp({user});
-  await pressControl(/^Dentist,/);
+  await pressControl('Dentist');
   return {user, circle, event, device};
 }
 
@@ -128,7 +128,7 @@ test.each(['Only this event', 'This and following events', 'All events in the se
 
     await pressControl('Undo');
 
-    expect(await screen.findByLabelText(/^Yoga,/)).toBeOnTheScreen();
+    expect(await screen.findByText('Yoga')).toBeOnTheScreen();
   },
 );
 
@@ -142,7 +142,7 @@ test('an occurrence moved to another month shows there', async () => {
   await pressControl('Back');
   await selectCalendarDate('2027-06-10');
 
-  expect(await screen.findByLabelText(/^Yoga,/)).toBeOnTheScreen();
+  expect(await screen.findByText('Yoga')).toBeOnTheScreen();
 });
 
 test('shares an event with a circle', async () => {
@@ -150,8 +150,22 @@ test('shares an event with a circle', async () => {
 
   await pressControl('Who can see this');
   await pressControl(circle.name, {role: 'radio'});
+  await pressControl('Save');
 
   await waitForStoredFields(event, {visibility: 'circle', circleId: circle.id});
+});
+
+test('sets a reminder from the detail', async () => {
+  const {event} = await openOwnEvent();
+
+  await pressControl('Remind me');
+  await pressControl('10 minutes before', {role: 'radio'});
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('reminders', 'targetId', event.id)).toMatchObject([
+      {offsetMinutes: 10},
+    ]),
+  );
 });
 
 test('duplicates an event with its place', async () => {
@@ -180,6 +194,7 @@ test('an edit keeps a field that another device changed while the form was open'
   const {event} = await openOwnEvent();
   await pressControl('Edit');
   await updateDocument(`events/${event.id}`, {place: 'Oak Street'});
+  await screen.findAllByText('Oak Street', {includeHiddenElements: true});
 
   await fillField('Title', 'Hygienist');
   await pressControl('Save event');
@@ -208,7 +223,7 @@ test('another member’s event names its owner and cannot be changed', async () 
   await seedEvent({owner: jonas, circle: await seedCircle({owner: maya, members: [jonas]})});
   await launchApp({user: maya});
 
-  await pressControl(/^Dentist,/);
+  await pressControl('Dentist');
 
   expect(await screen.findByText("Jonas's event")).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^(Edit|Delete event|Who can see this)$/})).toBeNull();

@@ -23,7 +23,7 @@ async function openPlanAsCreator() {
     proposal: {note: 'Bring wine'},
   });
   await launchApp({user: creator});
-  await pressControl(/^Dinner,/);
+  await pressControl('Dinner');
   await screen.findByText('2 going');
   return {request, invitee};
 }

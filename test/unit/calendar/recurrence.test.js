@@ -219,6 +219,7 @@ describe('malformed events', () => {
     'FREQ=DAILY;INTERVAL=999999999999',
     'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;COUNT=5',
     'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30',
+    'FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=40;COUNT=5',
     'FREQ=DAILY;INTERVAL=7;BYDAY=TU',
     'FREQ=MONTHLY;INTERVAL=48;BYDAY=5MO',
   ])('the rule "%s" leaves only the first occurrence', rrule => {

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import LockClosedIcon from 'react-native-heroicons/outline/esm/LockClosedIcon.js';
-import UsersIcon from 'react-native-heroicons/outline/esm/UsersIcon.js';
+import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
+import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
+import ForwardIcon from 'react-native-heroicons/outline/esm/ForwardIcon.js';
 import {useSelector} from 'react-redux';
 import {MAX_SERIES_EXCEPTIONS} from '../../../functions/shared/limits.js';
 import {showUndoToast} from '../../components/ui/toasts.js';
+import VisibilitySheet from '../../components/VisibilitySheet.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {createOccurrenceDraft} from '../../domain/eventDrafts.js';
@@ -12,20 +14,25 @@ import {listEditScopes} from '../../domain/seriesEdits.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {deleteOccurrences, setEventCircle} from '../../services/events.js';
-import {selectCircles} from '../../store/circles.js';
+import {selectAreCirclesLoading, selectCircle} from '../../store/circles.js';
 import {selectEventReminderOffset} from '../../store/reminders.js';
+
+const SCOPE_ICONS = {occurrence: CalendarIcon, following: ForwardIcon, series: ArrowPathIcon};
 
 /** Returns the press handlers of Event Detail for `occurrence` of `event`. */
 export function useEventActions(event, occurrence) {
   const navigation = useNavigation();
   const session = useSession();
   const {timeZone} = useRegion();
-  const {showMenu} = useOverlays();
-  const circles = useSelector(selectCircles);
+  const {showMenu, showOverlay} = useOverlays();
   const reminderOffset = useSelector(state => selectEventReminderOffset(state, event.id));
   const {originalStart} = occurrence;
-  const isInFormerCircle =
-    Boolean(event.circleId) && !circles.some(({id}) => id === event.circleId);
+  const isInFormerCircle = useSelector(
+    state =>
+      Boolean(event.circleId) &&
+      !selectCircle(state, event.circleId) &&
+      !selectAreCirclesLoading(state),
+  );
 
   /** Calls `onChoose` with the scope that the user picks, or at once if the event does not repeat. */
   function chooseScope({title, isDestructive, onChoose}) {
@@ -42,6 +49,7 @@ export function useEventActions(event, occurrence) {
       // A former member cannot change what the circle reads, only remove it.
       options: (isInFormerCircle ? ['series'] : scopes).map(scope => ({
         label: t(`events.scope.${scope}`),
+        icon: SCOPE_ICONS[scope],
         isDestructive,
         onPress: () => onChoose(scope),
       })),
@@ -81,22 +89,18 @@ export function useEventActions(event, occurrence) {
     navigation.navigate('EventForm', {draft, initialReminderOffset: reminderOffset});
   }
 
-  function handleShare() {
-    // A plan can only be taken out of its circle.
-    const audiences = [
-      {id: null, name: t('visibility.private')},
-      ...(event.sourceRequestId ? [] : circles),
-    ];
-    showMenu({
-      title: t('visibility.title'),
-      subtitle: t(isRepeating(event) ? 'events.shareSeriesHint' : 'events.shareHint'),
-      options: audiences.map(({id, name}) => ({
-        icon: id ? UsersIcon : LockClosedIcon,
-        label: name,
-        isSelected: id === (event.circleId ?? null),
-        onPress: () => setEventCircle(session, event, id),
-      })),
-    });
+  async function handleShare() {
+    const circleId = await showOverlay(close => (
+      <VisibilitySheet
+        initialCircleId={event.circleId}
+        boundCircleId={event.sourceRequestId && event.circleId}
+        subtitle={isRepeating(event) && t('events.shareSeriesHint')}
+        onSubmit={close}
+      />
+    ));
+    if (circleId !== undefined) {
+      setEventCircle(session, event, circleId);
+    }
   }
 
   return {isInFormerCircle, handleEdit, handleDelete, handleDuplicate, handleShare};
