@@ -7,8 +7,11 @@ import {createServer} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {getServiceUrl, HOST, PORTS} from '../addresses.js';
 
+/** A long poll is answered before a client's own request timeout would end it. */
+const POLL_TIMEOUT_MS = 25_000;
+
 const payloadsByPath = new Map();
-const deliveries = new EventEmitter();
+const deliveries = new EventEmitter().setMaxListeners(0);
 
 function respond(response, statusCode, body = null) {
   response.writeHead(statusCode, {
@@ -20,16 +23,14 @@ function respond(response, statusCode, body = null) {
   response.end(JSON.stringify(body));
 }
 
-function servePayloads(response, {pathname, searchParams}) {
+async function readPayloads({pathname, searchParams}) {
   const payloads = payloadsByPath.get(pathname);
   const startIndex = Number(searchParams.get('from'));
-  const sendPayloads = () => respond(response, 200, payloads.slice(startIndex));
   if (searchParams.has('from') && payloads.length <= startIndex) {
-    deliveries.once(pathname, sendPayloads);
-    response.on('close', () => deliveries.off(pathname, sendPayloads));
-  } else {
-    sendPayloads();
+    const delivery = once(deliveries, pathname, {signal: AbortSignal.timeout(POLL_TIMEOUT_MS)});
+    await Promise.allSettled([delivery]);
   }
+  return payloads.slice(startIndex);
 }
 
 async function handleRequest(request, response) {
@@ -41,7 +42,7 @@ async function handleRequest(request, response) {
   }
   switch (request.method) {
     case 'GET':
-      servePayloads(response, url);
+      respond(response, 200, await readPayloads(url));
       return;
     case 'PUT':
       payloadsByPath.set(url.pathname, payloads ?? []);

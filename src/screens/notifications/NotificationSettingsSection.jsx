@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
 import InformationCircleIcon from 'react-native-heroicons/outline/esm/InformationCircleIcon.js';
 import {useSelector} from 'react-redux';
@@ -39,6 +39,7 @@ export default function NotificationSettingsSection() {
                 aria-checked={notifStyle === selectedStyle}
                 variant={notifStyle === selectedStyle ? 'primary' : 'secondary'}
                 label={t(`notifications.styles.${notifStyle}`)}
+                style={styles.choice}
                 onPress={() => updateProfile(session, {notifStyle})}
               />
             ))}
@@ -65,3 +66,7 @@ export default function NotificationSettingsSection() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: {minWidth: 72},
+});
