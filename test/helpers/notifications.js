@@ -2,7 +2,7 @@ import {act} from '@testing-library/react-native/pure.js';
 import {readDocumentsWhere} from '../../dev/factories/documents.js';
 import {HOST} from '../../dev/addresses.js';
 import {createDevPushService} from '../../dev/pushService.js';
-import {pressControl, screen, waitFor} from './actions.js';
+import {waitFor} from './actions.js';
 import {launchApp} from './device.jsx';
 import {waitUntil} from './waitUntil.js';
 
@@ -53,11 +53,4 @@ export function pressNotification(device, {id}) {
 export function returnToForeground({platform}) {
   act(() => platform.appState.setState('background'));
   act(() => platform.appState.setState('active'));
-}
-
-export async function signOutThroughSettings() {
-  await pressControl('Settings');
-  await pressControl('Sign out');
-  await pressControl('Sign out');
-  await waitFor(() => expect(screen.queryByText('Sign out')).toBeNull());
 }

@@ -6,13 +6,13 @@ import {seedRequest} from '../../../dev/factories/requests.js';
 import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {createEmulatorToken} from '../../../dev/emulatorConnection.js';
 import {createFakePushService} from '../../fakes/pushService.js';
+import {signOutFromHome} from '../../helpers/account.js';
 import {openCircle, openTab, screen} from '../../helpers/actions.js';
 import {
   connectDevPushService,
   launchWithNotifications,
   pressNotification,
   returnToForeground,
-  signOutThroughSettings,
   waitForDisplayed,
   waitForPushToken,
 } from '../../helpers/notifications.js';
@@ -92,7 +92,7 @@ describe('after signing out offline', () => {
     const {device, token} = await launchCouple(createFakePushService);
     device.setOnline(false);
     device.platform.pushService.isReachable = false;
-    await signOutThroughSettings();
+    await signOutFromHome();
     device.setOnline(true);
     return {device, token, ...device.platform};
   }

@@ -10,12 +10,12 @@ import {
 import {seedTracker} from '../../../dev/factories/trackers.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {addMinutes, DAY_MS, HOUR_MS, toUtcDate} from '../../../functions/shared/dates.js';
+import {choosePin, enterPin, leaveAndReturn, signOutFromHome} from '../../helpers/account.js';
 import {pressControl, screen} from '../../helpers/actions.js';
 import {
   launchWithNotifications,
   pressNotification,
   returnToForeground,
-  signOutThroughSettings,
   waitForDisplayed,
   waitForScheduled,
 } from '../../helpers/notifications.js';
@@ -97,11 +97,30 @@ test('pressing a discreet reminder opens its event', async () => {
   expect(await screen.findByRole('heading', {name: 'Flat viewing'})).toBeOnTheScreen();
 });
 
+test('a reminder that is pressed while the app is locked opens its event after unlocking', async () => {
+  const user = await seedUser({appLock: true});
+  await seedEventReminder({
+    user,
+    event: await seedEvent({owner: user, start: START, title: 'Dentist'}),
+  });
+  const device = await launchWithNotifications({user});
+  await choosePin('135790');
+  await pressControl('Only my PIN');
+  const [notification] = await waitForScheduled(device, [{fireAtMs: FIRE_AT_MS}]);
+  leaveAndReturn(device, 61_000);
+
+  await pressNotification(device, notification);
+  expect(screen.queryByText('Dentist', {includeHiddenElements: true})).toBeNull();
+  await enterPin('135790');
+
+  expect(await screen.findByRole('heading', {name: 'Dentist'})).toBeOnTheScreen();
+});
+
 test('signing out offline cancels every reminder', async () => {
   const {device} = await launchWithEventReminder();
   device.setOnline(false);
 
-  await signOutThroughSettings();
+  await signOutFromHome();
 
   await waitForScheduled(device, []);
 });
