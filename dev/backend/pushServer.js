@@ -13,7 +13,7 @@ const POLL_TIMEOUT_MS = 25_000;
 const payloadsByPath = new Map();
 const deliveries = new EventEmitter().setMaxListeners(0);
 
-function respond(response, statusCode, body = null) {
+function sendResponse(response, statusCode, body = null) {
   response.writeHead(statusCode, {
     'content-type': 'application/json',
     'cache-control': 'no-store',
@@ -37,12 +37,12 @@ async function handleRequest(request, response) {
   const url = new URL(request.url, getServiceUrl('push'));
   const payloads = payloadsByPath.get(url.pathname);
   if (!payloads && ['GET', 'POST'].includes(request.method)) {
-    respond(response, 404);
+    sendResponse(response, 404);
     return;
   }
   switch (request.method) {
     case 'GET':
-      respond(response, 200, await readPayloads(url));
+      sendResponse(response, 200, await readPayloads(url));
       return;
     case 'PUT':
       payloadsByPath.set(url.pathname, payloads ?? []);
@@ -55,12 +55,12 @@ async function handleRequest(request, response) {
       deliveries.emit(url.pathname);
       break;
   }
-  respond(response, 200);
+  sendResponse(response, 200);
 }
 
 export async function startPushServer() {
   const server = createServer((request, response) =>
-    handleRequest(request, response).catch(error => respond(response, 400, error.message)),
+    handleRequest(request, response).catch(error => sendResponse(response, 400, error.message)),
   );
   await once(server.listen(PORTS.push, HOST), 'listening');
 }
