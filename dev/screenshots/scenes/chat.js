@@ -46,6 +46,7 @@ export async function captureConversations({openPhone}) {
   await phone.fillField('Message', 'Cinnamon for me, please');
   await phone.pressControl('Send');
   await addPhoto(phone);
+  await phone.waitForText('Queued');
   await phone.fillField(
     'Message',
     'And if the bakery has the cardamom ones again, take as many as they will sell you',
@@ -94,5 +95,6 @@ export async function captureHistory({openPhone}) {
   await phone.getText('Retry').scrollIntoViewIfNeeded();
   await phone.captureScreen('older-failed');
   await phone.setOnline(false);
+  await phone.getText(/^Earlier messages load/).scrollIntoViewIfNeeded();
   await phone.captureScreen('older-offline');
 }

@@ -23,6 +23,7 @@ export default function MemberRow({member, canRemove}) {
   const {formatDate} = useDateFormatter();
   const {askConfirmation, showMenu} = useOverlays();
   const name = member.displayName;
+  const joinDate = formatDate(toWallClock(member.joinedAt, timeZone).date, 'shortWithYear');
   const isCurrentUser = member.userId === session.userId;
   const isBlocked = useSelector(state => selectIsBlocked(state, member.userId));
   const {confirmBlock, confirmUnblock} = useBlockActions(member);
@@ -65,13 +66,11 @@ export default function MemberRow({member, canRemove}) {
     <Row
       leading={<Avatar userId={member.userId} name={name} />}
       title={isCurrentUser ? t('circles.nameWithYou', {name}) : name}
-      subtitle={t('circles.joined', {
-        date: formatDate(toWallClock(member.joinedAt, timeZone).date, 'shortWithYear'),
-      })}
+      subtitle={isBlocked ? t('blocks.blocked') : t('circles.joined', {date: joinDate})}
+      color={isBlocked ? 'textMuted' : 'text'}
       trailing={
         <>
-          {isBlocked && <Chip color="danger" label={t('blocks.blocked')} />}
-          {member.role === 'owner' && !isBlocked && <Chip label={t('circles.owner')} />}
+          {member.role === 'owner' && <Chip label={t('circles.owner')} />}
           {!isCurrentUser && (
             <IconButton
               icon={EllipsisHorizontalIcon}

@@ -3,6 +3,7 @@ import {createEmulatorToken} from '../../../dev/emulatorConnection.js';
 import {seedCircle} from '../../../dev/factories/circles.js';
 import {readDocumentsWhere} from '../../../dev/factories/documents.js';
 import {seedMessage} from '../../../dev/factories/messages.js';
+import {signOutFromHome} from '../../helpers/account.js';
 import {fillField, openTab, pressControl, screen} from '../../helpers/actions.js';
 import {openChat, sendText} from '../../helpers/chat.js';
 import {seedThreeMemberCircle} from '../../helpers/circleCallables.js';
@@ -12,10 +13,7 @@ import {waitUntil} from '../../helpers/waitUntil.js';
 async function signOutFromChat() {
   await pressControl('Back');
   await openTab('Home');
-  await pressControl('Settings');
-  await pressControl('Sign out');
-  await screen.findByText('Sign out?');
-  await pressControl('Sign out');
+  await signOutFromHome();
   await screen.findByText('Get started');
 }
 

@@ -3,7 +3,8 @@ import {seedBlock} from '../../../dev/factories/circles.js';
 import {seedDocument, updateDocument} from '../../../dev/factories/documents.js';
 import {seedMessage, seedMessages, seedReadMarker} from '../../../dev/factories/messages.js';
 import {buildTombstone, getMembershipId} from '../../../functions/shared/collections.js';
-import {openTab, screen} from '../../helpers/actions.js';
+import {advanceClock, choosePin, enterPin} from '../../helpers/account.js';
+import {openTab, pressControl, screen} from '../../helpers/actions.js';
 import {openChat} from '../../helpers/chat.js';
 import {seedThreeMemberCircle} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
@@ -82,6 +83,27 @@ test('a message stays unread until the app returns to the foreground', async () 
     await screen.findByLabelText('Chat, 1 new', {includeHiddenElements: true}),
   ).toBeOnTheScreen();
   act(() => platform.appState.setState('active'));
+  expect(await screen.findByLabelText('Chat')).toBeOnTheScreen();
+});
+
+test('a message stays unread while the app is locked', async () => {
+  const {circle, maya, jonas} = await seedThreeMemberCircle();
+  const pin = '135790';
+  await updateDocument(`users/${maya.id}`, {appLock: true});
+  const {platform} = await launchApp({user: maya});
+  await choosePin(pin);
+  await pressControl('Only my PIN');
+  await openChat(circle);
+  act(() => platform.appState.setState('background'));
+  await seedMessage({circle, sender: jonas});
+  await screen.findByLabelText('Chat, 1 new', {includeHiddenElements: true});
+
+  advanceClock(61_000);
+  act(() => platform.appState.setState('active'));
+
+  await screen.findByText('Enter your PIN');
+  expect(screen.getByLabelText('Chat, 1 new', {includeHiddenElements: true})).toBeOnTheScreen();
+  await enterPin(pin);
   expect(await screen.findByLabelText('Chat')).toBeOnTheScreen();
 });
 
