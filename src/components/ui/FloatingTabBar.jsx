@@ -26,13 +26,11 @@ function TabButton({title, icon, selectedIcon, badgeCount, isSelected, onPress})
       accessibilityLargeContentTitle={title}
       style={[styles.tab, isSelected && styles.selectedTab]}
       onPress={onPress}>
-      <View>
-        <Icon icon={isSelected ? selectedIcon : icon} color={color} />
-        <Badge count={badgeCount} style={styles.badge} />
-      </View>
+      <Icon icon={isSelected ? selectedIcon : icon} color={color} />
       <Text variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
         {title}
       </Text>
+      <Badge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -102,5 +100,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   selectedTab: {backgroundColor: colors.primary},
-  badge: {position: 'absolute', top: -6, left: 15},
+  badge: {position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs},
 }));
