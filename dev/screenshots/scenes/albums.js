@@ -145,6 +145,6 @@ export async function captureUploads({openPhone}) {
   await phone.waitForText('This is no longer here');
   await phone.captureScreen('unavailable');
   await phone.pressControl('Go back');
-  await waitForImages(phone, 1);
+  await phone.waitForText(/^2 photos weren't sent/);
   await phone.captureScreen('upload-undeliverable');
 }
