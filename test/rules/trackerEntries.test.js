@@ -61,6 +61,7 @@ describe('trackerEntries', () => {
     date: DATE_CASES,
     note: makeOptional(buildTextCases(0, MAX_TRACKER_NOTE_LENGTH)),
     loggedAt: INSTANT_CASES,
+    cleared: makeOptional(BOOLEAN_CASES),
   });
 
   describe.each([
