@@ -1,5 +1,5 @@
 import {FormikProvider} from 'formik';
-import {useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../theme.js';
 import BackButton from '../ui/BackButton.jsx';
@@ -8,7 +8,11 @@ import Footer from '../ui/Footer.jsx';
 import Header from '../ui/Header.jsx';
 import Screen from '../ui/Screen.jsx';
 import ScrollContent from '../ui/ScrollContent.jsx';
+import {ScrollToErrorContext} from './FieldError.jsx';
 import SubmitError from './SubmitError.jsx';
+
+/** Leaves room above an error for its field. */
+const ERROR_TOP_OFFSET = 130;
 
 /** A full-screen form with its submit button above the keyboard. `form` comes from `useForm` or `useEditorForm`. */
 export default function FormScreen({
@@ -19,15 +23,17 @@ export default function FormScreen({
   ...headerProps
 }) {
   const scrollRef = useRef(null);
+  const handledSubmitCountRef = useRef(0);
 
-  async function handleSubmit() {
-    form.submitForm();
-    const errors = await form.validateForm();
-    // The first field can be scrolled out of view, which would hide its error.
-    if (errors.title || errors.name) {
-      scrollRef.current?.scrollTo({y: 0});
+  // Each field error calls this in screen order, and the first one of a submission wins.
+  const scrollToError = useCallback((errorView, submitCount) => {
+    if (handledSubmitCountRef.current !== submitCount) {
+      handledSubmitCountRef.current = submitCount;
+      errorView.measureLayout(scrollRef.current.getInnerViewRef(), (x, y) =>
+        scrollRef.current?.scrollTo({y: Math.max(y - ERROR_TOP_OFFSET, 0)}),
+      );
     }
-  }
+  }, []);
 
   return (
     <FormikProvider value={form}>
@@ -37,11 +43,11 @@ export default function FormScreen({
           ref={scrollRef}
           keyboardDismissMode="interactive"
           contentContainerStyle={styles.content}>
-          {children}
+          <ScrollToErrorContext value={scrollToError}>{children}</ScrollToErrorContext>{' '}
         </ScrollContent>
         <Footer>
           <SubmitError />
-          <Button label={submitLabel} isBusy={form.isSubmitting} onPress={handleSubmit} />
+          <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
         </Footer>
       </Screen>
     </FormikProvider>
