@@ -6,13 +6,13 @@ import ChipRow from '../../components/ui/ChipRow.jsx';
 import ChoiceChip from '../../components/ui/ChoiceChip.jsx';
 import Text from '../../components/ui/Text.jsx';
 import VisibilityChip from '../../components/VisibilityChip.jsx';
+import VisibilitySheet from '../../components/VisibilitySheet.jsx';
 import {useDateFormatter, useRegion} from '../../context/clock.jsx';
 import {getNoteDate} from '../../domain/notes.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {MIN_TOUCH_SIZE} from '../../theme.js';
-import NoteVisibilitySheet from './NoteVisibilitySheet.jsx';
 
 function VisibilityButton({circleId, onChange}) {
   const {showOverlay} = useOverlays();
@@ -21,7 +21,7 @@ function VisibilityButton({circleId, onChange}) {
 
   async function handlePress() {
     const nextCircleId = await showOverlay(close => (
-      <NoteVisibilitySheet initialCircleId={circleId} onSubmit={close} />
+      <VisibilitySheet initialCircleId={circleId} onSubmit={close} />
     ));
     if (nextCircleId !== undefined) {
       onChange(nextCircleId);
