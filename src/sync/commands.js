@@ -25,7 +25,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     return entry;
   }
 
-  function addChange(change, record, delayMs = 0) {
+  function addChange(change, record, {delayMs = 0, isBulk}) {
     const path = getDocumentPath(change);
     const lastEntry = outbox.findLastEntry(path);
     const readKeys = listReferencedPaths(record);
@@ -49,7 +49,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
       change.collection === 'messages'
         ? {writeKeys: [`chat/${record.circleId}`], circleId: record.circleId}
         : {writeKeys: [path]};
-    return addEntry({changes: [change], readKeys, ...ordering}, delayMs);
+    return addEntry({changes: [change], readKeys, isBulk, ...ordering}, delayMs);
   }
 
   function publishAndSend() {
@@ -72,16 +72,17 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
   /**
    * Creates a record for each item of `fieldsList` and returns their IDs. An item may name its `id`; if that document
    * exists, the fields are merged into it. `delayMs` postpones sending, so that later edits join the same write.
-   * Of two devices' edits to a field, the one with the greater `editTimeMs` wins.
+   * Of two devices' edits to a field, the one with the greater `editTimeMs` wins. Here and in the commands below,
+   * `isBulk` lets later writes be sent first.
    */
-  function createRecords(collection, fieldsList, {delayMs, editTimeMs = getNowMs()} = {}) {
+  function createRecords(collection, fieldsList, {delayMs, isBulk, editTimeMs = getNowMs()} = {}) {
     const ids = fieldsList.map(({id = createId(), ...givenFields}) => {
       const fields = {[OWNER_FIELDS[collection]]: userId, ...givenFields};
       const record = replica.getRecord({collection, id});
       addChange(
         buildFieldChange({collection, id, type: 'create', fields, record, nowMs: editTimeMs}),
         fields,
-        delayMs,
+        {delayMs, isBulk},
       );
       return id;
     });
@@ -90,7 +91,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
   }
 
   /** Writes those fields of each `{id, ...fields}` that differ from its record. A missing record is skipped. */
-  function updateRecords(collection, updates, {delayMs, editTimeMs = getNowMs()} = {}) {
+  function updateRecords(collection, updates, {delayMs, isBulk, editTimeMs = getNowMs()} = {}) {
     for (const {id, ...givenFields} of updates) {
       const record = replica.getRecord({collection, id});
       const fields = record ? diffFields(collection, record, givenFields) : {};
@@ -103,7 +104,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
           record,
           nowMs: editTimeMs,
         });
-        addChange(change, {...record, ...fields}, delayMs);
+        addChange(change, {...record, ...fields}, {delayMs, isBulk});
       }
     }
     publishAndSend();
@@ -120,8 +121,19 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     }
   }
 
+  /** Drops a bulk create that the server cannot have seen, which then needs no tombstone. */
+  function withdrawBulkCreate(collection, id) {
+    const entry = outbox.findLastEntry(getDocumentPath({collection, id}));
+    if (entry?.isBulk && entry.changes[0].type === 'create' && sender.isEditable(entry)) {
+      outbox.removeEntry(entry);
+    }
+  }
+
   /** Deletes records and returns an undo function. A tombstone is final, so an undoable delete is sent late. */
-  function deleteRecords(collection, ids, {isUndoable = false} = {}) {
+  function deleteRecords(collection, ids, {isUndoable = false, isBulk} = {}) {
+    if (!isUndoable) {
+      ids.forEach(id => withdrawBulkCreate(collection, id));
+    }
     const records = ids.map(id => replica.getRecord({collection, id})).filter(Boolean);
     if (collection === 'messages') {
       records.forEach(cancelQueuedMessage);
@@ -133,7 +145,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
         type: 'delete',
         fields: buildTombstone(collection, record),
       };
-      return addChange(change, record, isUndoable ? UNDO_DELAY_MS : 0);
+      return addChange(change, record, {delayMs: isUndoable ? UNDO_DELAY_MS : 0, isBulk});
     });
     publishAndSend();
     return createUndo(entries);

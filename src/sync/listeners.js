@@ -15,6 +15,7 @@ export function createListeners({
   cache,
   replica,
   cachedCursors,
+  publishServerChanges,
   onSourceUpdate,
   onSourceDenied,
 }) {
@@ -38,7 +39,12 @@ export function createListeners({
       replica.retainDocuments(source.key, new Set(currentIds));
     }
     onSourceUpdate(source);
-    replica.publishRecords();
+    if (cursors.get(source.key)?.isIncomplete === false) {
+      publishServerChanges();
+    } else {
+      // The records must be in the store before their source counts as loaded.
+      replica.publishRecords();
+    }
     const nextCursor = cursor && {...cursors.get(source.key), ...cursor};
     if (nextCursor && !isEqual(nextCursor, cursors.get(source.key))) {
       cache.writeValue('cursors', source.key, nextCursor);

@@ -1,14 +1,21 @@
+import throttle from 'lodash-es/throttle.js';
 import {syncStatusChanged} from '../store/syncStatus.js';
 import {getDocumentPath} from './changes.js';
+import {createEntryDependencies} from './entryDependencies.js';
+
+const BULK_PUBLISH_INTERVAL_MS = 1_000;
 
 /**
- * The durable, ordered list of unsent entries. An entry is `{sequence, changes, call, writeKeys, readKeys, circleId}`:
- * either one change to commit, or a callable invocation with the changes that it is expected to make. The outbox keeps
- * the replica's unsent changes equal to its own; `outboxSender.js` sends it.
+ * The durable, ordered list of unsent entries. An entry is `{sequence, changes, call, writeKeys, readKeys, circleId,
+ * isBulk}`: either one change to commit, or a callable invocation with the changes that it is expected to make. The
+ * outbox keeps the replica's unsent changes equal to its own; `outboxSender.js` sends it.
  */
 export function createOutbox({store, cache, replica, cachedEntries}) {
   const entries = new Map();
   const changesByPath = new Map();
+  const dependencies = createEntryDependencies();
+  const interactiveEntries = new Map();
+  const bulkEntries = new Map();
   // Reading is not a change that the user made, so these entries are left out of the unsent count.
   const readMarkerSequences = new Set();
   let lastSequence = 0;
@@ -25,6 +32,8 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
 
   function indexEntry(entry) {
     entries.set(entry.sequence, entry);
+    (entry.isBulk ? bulkEntries : interactiveEntries).set(entry.sequence, entry);
+    dependencies.addEntry(entry);
     if (entry.changes[0]?.collection === 'readMarkers') {
       readMarkerSequences.add(entry.sequence);
     }
@@ -40,8 +49,10 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
     return entry;
   }
 
-  function removeEntry({sequence, changes}) {
-    entries.delete(sequence);
+  function removeEntry(entry) {
+    const {sequence, changes} = entry;
+    [entries, interactiveEntries, bulkEntries].forEach(map => map.delete(sequence));
+    dependencies.removeEntry(entry);
     readMarkerSequences.delete(sequence);
     changes.forEach(change => setChange(sequence, getDocumentPath(change), null));
     cache.writeValue('outbox', sequence, null);
@@ -57,6 +68,17 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
     store.dispatch(syncStatusChanged({unsentCount: entries.size - readMarkerSequences.size}));
   }
 
+  const publishThrottled = throttle(publishChanges, BULK_PUBLISH_INTERVAL_MS);
+
+  /** Publishes what the server answered. During a bulk write, screens would otherwise render for every document. */
+  function publishServerChanges() {
+    if (bulkEntries.size > 0) {
+      publishThrottled();
+    } else {
+      publishChanges();
+    }
+  }
+
   Object.values(cachedEntries)
     .sort((first, second) => first.sequence - second.sequence)
     .forEach(indexEntry);
@@ -66,7 +88,11 @@ export function createOutbox({store, cache, replica, cachedEntries}) {
     removeEntry,
     findLastEntry,
     publishChanges,
+    publishServerChanges,
+    isBlocked: dependencies.isBlocked,
     hasEntry: ({sequence}) => entries.has(sequence),
     iterateEntries: () => entries.values(),
+    iterateInteractiveEntries: () => interactiveEntries.values(),
+    iterateBulkEntries: () => bulkEntries.values(),
   };
 }

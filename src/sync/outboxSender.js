@@ -1,10 +1,12 @@
 import {getBackoffMs} from '../utils/timing.js';
 
 const MAX_CONCURRENT_SENDS = 10;
+/** With this many entries in backoff the server is unreachable, and trying thousands more would only cost time. */
+const BULK_PAUSE_RETRY_COUNT = 30;
 
 /**
  * Decides when each outbox entry is sent. An entry waits for every earlier entry that writes a key which it reads or
- * writes, or that reads a key which it writes. Unrelated entries do not hold each other up.
+ * writes, or that reads a key which it writes. Unrelated entries do not hold each other up, and bulk entries go last.
  */
 export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityChange}) {
   const attempts = new Map();
@@ -33,7 +35,7 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
     failureCounts.delete(entry.sequence);
     onReachabilityChange(true);
     outbox.removeEntry(entry);
-    outbox.publishChanges();
+    outbox.publishServerChanges();
     if (notice) {
       onNotice({...notice, paths: entry.writeKeys});
     }
@@ -66,22 +68,22 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
     sendReadyEntries();
   }
 
-  function sendReadyEntries() {
-    const writtenKeys = new Set();
-    const readKeys = new Set();
-    for (const entry of outbox.iterateEntries()) {
+  function fillSendSlots(entries) {
+    for (const entry of entries) {
       if (!isEnabled || attempts.size >= MAX_CONCURRENT_SENDS) {
         return;
       }
       const isBusy = [attempts, delayTimers, retryTimers].some(map => map.has(entry.sequence));
-      const isBlocked =
-        entry.readKeys.some(key => writtenKeys.has(key)) ||
-        entry.writeKeys.some(key => writtenKeys.has(key) || readKeys.has(key));
-      if (!isBusy && !isBlocked) {
+      if (!isBusy && !outbox.isBlocked(entry)) {
         attemptSend(entry);
       }
-      entry.writeKeys.forEach(key => writtenKeys.add(key));
-      entry.readKeys.forEach(key => readKeys.add(key));
+    }
+  }
+
+  function sendReadyEntries() {
+    fillSendSlots(outbox.iterateInteractiveEntries());
+    if (retryTimers.size < BULK_PAUSE_RETRY_COUNT) {
+      fillSendSlots(outbox.iterateBulkEntries());
     }
   }
 

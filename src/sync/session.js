@@ -65,6 +65,7 @@ export async function openSession({
     cache,
     replica,
     cachedCursors: cached.cursors,
+    publishServerChanges: outbox.publishServerChanges,
     onSourceUpdate({collection}) {
       if (SOURCE_DEFINING_COLLECTIONS.includes(collection)) {
         updateSources();
