@@ -1,0 +1,95 @@
+import {MAX_IMPORT_BYTES, MAX_IMPORT_EVENTS} from '../../functions/shared/limits.js';
+import {createReasonError} from '../utils/errors.js';
+import {runSteps} from '../utils/steps.js';
+import {hasKeyword, parseComponent, splitComponents} from './ics/components.js';
+import {buildSkippedEntry, convertEntry} from './ics/convertEntry.js';
+import {groupEntries, readUid} from './ics/entries.js';
+import {createZoneResolver} from './ics/zoneResolver.js';
+
+/** The part of the progress that parsing takes. Converting takes the rest. */
+const PARSING_FRACTION = 0.5;
+
+export function assertImportSize(byteCount) {
+  if (byteCount > MAX_IMPORT_BYTES) {
+    throw createReasonError('ics-too-large', {megabytes: MAX_IMPORT_BYTES / 1024 ** 2});
+  }
+}
+
+/** Returns the unparsed components of `text`, so that a file is refused before any of them is parsed. */
+function* splitFileInSteps(text) {
+  assertImportSize(text.length);
+  const sections = [];
+  let eventCount = 0;
+  for (const section of splitComponents(text)) {
+    sections.push(section);
+    eventCount += section.name === 'vevent' ? 1 : 0;
+    if (eventCount > MAX_IMPORT_EVENTS) {
+      throw createReasonError('ics-too-many-events', {limit: MAX_IMPORT_EVENTS});
+    }
+    yield 0;
+  }
+  if (sections[0]?.name !== 'vcalendar') {
+    throw createReasonError('ics-not-calendar');
+  }
+  return sections;
+}
+
+/** Returns the VEVENTs by UID, each with the `calendar` that holds it, and the other entries as skipped ones. */
+function* parseSectionsInSteps(sections, timeZone) {
+  const componentsByUid = new Map();
+  const skippedEntries = [];
+  let calendar;
+  for (const [index, section] of sections.entries()) {
+    const component = parseComponent(section);
+    if (section.isTruncated) {
+      skippedEntries.push(buildSkippedEntry(component, 'truncated'));
+    } else if (section.name === 'vcalendar') {
+      calendar = {
+        zones: createZoneResolver(component, timeZone),
+        isCancellation: hasKeyword(component, 'method', 'CANCEL'),
+      };
+    } else if (section.name === 'vtimezone') {
+      calendar.zones.addDefinition(component);
+    } else if (section.name === 'vevent') {
+      const uid = readUid(component);
+      const components = componentsByUid.get(uid) ?? [];
+      components.push({...component, calendar});
+      componentsByUid.set(uid, components);
+    } else {
+      skippedEntries.push(buildSkippedEntry(component, 'not-event'));
+    }
+    yield (PARSING_FRACTION * index) / sections.length;
+  }
+  return {componentsByUid, skippedEntries};
+}
+
+/** The steps of `parseIcsCalendar`, for `runStepsAsync`. */
+export function* parseIcsCalendarInSteps(text, {timeZone, defaultTitle = 'Untitled event'}) {
+  const sections = yield* splitFileInSteps(text);
+  const {componentsByUid, skippedEntries} = yield* parseSectionsInSteps(sections, timeZone);
+  const events = [];
+  for (const [index, uid] of [...componentsByUid.keys()].entries()) {
+    const {entries, supersededComponents} = groupEntries(uid, componentsByUid.get(uid));
+    for (const component of supersededComponents) {
+      skippedEntries.push(buildSkippedEntry(component, 'superseded'));
+    }
+    for (const entry of entries) {
+      const result = convertEntry(entry, {defaultTitle});
+      events.push(...result.events);
+      skippedEntries.push(...result.skippedEntries);
+      yield PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / componentsByUid.size;
+    }
+  }
+  return {events, skippedEntries};
+}
+
+/**
+ * Returns the `{events, skippedEntries}` of an iCalendar file. `options.timeZone` is the device's zone.
+ *
+ * An event has its stored fields apart from owner and sharing, plus `isConfidential` and `adjustments`, the ways in
+ * which it differs from the file. A skipped entry is `{title, date, reason}`. A file that is not a calendar, or is past
+ * a limit, throws an error with `details.reason`.
+ */
+export function parseIcsCalendar(text, options) {
+  return runSteps(parseIcsCalendarInSteps(text, options));
+}
