@@ -108,7 +108,7 @@ export function createListeners({
     });
   }
 
-  /** Drops everything that came from a source that is not in `sources`. */
+  /** Drops everything that came from a source that is not in `sources`. Returns the count of those sources. */
   function purgeOtherSources(sources) {
     const retainedKeys = new Set(sources.map(({key}) => key));
     const knownKeys = new Set([
@@ -116,15 +116,15 @@ export function createListeners({
       ...cursors.keys(),
       ...replica.listSourceKeys(),
     ]);
-    for (const sourceKey of knownKeys) {
-      if (!retainedKeys.has(sourceKey)) {
-        stopListener(sourceKey);
-        cursors.delete(sourceKey);
-        cache.writeValue('cursors', sourceKey, null);
-        replica.retainDocuments(sourceKey, new Set());
-        store.dispatch(sourceRemoved(sourceKey));
-      }
+    const purgedKeys = [...knownKeys].filter(sourceKey => !retainedKeys.has(sourceKey));
+    for (const sourceKey of purgedKeys) {
+      stopListener(sourceKey);
+      cursors.delete(sourceKey);
+      cache.writeValue('cursors', sourceKey, null);
+      replica.retainDocuments(sourceKey, new Set());
+      store.dispatch(sourceRemoved(sourceKey));
     }
+    return purgedKeys.length;
   }
 
   function listenToSources(sources) {
@@ -158,7 +158,8 @@ export function createListeners({
     purgeOtherSources,
     listenToSources,
     restartStalledListeners,
-    restartListener: sourceKey => startListener(listeners.get(sourceKey).source),
+    restartListener: sourceKey =>
+      listeners.has(sourceKey) && startListener(listeners.get(sourceKey).source),
     loadOlderPage,
     stop: () => [...listeners.keys()].forEach(stopListener),
   };

@@ -47,6 +47,7 @@ export async function openSession({
     onNotice({type: 'unreadableChange'});
   }
 
+  const ownMembershipsKey = getSourceKey('memberships', 'userId', userId);
   let eventHorizon = addMonths(getMonthStart(toUtcDate(getNowMs())), -PAST_SHARED_EVENT_MONTHS);
   let isListening = false;
   let isClosed = false;
@@ -72,15 +73,18 @@ export async function openSession({
       }
     },
     onSourceDenied({key, collection}) {
-      const ownMembershipsKey = getSourceKey('memberships', 'userId', userId);
       if (collection === 'users') {
         onAccountDenied();
       } else if (key !== ownMembershipsKey) {
-        // The write that revoked this listener is not delivered to the others until the stream's next snapshot.
-        listeners.restartListener(ownMembershipsKey);
+        requestSnapshot();
       }
     },
   });
+
+  /** A write that revokes one listener reaches the others only with the stream's next snapshot, which this causes. */
+  function requestSnapshot() {
+    listeners.restartListener(ownMembershipsKey);
+  }
 
   function dropEntriesOfFormerCircles() {
     const formerCircleIds = listOwnMemberships({userId, replica})
@@ -98,7 +102,9 @@ export async function openSession({
 
   function updateSources() {
     const sources = listSources({userId, replica, eventHorizon});
-    listeners.purgeOtherSources(sources);
+    if (listeners.purgeOtherSources(sources) > 0) {
+      requestSnapshot();
+    }
     dropEntriesOfFormerCircles();
     outbox.publishChanges();
     if (isListening) {
