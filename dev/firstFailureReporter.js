@@ -6,4 +6,11 @@ export default class FirstFailureReporter {
       process.exit(1);
     }
   }
+
+  onTestFileResult(testFile, {testExecError, failureMessage}) {
+    if (testExecError) {
+      console.log(failureMessage);
+      process.exit(1);
+    }
+  }
 }

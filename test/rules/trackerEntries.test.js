@@ -3,6 +3,7 @@ import {buildTombstone} from '../../functions/shared/collections.js';
 import {MAX_TRACKER_NOTE_LENGTH, MAX_TRACKER_VALUE} from '../../functions/shared/limits.js';
 import {seedDocument} from './support/environment.js';
 import {
+  BOOLEAN_CASES,
   buildIntegerCases,
   buildNumberCases,
   buildTextCases,
