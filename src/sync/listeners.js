@@ -89,6 +89,7 @@ export function createListeners({
       onUpdate(update) {
         if (isCurrent()) {
           listener.hasServerResult ||= Boolean(update.cursor);
+          listener.isUpToDate = Boolean(update.cursor) && !update.cursor.isIncomplete;
           applyUpdate(source, update);
         }
       },
@@ -96,6 +97,7 @@ export function createListeners({
         if (isCurrent()) {
           const nextFailureCount = listener.hasServerResult ? 1 : failureCount + 1;
           listener.hasServerResult = false;
+          listener.isUpToDate = false;
           listener.retryTimer = setTimeout(
             () => startListener(source, nextFailureCount),
             getBackoffMs(nextFailureCount),
@@ -161,6 +163,7 @@ export function createListeners({
     restartListener: sourceKey =>
       listeners.has(sourceKey) && startListener(listeners.get(sourceKey).source),
     loadOlderPage,
+    isUpToDate: sourceKey => Boolean(listeners.get(sourceKey)?.isUpToDate),
     stop: () => [...listeners.keys()].forEach(stopListener),
   };
 }

@@ -153,6 +153,9 @@ export async function openSession({
     },
     /** Resolves when what was saved so far has been handed to storage. */
     flushCache: cache.flushWrites,
+    /** True while the source's listener is connected and has delivered all of the server's documents. */
+    isSourceUpToDate: (collection, field, value) =>
+      listeners.isUpToDate(getSourceKey(collection, field, value)),
     /** Loads the next page of a paged source: a circle's messages, or the user's notifications. */
     loadOlderRecords: (collection, field, value) =>
       listeners.loadOlderPage(getSourceKey(collection, field, value)),
