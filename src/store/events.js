@@ -47,24 +47,30 @@ function isPlanShown(request, userId) {
   return !wasAsked || request.attendeeIds.includes(userId);
 }
 
+/** Keeps at most one copy of each plan in `events`, which are events or their occurrences. */
+function omitExtraPlanCopies(events, requestsById, userId) {
+  const planCopies = events.filter(
+    ({sourceRequestId, ownerId}) =>
+      sourceRequestId && (ownerId === userId || isPlanShown(requestsById[sourceRequestId], userId)),
+  );
+  const ownFirst = sortBy(planCopies, ({ownerId}) => ownerId !== userId);
+  const shownCopies = new Set(uniqBy(ownFirst, 'sourceRequestId'));
+  return events.filter(event => !event.sourceRequestId || shownCopies.has(event));
+}
+
 /**
  * `selectOccurrences(state, rangeStart, rangeEnd, timeZone)` is the user's calendar, as `expandOccurrences` returns it.
  * A confirmed plan appears once, as the user's own copy if there is one, and not at all if the user is not going.
  */
 export const selectOccurrences = createSelector(
   [selectReadableOccurrences, selectRequestsById, selectUserId],
-  (occurrences, requestsById, userId) => {
-    const planCopies = occurrences.filter(
-      ({sourceRequestId, ownerId}) =>
-        sourceRequestId &&
-        (ownerId === userId || isPlanShown(requestsById[sourceRequestId], userId)),
-    );
-    const ownFirst = sortBy(planCopies, ({ownerId}) => ownerId !== userId);
-    const shownCopies = new Set(uniqBy(ownFirst, 'sourceRequestId'));
-    return occurrences.filter(
-      occurrence => !occurrence.sourceRequestId || shownCopies.has(occurrence),
-    );
-  },
+  omitExtraPlanCopies,
+);
+
+/** The events whose occurrences make up the user's calendar, unordered. */
+export const selectCalendarEvents = createSelector(
+  [state => selectRecords(state, 'events'), selectRequestsById, selectUserId],
+  omitExtraPlanCopies,
 );
 
 /** A proposal can be of any length, and only this many of its days are checked for a clash. */
