@@ -27,21 +27,26 @@ async function buildPreview(mode) {
   return outputDirectory;
 }
 
+/** Starts Chromium. With `isJitless`, it only interprets JavaScript, as Hermes does on a phone. */
+export function launchBrowser({isJitless = false} = {}) {
+  return chromium.launch({
+    executablePath: findChromiumPath(),
+    args: [
+      // After a connection error, Firestore's WebChannel would probe a Google host.
+      '--disable-background-networking',
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+      ...(isJitless ? ['--js-flags=--jitless'] : []),
+    ],
+  });
+}
+
 /** Builds and serves the preview, and starts Chromium. `mode` is development, or production for timing. */
 export async function startPreview({mode = 'development'} = {}) {
-  const executablePath = findChromiumPath();
   const outputDirectory = await buildPreview(mode);
   const server = createServer(sirv(outputDirectory));
   await once(server.listen(0, HOST), 'listening');
   const url = `http://${HOST}:${server.address().port}/`;
-  const browser = await chromium.launch({
-    executablePath,
-    // After a connection error, Firestore's WebChannel would probe a Google host.
-    args: [
-      '--disable-background-networking',
-      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
-    ],
-  });
+  const browser = await launchBrowser();
 
   return {
     browser,
