@@ -1,7 +1,24 @@
 import {firestore} from '../common/admin.js';
 import {OWNER_FIELDS} from '../shared/collections.js';
 
+const ID_PAGE_SIZE = 5_000;
+const DELETE_BATCH_SIZE = 500;
+
 /** A collection that the server writes names its user in `userId`. */
 export function queryOwnedDocuments(collection, userId) {
   return firestore.collection(collection).where(OWNER_FIELDS[collection] ?? 'userId', '==', userId);
+}
+
+/** Only for an account that is being deleted: nobody can edit its documents, so this needs no transaction. */
+export async function deleteOwnedDocuments(collection, userId) {
+  const query = queryOwnedDocuments(collection, userId).select().limit(ID_PAGE_SIZE);
+  let page;
+  do {
+    page = await query.get();
+    for (let index = 0; index < page.size; index += DELETE_BATCH_SIZE) {
+      const batch = firestore.batch();
+      page.docs.slice(index, index + DELETE_BATCH_SIZE).forEach(({ref}) => batch.delete(ref));
+      await batch.commit();
+    }
+  } while (page.size === ID_PAGE_SIZE);
 }

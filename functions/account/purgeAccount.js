@@ -12,7 +12,7 @@ import {anonymizeRequests} from './anonymizeRequests.js';
 import {writeAnonymousTombstone} from './anonymousTombstones.js';
 import {closeAccount, listCircleIds} from './closeAccount.js';
 import {deleteExportJobs} from './exportJobs.js';
-import {queryOwnedDocuments} from './ownedDocuments.js';
+import {deleteOwnedDocuments, queryOwnedDocuments} from './ownedDocuments.js';
 import {rehomeOtherMembersItems} from './rehomeListItems.js';
 
 /** Outlasts every callable and signed upload URL that was under way when the account was deleted. */
@@ -65,7 +65,7 @@ async function purgeOwnedDocuments(userId) {
     userId,
   });
   for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications']) {
-    await deleteQueryResults(queryOwnedDocuments(collection, userId).select());
+    await deleteOwnedDocuments(collection, userId);
   }
   await deleteExportJobs(queryOwnedDocuments('exportJobs', userId));
 }
