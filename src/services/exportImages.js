@@ -39,6 +39,7 @@ export async function downloadExportImages(
   };
   const missingImages = [];
   let finishedCount = 0;
+  onProgress(0);
 
   for (const batch of chunk(images, CONCURRENT_DOWNLOAD_COUNT)) {
     if (signal.aborted) {

@@ -1,15 +1,10 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import ExclamationCircleSolidIcon from 'react-native-heroicons/solid/esm/ExclamationCircleIcon.js';
+import {useAnnouncement} from '../../hooks/useAnnouncement.js';
 import InlineMessage from './InlineMessage.jsx';
 
 /** Shows and announces `message`. It renders nothing without one. */
 export default function ErrorMessage({message, style}) {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

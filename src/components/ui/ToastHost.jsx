@@ -3,6 +3,7 @@ import ExclamationCircleSolidIcon from 'react-native-heroicons/solid/esm/Exclama
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {createThemedStyles} from '../../context/appearance.jsx';
+import {useAnnouncement} from '../../hooks/useAnnouncement.js';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
@@ -11,8 +12,9 @@ import Touchable from './Touchable.jsx';
 // Clears the tab bar and a footer with one button.
 const BOTTOM_OFFSET = 84;
 
-function ToastContent({type, text1, isVisible, props: {actionLabel, onAction}}) {
+function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, toastId}}) {
   const styles = useStyles();
+  useAnnouncement(isVisible && text1, toastId);
   // The library leaves a hidden toast mounted off screen, where a screen reader would still find it.
   if (!isVisible) {
     return null;

@@ -1,4 +1,4 @@
-import {AccessibilityInfo} from 'react-native';
+import uniqueId from 'lodash-es/uniqueId.js';
 import Toast from 'react-native-toast-message';
 import {UNDO_TOAST_MS} from '../../config/undo.js';
 import {t} from '../../locales/i18n.js';
@@ -6,8 +6,7 @@ import {t} from '../../locales/i18n.js';
 const ERROR_TOAST_MS = 6_000;
 
 function presentToast(message, options) {
-  Toast.show({text1: message, ...options});
-  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({text1: message, ...options, props: {...options.props, toastId: uniqueId()}});
 }
 
 export function showToast(message) {

@@ -1,8 +1,9 @@
-import {useEffect, useState} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {useState} from 'react';
+import {View} from 'react-native';
 import Text from '../../components/ui/Text.jsx';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {PIN_LENGTH} from '../../domain/appLock.js';
+import {useAnnouncement} from '../../hooks/useAnnouncement.js';
 import {t} from '../../locales/i18n.js';
 import {radii, spacing, typography} from '../../theme.js';
 import Keypad from './Keypad.jsx';
@@ -12,12 +13,7 @@ export default function PinInput({hint, errorMessage, onComplete, ...keypadProps
   const styles = useStyles();
   const [digits, setDigits] = useState('');
   const isComplete = digits.length === PIN_LENGTH;
-
-  useEffect(() => {
-    if (errorMessage) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   async function handleChange(nextDigits) {
     if (isComplete) {

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import DocumentTextIcon from 'react-native-heroicons/outline/esm/DocumentTextIcon.js';
 import ListBulletIcon from 'react-native-heroicons/outline/esm/ListBulletIcon.js';
@@ -29,6 +29,9 @@ const ICONS = {
   mediaItems: PhotoIcon,
   notes: DocumentTextIcon,
 };
+
+/** In a narrower row, measured in unscaled text, the title needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 340;
 
 function useItemCaption({collection, record, parentTitle}) {
   const {timeZone} = useRegion();
@@ -67,6 +70,7 @@ function getRowActions(item, circle, {openItem, unshareItem, deleteItem, showIte
 /** One row of a card that the list draws piece by piece. `actions` is the result of `useSharedItemActions`. */
 export default function SharedItemRow({item, circle, actions, isFirst, isLast}) {
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
   const title = getItemTitle(item);
   const caption = useItemCaption(item);
   const {label, onButtonPress, onPress} = getRowActions(item, circle, actions);
@@ -76,7 +80,9 @@ export default function SharedItemRow({item, circle, actions, isFirst, isLast}) 
     <View style={[styles.card, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <View style={styles.row}>
         <Summary style={styles.summary} onPress={onPress && (() => onPress(item))}>
-          <IconTile icon={ICONS[item.collection]} color={circle.color} />
+          {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+            <IconTile icon={ICONS[item.collection]} color={circle.color} />
+          )}
           <View style={styles.text}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}

@@ -1,7 +1,8 @@
 import {act} from '@testing-library/react-native/pure.js';
-import {BackHandler} from 'react-native';
+import {AccessibilityInfo, BackHandler} from 'react-native';
 import {readDocument, readDocumentsWhere} from '../../../dev/factories/documents.js';
 import {seedUser} from '../../../dev/factories/users.js';
+import {showToast} from '../../../src/components/ui/toasts.js';
 import {
   advanceClock,
   choosePin,
@@ -79,6 +80,32 @@ describe('locking', () => {
     expect(screen.queryByLabelText('Invite code', {includeHiddenElements: true})).toBeNull();
     await enterPin(PIN);
     expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+  });
+
+  test("opens a pressed notification's screen only after unlocking", async () => {
+    const {device} = await launchLocked();
+    const {localNotifications} = device.platform;
+    await localNotifications.displayNotification({
+      id: 'n1',
+      title: 'New update',
+      data: {notificationId: 'n1'},
+    });
+
+    await act(async () => localNotifications.pressNotification('n1'));
+
+    expect(screen.queryByText('Updates', {includeHiddenElements: true})).toBeNull();
+    await enterPin(PIN);
+    expect(await screen.findByRole('heading', {name: 'Updates'})).toBeOnTheScreen();
+  });
+
+  test('a screen reader speaks no toast from behind the lock', async () => {
+    const {device} = await launchWithLock();
+    act(() => showToast('Before the lock'));
+    leaveAndReturn(device, 61_000);
+
+    act(() => showToast('Behind the lock'));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Before the lock');
   });
 
   test("takes Android's back button before an open sheet does", async () => {
