@@ -1,6 +1,7 @@
 import accountScreens from '../screens/account/index.js';
 import albumScreens from '../screens/albums/index.js';
 import blockScreens from '../screens/blocks/index.js';
+import calendarFileScreens from '../screens/calendarFiles/index.js';
 import circleScreens from '../screens/circles/index.js';
 import eventScreens from '../screens/events/index.js';
 import inviteScreens from '../screens/invites/index.js';
@@ -25,6 +26,7 @@ const SCREENS = {
   ...accountScreens,
   ...albumScreens,
   ...blockScreens,
+  ...calendarFileScreens,
   ...circleScreens,
   ...eventScreens,
   ...inviteScreens,

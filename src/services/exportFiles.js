@@ -1,14 +1,12 @@
 import {t} from '../locales/i18n.js';
 import {createReasonError} from '../utils/errors.js';
+import {writeCalendarFile} from './calendarExport.js';
+import {getExportDirectory} from './exportDirectory.js';
 import {downloadExportImages} from './exportImages.js';
 import {readExportPages} from './exportJobs.js';
 
 // The collected files and their ZIP exist together.
 const REQUIRED_SPACE_FACTOR = 2;
-
-function getExportDirectory({cacheDirectory}) {
-  return `${cacheDirectory}/exports`;
-}
 
 /** Android reads a shared ZIP after the share call has resolved, so it stays until a launch, export or sign-out. */
 export function eraseExports({fileSystem}) {
@@ -45,6 +43,7 @@ async function collectFiles(session, platform, {job, directory, signal, onProgre
   if (signal.aborted) {
     return [];
   }
+  await writeCalendarFile(session, platform, `${directory}/calendar.ics`);
   const missingImages = await downloadExportImages(session, platform, {
     images: JSON.parse(imagePages.join('')),
     directory,

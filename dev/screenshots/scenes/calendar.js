@@ -25,7 +25,7 @@ export async function captureViews({openPhone}) {
   await phone.captureScreen('day');
 
   await phone.pressControl('Month', 'tab');
-  await phone.pressControl('Filter');
+  await phone.pressControl('Calendar options');
   await phone.pressControl('Us two', 'switch');
   await phone.captureScreen('filter');
 }

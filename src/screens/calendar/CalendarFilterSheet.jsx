@@ -4,14 +4,17 @@ import LockClosedSolidIcon from 'react-native-heroicons/solid/esm/LockClosedIcon
 import {useSelector} from 'react-redux';
 import CircleIcon from '../../components/CircleIcon.jsx';
 import ArchIcon from '../../components/ui/ArchIcon.jsx';
+import Divider from '../../components/ui/Divider.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import SwitchRow from '../../components/ui/SwitchRow.jsx';
 import {t} from '../../locales/i18n.js';
 import {selectCircles} from '../../store/circles.js';
+import ExportCalendarRow from '../calendarFiles/ExportCalendarRow.jsx';
+import ImportCalendarRow from '../calendarFiles/ImportCalendarRow.jsx';
 import {PRIVATE_FILTER_ID, useCalendarFilter} from './useCalendarFilter.js';
 
-/** A switch for the private events and for each circle. */
-export default function CalendarFilterSheet() {
+/** A switch for the private events and for each circle, above the calendar file actions. */
+export default function CalendarFilterSheet({onImport}) {
   const circles = useSelector(selectCircles);
   const {hiddenIds, setHiddenIds} = useCalendarFilter();
   const getSwitchProps = id => ({
@@ -34,6 +37,11 @@ export default function CalendarFilterSheet() {
             {...getSwitchProps(circle.id)}
           />
         ))}
+      </View>
+      <Divider />
+      <View>
+        <ImportCalendarRow onPress={onImport} />
+        <ExportCalendarRow />
       </View>
     </Sheet>
   );

@@ -49,8 +49,13 @@ export default function CalendarHeader({
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_MONTH;
   const year = selectedDate.slice(0, 4);
 
-  function openFilter() {
-    showOverlay(() => <CalendarFilterSheet />);
+  async function openOptions() {
+    const isImportChosen = await showOverlay(close => (
+      <CalendarFilterSheet onImport={() => close(true)} />
+    ));
+    if (isImportChosen) {
+      navigation.navigate('CalendarImport');
+    }
   }
 
   async function handleTitlePress() {
@@ -76,9 +81,9 @@ export default function CalendarHeader({
         <>
           <IconButton
             icon={AdjustmentsHorizontalIcon}
-            aria-label={t('calendar.filter', {count: hiddenCount})}
+            aria-label={t('calendar.options', {count: hiddenCount})}
             badgeCount={hiddenCount}
-            onPress={openFilter}
+            onPress={openOptions}
           />
           <IconButton
             icon={PlusIcon}

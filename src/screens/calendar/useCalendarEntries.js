@@ -7,6 +7,7 @@ import {useNowMs, useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {expandOccurrences, sortSpans} from '../../domain/recurrence.js';
 import {getSpanDates} from '../../domain/timeSpans.js';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector.js';
 import {t} from '../../locales/i18n.js';
 import {selectCircles} from '../../store/circles.js';
 import {selectOccurrences} from '../../store/events.js';
@@ -53,7 +54,7 @@ function useEntries(occurrences) {
 
 function useOccurrences(rangeStart, rangeEnd) {
   const {timeZone} = useRegion();
-  return useSelector(state => selectOccurrences(state, rangeStart, rangeEnd, timeZone));
+  return useFocusedSelector(state => selectOccurrences(state, rangeStart, rangeEnd, timeZone));
 }
 
 /** Returns the entries of all events from `rangeStart` to the exclusive `rangeEnd`. */

@@ -30,6 +30,7 @@ import {t} from '../../locales/i18n.js';
 import {setEventFree} from '../../services/events.js';
 import {selectRequest} from '../../store/requests.js';
 import {spacing} from '../../theme.js';
+import ShareEventFileRow from '../calendarFiles/ShareEventFileRow.jsx';
 import ReminderRow from '../reminders/ReminderRow.jsx';
 import PlanActions from '../requests/PlanActions.jsx';
 import FreeSwitchRow from './FreeSwitchRow.jsx';
@@ -119,6 +120,7 @@ function EventDetail({event, occurrence}) {
             title={t('events.duplicate')}
             onPress={handleDuplicate}
           />
+          {isOwner && <ShareEventFileRow event={event} />}
           {canRemove && (
             <Row
               icon={TrashIcon}

@@ -14,6 +14,8 @@ import {usePlatform} from '../../context/platform.js';
 import {t} from '../../locales/i18n.js';
 import {selectCircles} from '../../store/circles.js';
 import {selectProfile} from '../../store/users.js';
+import ExportCalendarRow from '../calendarFiles/ExportCalendarRow.jsx';
+import ImportCalendarRow from '../calendarFiles/ImportCalendarRow.jsx';
 import AppLockSettings from '../lock/AppLockSettings.jsx';
 import NotificationSettingsSection from '../notifications/NotificationSettingsSection.jsx';
 import DisplaySettings from './DisplaySettings.jsx';
@@ -46,6 +48,8 @@ export default function SettingsScreen({navigation}) {
         <DisplaySettings />
         <SectionHeader title={t('settings.yourData')} />
         <RowGroup>
+          <ImportCalendarRow onPress={() => navigation.navigate('CalendarImport')} />
+          <ExportCalendarRow />
           <Row
             icon={ArrowDownTrayIcon}
             title={t('account.exportTitle')}

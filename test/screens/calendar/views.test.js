@@ -72,7 +72,7 @@ test('the filter hides a circle’s events and keeps private ones', async () => 
   await openCalendarDate(start.slice(0, 10));
   await screen.findByText('Sauna');
 
-  await pressControl('Filter');
+  await pressControl('Calendar options');
   fireEvent(await screen.findByLabelText(circle.name), 'valueChange', false);
   await pressControl('Close');
 

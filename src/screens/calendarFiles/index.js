@@ -1,0 +1,5 @@
+import CalendarImportScreen from './CalendarImportScreen.jsx';
+
+export default {
+  CalendarImport: CalendarImportScreen,
+};
