@@ -137,6 +137,19 @@ export function findClosestOccurrence(event, originalStart) {
   return findOccurrence(event, originalStart) ?? findNextOccurrence(event, date, series.timeZone);
 }
 
+/** Returns the occurrence closest to `occurrenceStart`; without it, the next from `today` or else the first. Can be null. */
+export function findShownOccurrence(event, occurrenceStart, today) {
+  if (occurrenceStart) {
+    return findClosestOccurrence(event, occurrenceStart);
+  }
+  const series = readSeries(event);
+  return (
+    series &&
+    (findNextOccurrence(event, today, series.timeZone) ??
+      findNextOccurrence(event, series.wallClock.date, series.timeZone))
+  );
+}
+
 /** Returns false for a series that ends and whose every occurrence is cancelled. */
 export function hasOccurrences(event) {
   const {rule, exceptions} = readSeries(event);

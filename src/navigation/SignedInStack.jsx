@@ -10,6 +10,7 @@ import listScreens from '../screens/lists/index.js';
 import lockScreens from '../screens/lock/index.js';
 import notificationScreens from '../screens/notifications/index.js';
 import requestScreens from '../screens/requests/index.js';
+import searchScreens from '../screens/search/index.js';
 import settingsScreens from '../screens/settings/index.js';
 import sharedItemScreens from '../screens/sharedItems/index.js';
 import trackerScreens from '../screens/trackers/index.js';
@@ -35,6 +36,7 @@ const SCREENS = {
   ...lockScreens,
   ...notificationScreens,
   ...requestScreens,
+  ...searchScreens,
   ...settingsScreens,
   ...sharedItemScreens,
   ...trackerScreens,

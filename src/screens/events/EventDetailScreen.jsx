@@ -21,9 +21,9 @@ import UnsentStatus from '../../components/UnsentStatus.jsx';
 import UnsentUnshareBanner from '../../components/UnsentUnshareBanner.jsx';
 import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
-import {findClosestOccurrence, findNextOccurrence} from '../../domain/recurrence.js';
+import {findShownOccurrence} from '../../domain/recurrence.js';
 import {readRepeatSettings} from '../../domain/repeatSettings.js';
-import {isRepeating, readSeries} from '../../domain/series.js';
+import {isRepeating} from '../../domain/series.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
@@ -133,18 +133,6 @@ function EventDetail({event, occurrence}) {
         </RowGroup>
       </ScrollContent>
     </Screen>
-  );
-}
-
-function findShownOccurrence(event, occurrenceStart, today) {
-  if (occurrenceStart) {
-    return findClosestOccurrence(event, occurrenceStart);
-  }
-  const series = readSeries(event);
-  return (
-    series &&
-    (findNextOccurrence(event, today, series.timeZone) ??
-      findNextOccurrence(event, series.wallClock.date, series.timeZone))
   );
 }
 

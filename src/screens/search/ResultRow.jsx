@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useMemo} from 'react';
+import {Keyboard, View} from 'react-native';
+import Divider from '../../components/ui/Divider.jsx';
+import IconTile from '../../components/ui/IconTile.jsx';
+import Text from '../../components/ui/Text.jsx';
+import Touchable from '../../components/ui/Touchable.jsx';
+import VisibilityChip from '../../components/VisibilityChip.jsx';
+import {createThemedStyles} from '../../context/appearance.jsx';
+import {buildSnippets} from '../../domain/search/snippets.js';
+import {useRecord} from '../../hooks/useRecord.js';
+import {radii, spacing} from '../../theme.js';
+import SnippetText from './SnippetText.jsx';
+import {useResultPresentation} from './useResultPresentation.js';
+
+/** One row of a card that the list draws piece by piece. */
+function ResultRow({entry, terms, isFirst, isLast}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {icon, color, captions, circleId, route} = useResultPresentation(entry);
+  const circle = useRecord('circles', circleId);
+  const {title, detail} = useMemo(() => buildSnippets(entry, terms), [entry, terms]);
+
+  function handlePress() {
+    Keyboard.dismiss();
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View style={[styles.card, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      <Touchable style={styles.row} onPress={handlePress}>
+        <IconTile icon={icon} color={color ?? circle?.color} />
+        <View style={styles.text}>
+          <SnippetText snippet={title} variant="bodyStrong" />
+          {detail.length > 0 && (
+            <SnippetText snippet={detail} variant="caption" color="textMuted" />
+          )}
+          <View style={styles.footer}>
+            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.caption}>
+              {captions.filter(Boolean).join(' · ')}
+            </Text>
+            <VisibilityChip circleId={circleId} style={styles.chip} />
+          </View>
+        </View>
+      </Touchable>
+      {!isLast && <Divider />}
+    </View>
+  );
+}
+
+export default memo(ResultRow);
+
+const useStyles = createThemedStyles(colors => ({
+  card: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
+  firstRow: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  lastRow: {borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
+  row: {flexDirection: 'row', gap: spacing.md, paddingVertical: 14},
+  text: {flex: 1, gap: 2},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  caption: {flex: 1},
+  chip: {maxWidth: '55%'},
+}));

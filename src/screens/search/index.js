@@ -1,0 +1,3 @@
+import SearchScreen from './SearchScreen.jsx';
+
+export default {Search: SearchScreen};
