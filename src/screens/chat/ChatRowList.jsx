@@ -9,7 +9,7 @@ import UploadRow from './UploadRow.jsx';
 import {useMessageMenu} from './useMessageMenu.js';
 
 /** The rows of `buildChatRows`, with the newest at the bottom. It takes FlatList's props. */
-export default function ChatRowList({circleId, ...listProps}) {
+export default function ChatRowList({circleId, highlightedId, ...listProps}) {
   const showMessageMenu = useMessageMenu(circleId);
 
   const renderRow = useCallback(
@@ -21,6 +21,7 @@ export default function ChatRowList({circleId, ...listProps}) {
               message={row.record}
               isFirstInGroup={row.isFirstInGroup}
               isLastInGroup={row.isLastInGroup}
+              isHighlighted={row.id === highlightedId}
               onShowMenu={showMessageMenu}
             />
           );
@@ -36,7 +37,7 @@ export default function ChatRowList({circleId, ...listProps}) {
           throw new Error(`unknown chat row type: "${row.type}"`);
       }
     },
-    [showMessageMenu],
+    [highlightedId, showMessageMenu],
   );
 
   return (

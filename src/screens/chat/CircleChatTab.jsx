@@ -1,10 +1,14 @@
+import {useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import Button from '../../components/ui/Button.jsx';
 import {useSession} from '../../context/session.js';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible.js';
+import {t} from '../../locales/i18n.js';
 import {markChatRead} from '../../services/unreadMessages.js';
 import {selectUnreadCount} from '../../store/messages.js';
+import {spacing} from '../../theme.js';
 import ChatRowList from './ChatRowList.jsx';
 import EmptyChat from './EmptyChat.jsx';
 import MessageComposer from './MessageComposer.jsx';
@@ -15,14 +19,18 @@ import {useChatScroll} from './useChatScroll.js';
 import {useMessagePages} from './useMessagePages.js';
 import {useUnreadRange} from './useUnreadRange.js';
 
+/** The route optionally takes `messageId`, a cached message at which the chat opens. */
 export default function CircleChatTab({circleId}) {
+  const messageId = useRoute().params?.messageId;
   const session = useSession();
   const isVisible = useIsScreenVisible();
   const unreadCount = useSelector(state => selectUnreadCount(state, circleId));
   const unreadRange = useUnreadRange(circleId, isVisible);
-  const {messages, startMs, olderStatus, showOlder, retryLoading} = useMessagePages(circleId);
-  const rows = useChatRows({circleId, messages, startMs, unreadRange});
-  const scroll = useChatScroll({rows, unreadRange, olderStatus});
+  const {messages, startMs, endMs, olderStatus, showOlder, showNewer, showLatest, retryLoading} =
+    useMessagePages(circleId, messageId);
+  const hasNewer = endMs < Infinity;
+  const rows = useChatRows({circleId, messages, startMs, endMs, unreadRange});
+  const scroll = useChatScroll({rows, unreadRange, olderStatus, hasNewer, showLatest});
   const isReading = isVisible && scroll.isAtLatest;
 
   useEffect(() => {
@@ -40,6 +48,18 @@ export default function CircleChatTab({circleId}) {
           <ChatRowList
             circleId={circleId}
             data={rows}
+            highlightedId={messageId}
+            ListHeaderComponent={
+              hasNewer ? (
+                <Button
+                  isCompact
+                  variant="plain"
+                  label={t('chat.showNewer')}
+                  style={styles.newerButton}
+                  onPress={showNewer}
+                />
+              ) : null
+            }
             ListFooterComponent={
               <OlderMessagesStatus
                 status={olderStatus}
@@ -60,4 +80,5 @@ export default function CircleChatTab({circleId}) {
 
 const styles = StyleSheet.create({
   conversation: {flex: 1},
+  newerButton: {alignSelf: 'center', marginVertical: spacing.sm},
 });

@@ -4,17 +4,19 @@ import {useSelector} from 'react-redux';
 import UnsentStatus from '../../components/UnsentStatus.jsx';
 import Avatar from '../../components/ui/Avatar.jsx';
 import Text from '../../components/ui/Text.jsx';
+import {useColors} from '../../context/appearance.jsx';
 import {useDateFormatter} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {selectRecordsWhere} from '../../store/records.js';
 import {selectUserId} from '../../store/users.js';
-import {spacing, typography} from '../../theme.js';
+import {getTint, spacing, typography} from '../../theme.js';
 import Bubble from './Bubble.jsx';
 
 const AVATAR_SIZE = 28;
 
 /** A bubble. The first of a group names its sender, and the last has the avatar and the time. */
-function MessageRow({message, isFirstInGroup, isLastInGroup, onShowMenu}) {
+function MessageRow({message, isFirstInGroup, isLastInGroup, isHighlighted, onShowMenu}) {
+  const colors = useColors();
   const {circleId, senderId} = message;
   const {formatTime} = useDateFormatter();
   const {getName, getLabel} = useMemberNames(circleId);
@@ -30,6 +32,9 @@ function MessageRow({message, isFirstInGroup, isLastInGroup, onShowMenu}) {
         isOwn ? styles.ownRow : styles.incomingRow,
         isFirstInGroup && styles.firstRow,
       ]}>
+      {isHighlighted && (
+        <View style={[styles.highlight, {backgroundColor: getTint(colors.accent)}]} />
+      )}
       <View style={styles.bubble}>
         <Bubble
           message={message}
@@ -66,6 +71,7 @@ const styles = StyleSheet.create({
     paddingLeft: AVATAR_SIZE + spacing.sm,
     paddingRight: spacing.xl,
   },
+  highlight: {position: 'absolute', top: 0, bottom: -3, left: -spacing.lg, right: -spacing.lg},
   bubble: {maxWidth: '100%'},
   avatar: {position: 'absolute', bottom: 0, left: -AVATAR_SIZE - spacing.sm},
   time: {paddingHorizontal: spacing.xs, fontSize: typography.label.fontSize},

@@ -8,7 +8,7 @@ import {selectChatUploads} from '../../store/uploads.js';
 import {selectUserId} from '../../store/users.js';
 
 /** Merges `messages` with the circle's plan requests and the user's image uploads. See `buildChatRows`. */
-export function useChatRows({circleId, messages, startMs, unreadRange}) {
+export function useChatRows({circleId, messages, startMs, endMs, unreadRange}) {
   const {timeZone, today} = useRegion();
   const userId = useSelector(selectUserId);
   const isOffline = useSelector(selectIsOffline);
@@ -21,8 +21,8 @@ export function useChatRows({circleId, messages, startMs, unreadRange}) {
     () =>
       buildChatRows({
         messages,
-        requests,
-        uploads,
+        requests: requests.filter(request => request.createdAt < endMs),
+        uploads: uploads.filter(upload => upload.createdAtMs < endMs),
         startMs,
         unreadRange,
         isOffline,
@@ -30,6 +30,6 @@ export function useChatRows({circleId, messages, startMs, unreadRange}) {
         timeZone,
         today,
       }),
-    [isOffline, messages, requests, startMs, timeZone, today, unreadRange, uploads, userId],
+    [endMs, isOffline, messages, requests, startMs, timeZone, today, unreadRange, uploads, userId],
   );
 }

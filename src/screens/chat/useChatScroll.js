@@ -18,10 +18,13 @@ function scrollTowardDivider(list, dividerIndex) {
   }
 }
 
-/** Tracks and controls the position of the inverted list of `rows`, which must receive `listProps`. */
-export function useChatScroll({rows, unreadRange, olderStatus}) {
+/**
+ * Tracks and controls the position of the inverted list of `rows`, which must receive `listProps`. With `hasNewer`, the
+ * rows lack the latest messages until `showLatest` is called.
+ */
+export function useChatScroll({rows, unreadRange, olderStatus, hasNewer, showLatest}) {
   const listRef = useRef(null);
-  const [isAtLatest, setIsAtLatest] = useState(true);
+  const [isAtLatest, setIsAtLatest] = useState(!hasNewer);
   const [topRowIndex, setTopRowIndex] = useState(null);
   const [reachedRange, setReachedRange] = useState(null);
   const [isSeekingDivider, setIsSeekingDivider] = useState(false);
@@ -69,6 +72,7 @@ export function useChatScroll({rows, unreadRange, olderStatus}) {
     hasUnreadAbove,
     scrollToUnread: () => setIsSeekingDivider(true),
     scrollToLatest() {
+      showLatest();
       setIsSeekingDivider(false);
       setIsAtLatest(true);
       scrollToOffset(0);
@@ -77,7 +81,8 @@ export function useChatScroll({rows, unreadRange, olderStatus}) {
       ref: listRef,
       // At offset 0 a new row pushes the others up. Anywhere else, the rows being read must stay where they are.
       maintainVisibleContentPosition: isAtLatest ? undefined : VISIBLE_CONTENT_POSITION,
-      onScroll: ({nativeEvent}) => setIsAtLatest(nativeEvent.contentOffset.y <= MAX_LATEST_OFFSET),
+      onScroll: ({nativeEvent}) =>
+        setIsAtLatest(!hasNewer && nativeEvent.contentOffset.y <= MAX_LATEST_OFFSET),
       onScrollBeginDrag: () => setIsSeekingDivider(false),
       onScrollToIndexFailed: ({index, averageItemLength}) =>
         scrollToOffset(index * averageItemLength),

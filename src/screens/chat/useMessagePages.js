@@ -1,6 +1,8 @@
+import sortBy from 'lodash-es/sortBy.js';
 import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {listLatestMessages} from '../../domain/chatTimeline.js';
+import {useRecord} from '../../hooks/useRecord.js';
 import {useServerAction} from '../../hooks/useServerAction.js';
 import {loadOlderMessages} from '../../services/messages.js';
 import {selectLoadedFromMs, selectMessages} from '../../store/messages.js';
@@ -9,23 +11,38 @@ import {selectIsOffline} from '../../store/syncStatus.js';
 // Below the size of a server page, so that opening a chat needs no second one.
 const MESSAGES_PER_PAGE = 25;
 
+/** Returns the exclusive end of the first `count` of `messages` after `afterMs`, or Infinity if no more follow. */
+function findEndMs(messages, afterMs, count) {
+  const laterMessages = messages.filter(({sentAt}) => sentAt > afterMs);
+  return sortBy(laterMessages, 'sentAt')[count]?.sentAt ?? Infinity;
+}
+
 /**
  * Returns the latest `messages`, which are complete from `startMs` on, and `showOlder`, which extends them from the
- * cache or the server. `olderStatus` is none, available, loading, failed or offline.
+ * cache or the server. `olderStatus` is none, available, loading, failed or offline. With `messageId`, they end with
+ * that message, before the exclusive `endMs`, until `showNewer` or `showLatest` is called.
  */
-export function useMessagePages(circleId) {
+export function useMessagePages(circleId, messageId) {
   const isOffline = useSelector(selectIsOffline);
   const cachedMessages = useSelector(state => selectMessages(state, circleId));
   const loadedFromMs = useSelector(state => selectLoadedFromMs(state, circleId));
   const [limit, setLimit] = useState(MESSAGES_PER_PAGE);
   const {mutate: loadPage, isError} = useServerAction(loadOlderMessages, {onError: undefined});
-
-  const messages = useMemo(
-    () => listLatestMessages(cachedMessages, limit),
-    [cachedMessages, limit],
+  const targetMessage = useRecord('messages', messageId);
+  const [endMs, setEndMs] = useState(() =>
+    targetMessage ? findEndMs(cachedMessages, targetMessage.sentAt, 0) : Infinity,
   );
-  const startMs = messages.length < cachedMessages.length ? messages[0].sentAt : loadedFromMs;
-  const needsServerPage = cachedMessages.length < limit && loadedFromMs > 0;
+
+  const messagesBeforeEnd = useMemo(
+    () => cachedMessages.filter(({sentAt}) => sentAt < endMs),
+    [cachedMessages, endMs],
+  );
+  const messages = useMemo(
+    () => listLatestMessages(messagesBeforeEnd, limit),
+    [limit, messagesBeforeEnd],
+  );
+  const startMs = messages.length < messagesBeforeEnd.length ? messages[0].sentAt : loadedFromMs;
+  const needsServerPage = messagesBeforeEnd.length < limit && loadedFromMs > 0;
 
   // It runs again for each new `loadedFromMs`, since a page can hold nothing but a blocked member's messages.
   useEffect(() => {
@@ -50,9 +67,17 @@ export function useMessagePages(circleId) {
     }
   }
 
+  function showNewer() {
+    setEndMs(findEndMs(cachedMessages, endMs, MESSAGES_PER_PAGE - 1));
+    setLimit(limit + MESSAGES_PER_PAGE);
+  }
+
   return {
     messages,
     startMs,
+    endMs,
+    showNewer,
+    showLatest: () => setEndMs(Infinity),
     olderStatus: getOlderStatus(),
     showOlder,
     retryLoading: () => loadPage(circleId),
