@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import SyncIndicator from '../../components/SyncIndicator.jsx';
 import Screen from '../../components/ui/Screen.jsx';
@@ -13,11 +13,19 @@ import {useOwnership} from '../library/useOwnership.js';
 import ItemComposer from './ItemComposer.jsx';
 import ItemList from './ItemList.jsx';
 import ListHeader from './ListHeader.jsx';
+import {useItemSheet} from './useItemSheet.jsx';
 
-function ListDetail({list}) {
+function ListDetail({list, itemId}) {
   const session = useSession();
   const itemListRef = useRef(null);
   const {isInFormerCircle} = useOwnership(list);
+  const showItemSheet = useItemSheet();
+
+  useEffect(() => {
+    if (itemId && !isInFormerCircle) {
+      showItemSheet({id: itemId});
+    }
+  }, [isInFormerCircle, itemId, showItemSheet]);
 
   return (
     <Screen>
@@ -40,10 +48,11 @@ function ListDetail({list}) {
   );
 }
 
+/** The route takes `listId`, and optionally `itemId`, an item whose sheet opens over the list. */
 export default function ListDetailScreen({route}) {
   const list = useRecord('lists', route.params.listId);
   return list ? (
-    <ListDetail key={list.id} list={list} />
+    <ListDetail key={list.id} list={list} itemId={route.params.itemId} />
   ) : (
     <UnavailableScreen headerTitle={t('library.segments.lists')} />
   );
