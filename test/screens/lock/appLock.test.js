@@ -85,6 +85,7 @@ describe('locking', () => {
   test("opens a pressed notification's screen only after unlocking", async () => {
     const {device} = await launchLocked();
     const {localNotifications} = device.platform;
+    await localNotifications.requestPermission();
     await localNotifications.displayNotification({
       id: 'n1',
       title: 'New update',
