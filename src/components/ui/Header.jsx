@@ -35,13 +35,14 @@ function Title({text, hint, onPress}) {
 
 /**
  * The navy header. `leading` and `actions` are buttons beside the title; `children` go below it. `onTitlePress` makes
- * the title a button, which `titleHint` explains to screen readers.
+ * the title a button, which `titleHint` explains to screen readers. `field` is an input in place of the title.
  */
 export default function Header({
   title,
   titleHint,
   onTitlePress,
   subtitle,
+  field,
   leading,
   actions,
   children,
@@ -58,6 +59,7 @@ export default function Header({
       <View style={styles.bar}>
         {leading}
         <View style={styles.titles}>
+          {field}
           {Boolean(title) && <Title text={title} hint={titleHint} onPress={onTitlePress} />}
           {Boolean(subtitle) && (
             <Text

@@ -11,6 +11,7 @@ import {t} from '../../locales/i18n.js';
 import {selectProfile} from '../../store/users.js';
 import {MAX_COMPACT_FONT_SCALE, spacing} from '../../theme.js';
 import NotificationsButton from '../notifications/NotificationsButton.jsx';
+import SearchButton from '../search/SearchButton.jsx';
 import QuickAddBar from './QuickAddBar.jsx';
 
 function getDayPeriod(time) {
@@ -29,7 +30,12 @@ export default function HomeHeader() {
 
   return (
     <Header
-      actions={<NotificationsButton />}
+      actions={
+        <>
+          <SearchButton />
+          <NotificationsButton />
+        </>
+      }
       leading={
         <IconButton
           icon={Cog6ToothIcon}

@@ -11,6 +11,7 @@ import AlbumsPane from '../albums/AlbumsPane.jsx';
 import JournalPane from '../journal/JournalPane.jsx';
 import {buildNoteTypeOptions} from '../journal/noteTypeOptions.js';
 import ListsPane from '../lists/ListsPane.jsx';
+import SearchButton from '../search/SearchButton.jsx';
 
 const SEGMENTS = ['journal', 'lists', 'albums'];
 
@@ -36,7 +37,10 @@ export default function LibraryScreen({navigation}) {
       <Header
         title={t('library.title')}
         actions={
-          <IconButton icon={PlusIcon} label={t(`library.add.${segment}`)} onPress={handleAdd} />
+          <>
+            <SearchButton />
+            <IconButton icon={PlusIcon} label={t(`library.add.${segment}`)} onPress={handleAdd} />
+          </>
         }>
         <SegmentedControl
           options={SEGMENTS.map(value => ({value, label: t(`library.segments.${value}`)}))}
