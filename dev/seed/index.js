@@ -3,6 +3,7 @@ import {toWallClock} from '../../functions/shared/timeZones.js';
 import {createTimedSpan} from '../../src/domain/timeSpans.js';
 import {createDocumentId} from '../factories/documents.js';
 import {seedDemoAlbums} from './albums.js';
+import {seedDemoAvailability} from './availability.js';
 import {seedDemoChat} from './chat.js';
 import {seedDemoEvents} from './events.js';
 import {seedDemoLibrary} from './library.js';
@@ -29,6 +30,7 @@ export async function seedDemo(options) {
   const demo = await seedDemoBase(options);
   await seedDemoRequests(demo);
   await seedDemoEvents(demo);
+  await seedDemoAvailability(demo);
   await seedDemoTrackers(demo);
   await seedDemoLibrary(demo);
   await seedDemoAlbums(demo);

@@ -4,6 +4,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import OverlayHost from '../components/ui/OverlayHost.jsx';
 import {SessionContext} from '../context/session.js';
 import ProfileGate from '../screens/auth/ProfileGate.jsx';
+import AvailabilitySync from '../screens/availability/AvailabilitySync.jsx';
 import AppLockGate from '../screens/lock/AppLockGate.jsx';
 import SignedInStack from './SignedInStack.jsx';
 
@@ -21,6 +22,7 @@ export default function SignedInRoot({session}) {
     <SessionContext value={session}>
       <StoreProvider store={session.store}>
         <QueryClientProvider client={queryClient}>
+          <AvailabilitySync />
           <AppLockGate>
             <OverlayHost>
               <ProfileGate>

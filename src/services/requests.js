@@ -135,3 +135,10 @@ export function confirmPartialRequest(session, request) {
     },
   });
 }
+
+export function sendResponseReminder(session, request) {
+  queueRequestCall(session, request, {
+    name: 'sendResponseReminder',
+    expectedFields: {lastResponseReminderAt: Date.now()},
+  });
+}

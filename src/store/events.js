@@ -26,7 +26,8 @@ const expandBuckets = weakMapMemoize((rangeStart, rangeEnd, timeZone, ...buckets
   expandOccurrences([...new Set(buckets.flat())], {rangeStart, rangeEnd, timeZone}),
 );
 
-function selectReadableOccurrences(state, rangeStart, rangeEnd, timeZone) {
+/** As `selectOccurrences`, but with every attendee's copy of a plan. */
+export function selectReadableOccurrences(state, rangeStart, rangeEnd, timeZone) {
   const buckets = listIndexMonths(rangeStart, rangeEnd).map(month =>
     selectRecordsWhere(state, 'events', 'month', month),
   );

@@ -4,6 +4,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash-es/orderBy.js';
 import sumBy from 'lodash-es/sumBy.js';
 import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../../functions/shared/collections.js';
+import {selectSharedAvailability} from './availability.js';
 import {selectOwnMemberships} from './circles.js';
 import {selectRecord, selectRecordsWhere} from './records.js';
 import {selectIsLoading} from './syncStatus.js';
@@ -71,11 +72,14 @@ export function selectSharedItems(state, circleId, hiddenParents) {
 }
 
 export function selectSharedItemCount(state) {
-  return sumBy(
-    selectOwnMemberships(state),
-    ({circleId}) =>
-      selectAllChildItems(state, circleId).length +
-      sumBy(RECORD_COLLECTIONS, name => selectSharedRecords(state, name, circleId).length),
+  return (
+    selectSharedAvailability(state).length +
+    sumBy(
+      selectOwnMemberships(state),
+      ({circleId}) =>
+        selectAllChildItems(state, circleId).length +
+        sumBy(RECORD_COLLECTIONS, name => selectSharedRecords(state, name, circleId).length),
+    )
   );
 }
 

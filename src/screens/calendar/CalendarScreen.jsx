@@ -7,7 +7,10 @@ import {useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {listVisibleDates, shiftPeriod} from '../../domain/calendarPeriods.js';
 import {useWeekStartsOn} from '../../hooks/useWeekStartsOn.js';
+import {selectCircles} from '../../store/circles.js';
 import {selectLocalValue} from '../../store/localValues.js';
+import CircleDayView from '../availability/CircleDayView.jsx';
+import DayScopePicker from '../availability/DayScopePicker.jsx';
 import CalendarHeader from './CalendarHeader.jsx';
 import MonthView from './MonthView.jsx';
 import PeriodSwiper from './PeriodSwiper.jsx';
@@ -27,6 +30,9 @@ export default function CalendarScreen() {
   const selectedDate = pickedDate ?? today;
   const dates = listVisibleDates(view, selectedDate, weekStartsOn);
   const entries = useCalendarEntries(dates);
+  const sharedCircles = useSelector(selectCircles).filter(({memberCount}) => memberCount > 1);
+  const [pickedCircleId, setPickedCircleId] = useState(null);
+  const dayCircleId = sharedCircles.some(({id}) => id === pickedCircleId) ? pickedCircleId : null;
   const isCurrentPeriod =
     view === 'month' ? getMonthStart(selectedDate) === getMonthStart(today) : dates.includes(today);
 
@@ -40,6 +46,31 @@ export default function CalendarScreen() {
     setView(nextView);
   }
 
+  function renderView() {
+    if (view === 'month') {
+      return (
+        <MonthView
+          dates={dates}
+          entries={entries}
+          selectedDate={selectedDate}
+          onDateSelect={selectDate}
+          onDayOpen={date => openDate('day', date)}
+        />
+      );
+    }
+    if (view === 'day' && dayCircleId) {
+      return <CircleDayView circleId={dayCircleId} date={selectedDate} />;
+    }
+    return (
+      <TimeGridView
+        dates={dates}
+        entries={entries}
+        onDayOpen={date => openDate('day', date)}
+        onAgendaOpen={date => openDate('month', date)}
+      />
+    );
+  }
+
   return (
     <Screen>
       <CalendarHeader
@@ -51,24 +82,14 @@ export default function CalendarScreen() {
         onShift={handleShift}
       />
       <SyncIndicator />
-      <PeriodSwiper onSwipe={handleShift}>
-        {view === 'month' ? (
-          <MonthView
-            dates={dates}
-            entries={entries}
-            selectedDate={selectedDate}
-            onDateSelect={selectDate}
-            onDayOpen={date => openDate('day', date)}
-          />
-        ) : (
-          <TimeGridView
-            dates={dates}
-            entries={entries}
-            onDayOpen={date => openDate('day', date)}
-            onAgendaOpen={date => openDate('month', date)}
-          />
-        )}
-      </PeriodSwiper>
+      {view === 'day' && sharedCircles.length > 0 && (
+        <DayScopePicker
+          circles={sharedCircles}
+          selectedId={dayCircleId}
+          onSelect={setPickedCircleId}
+        />
+      )}
+      <PeriodSwiper onSwipe={handleShift}>{renderView()} </PeriodSwiper>
       {!isCurrentPeriod && <TodayButton onPress={() => selectDate(today)} />}
     </Screen>
   );

@@ -13,6 +13,7 @@ import RowGroup from '../../components/ui/RowGroup.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import ScrollContent from '../../components/ui/ScrollContent.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import {PLAN_DURATIONS_MINUTES} from '../../config/planDurations.js';
 import {REMINDER_OFFSETS_MINUTES} from '../../config/reminderOffsets.js';
 import {useSession} from '../../context/session.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
@@ -20,10 +21,9 @@ import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {formatDuration, formatReminderOffset} from '../../locales/phrases.js';
 import {updateCircle} from '../../services/circles.js';
+import AvailabilitySwitch from '../availability/AvailabilitySwitch.jsx';
 import MissingCircleScreen from './MissingCircleScreen.jsx';
 import {useLeaveCircle} from './useLeaveCircle.js';
-
-const PLAN_DURATIONS_MINUTES = [30, 60, 90, 120, 180, 240];
 
 export default function CircleSettingsScreen({navigation, route}) {
   const {circleId} = route.params;
@@ -53,6 +53,8 @@ export default function CircleSettingsScreen({navigation, route}) {
             onPress={isOwner ? () => navigation.navigate('CircleForm', {circleId}) : undefined}
           />
         </RowGroup>
+        <SectionHeader title={t('availability.settingsTitle')} />
+        <AvailabilitySwitch circleId={circleId} />
         <SectionHeader title={t('circles.defaults')} />
         <RowGroup>
           <SelectRow

@@ -1,7 +1,8 @@
 import pick from 'lodash-es/pick.js';
+import {useMemo} from 'react';
 import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
 import {useSelector} from 'react-redux';
-import {proposalFields} from '../../../functions/shared/requests.js';
+import {getParticipantIds, proposalFields} from '../../../functions/shared/requests.js';
 import FormScreen from '../../components/form/FormScreen.jsx';
 import Banner from '../../components/ui/Banner.jsx';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
@@ -11,6 +12,7 @@ import {useEditorForm} from '../../hooks/useForm.js';
 import {t} from '../../locales/i18n.js';
 import {proposeNewTime, sendCounterProposal} from '../../services/requests.js';
 import {selectConfirmedProposal, selectRequest} from '../../store/requests.js';
+import SuggestedTimes from '../availability/SuggestedTimes.jsx';
 import {createReplacementSchema} from './formSchemas.js';
 import ProposalFields from './ProposalFields.jsx';
 
@@ -20,6 +22,10 @@ function ProposalForm({navigation, request}) {
   const {formatSpan} = useDateFormatter();
   const currentProposal = pick(request.currentProposal, Object.keys(proposalFields));
   const isPlan = Boolean(request.confirmedProposalId);
+  const participantIds = useMemo(
+    () => (isPlan ? request.attendeeIds : getParticipantIds(request)),
+    [isPlan, request],
+  );
   const confirmedProposal = useSelector(state => selectConfirmedProposal(state, request));
 
   function showRequestDetail() {
@@ -56,6 +62,11 @@ function ProposalForm({navigation, request}) {
         message={t(isPlan ? 'requests.reschedule.hint' : 'requests.counterHint', {
           time: formatSpan(confirmedProposal ?? currentProposal),
         })}
+      />
+      <SuggestedTimes
+        circleId={request.circleId}
+        participantIds={participantIds}
+        excludedStart={currentProposal.start}
       />
       <ProposalFields notePlaceholder={t('requests.counterNotePlaceholder')} />
     </FormScreen>

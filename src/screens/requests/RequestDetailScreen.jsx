@@ -20,6 +20,7 @@ import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {cancelRequest} from '../../services/requests.js';
 import {canAnswerRequest, selectRequest} from '../../store/requests.js';
+import ResponseReminderBanner from '../availability/ResponseReminderBanner.jsx';
 import SavedReminderRow from '../events/SavedReminderRow.jsx';
 import AnswerFooter from './AnswerFooter.jsx';
 import AnswerList from './AnswerList.jsx';
@@ -76,6 +77,7 @@ export default function RequestDetailScreen({route}) {
         <UnsentStatus record={request} />
         <RequestStateBanner request={request} />
         <AnswerList request={request} />
+        {isCreator && state === 'open' && <ResponseReminderBanner request={request} />}
         {canManage && !request.isUnsent && canConfirmPartially(request) && (
           <PartialConfirmationBanner request={request} />
         )}

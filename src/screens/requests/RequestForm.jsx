@@ -15,6 +15,7 @@ import {useEditorForm} from '../../hooks/useForm.js';
 import {t} from '../../locales/i18n.js';
 import {createRequest} from '../../services/requests.js';
 import {selectOtherMembers} from '../../store/circles.js';
+import SuggestedTimes from '../availability/SuggestedTimes.jsx';
 import {requestFormSchema} from './formSchemas.js';
 import InviteeField from './InviteeField.jsx';
 import ProposalFields from './ProposalFields.jsx';
@@ -22,7 +23,13 @@ import ProposalFields from './ProposalFields.jsx';
 const DEFAULT_START_TIME = '19:00';
 
 /** `circles` are the circles to choose from, the default first. */
-export default function RequestForm({circles, initialTitle = '', initialNote = ''}) {
+export default function RequestForm({
+  circles,
+  initialTitle = '',
+  initialNote = '',
+  initialDate,
+  initialTime = DEFAULT_START_TIME,
+}) {
   const navigation = useNavigation();
   const session = useSession();
   const {timeZone, today} = useRegion();
@@ -36,8 +43,8 @@ export default function RequestForm({circles, initialTitle = '', initialNote = '
 
   function getDefaultSpan({defaultDurationMinutes}) {
     return createTimedSpan({
-      date: addDays(today, 1),
-      time: DEFAULT_START_TIME,
+      date: initialDate ?? addDays(today, 1),
+      time: initialTime,
       durationMinutes: defaultDurationMinutes,
       timeZone,
     });
@@ -99,6 +106,9 @@ export default function RequestForm({circles, initialTitle = '', initialNote = '
         </>
       )}
       <InviteeField members={members} />
+      {selectedCircle && (
+        <SuggestedTimes circleId={values.circleId} participantIds={values.inviteeIds} />
+      )}
       <ProposalFields />
       {selectedCircle && (
         <InlineMessage icon={EyeIcon}>

@@ -10,9 +10,9 @@ import {selectIsLoading} from '../../store/syncStatus.js';
 import NoInviteesState from './NoInviteesState.jsx';
 import RequestForm from './RequestForm.jsx';
 
-/** The route can fix the `circleId`, and can prefill `title` and `note`. */
+/** The route can fix the `circleId`, and can prefill `title`, `note`, `date` and `time`. */
 export default function RequestFormScreen({route}) {
-  const {circleId, title, note} = route.params ?? {};
+  const {circleId, title, note, date, time} = route.params ?? {};
   const circles = useSelector(selectCircles).filter(circle => !circleId || circle.id === circleId);
   const circlesWithInvitees = circles.filter(circle => circle.memberCount > 1);
   const isLoading = useSelector(
@@ -22,7 +22,15 @@ export default function RequestFormScreen({route}) {
   );
 
   if (circlesWithInvitees.length > 0 && !isLoading) {
-    return <RequestForm circles={circlesWithInvitees} initialTitle={title} initialNote={note} />;
+    return (
+      <RequestForm
+        circles={circlesWithInvitees}
+        initialTitle={title}
+        initialNote={note}
+        initialDate={date}
+        initialTime={time}
+      />
+    );
   }
   return (
     <Screen>

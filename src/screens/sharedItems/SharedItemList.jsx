@@ -11,10 +11,12 @@ import Skeleton from '../../components/ui/Skeleton.jsx';
 import {useSession} from '../../context/session.js';
 import {t} from '../../locales/i18n.js';
 import {findSharedParents} from '../../services/sharedItems.js';
+import {selectSharedAvailability} from '../../store/availability.js';
 import {selectActiveBlocks} from '../../store/blocks.js';
 import {selectAreSharedItemsLoading, selectSharedItems} from '../../store/sharedItems.js';
 import {selectIsOffline} from '../../store/syncStatus.js';
 import {spacing} from '../../theme.js';
+import AvailabilitySwitch from '../availability/AvailabilitySwitch.jsx';
 import AudienceCard from './AudienceCard.jsx';
 import DeleteMessagesSection from './DeleteMessagesSection.jsx';
 import SharedItemRow from './SharedItemRow.jsx';
@@ -25,6 +27,9 @@ export default function SharedItemList({circle}) {
   const actions = useSharedItemActions(circle);
   const isOffline = useSelector(selectIsOffline);
   const isSyncing = useSelector(selectAreSharedItemsLoading);
+  const isAvailabilityShared = useSelector(selectSharedAvailability).some(
+    ({circleId}) => circleId === circle.id,
+  );
   const hasBlocks = useSelector(state => selectActiveBlocks(state).length > 0);
   // The store lacks the lists and albums of a former circle, and hides those of a blocked member.
   const hiddenParents = useQuery({
@@ -50,7 +55,9 @@ export default function SharedItemList({circle}) {
       <PromptCard
         icon={ShieldCheckIcon}
         color={circle.color}
-        title={t('sharedItems.emptyTitle')}
+        title={t(
+          isAvailabilityShared ? 'availability.nothingElseShared' : 'sharedItems.emptyTitle',
+        )}
         message={t(isCircleDeleted ? 'sharedItems.circleDeleted' : 'sharedItems.emptyMessage')}
       />
     );
@@ -65,6 +72,7 @@ export default function SharedItemList({circle}) {
       ListHeaderComponent={
         <>
           {!isCircleDeleted && <AudienceCard circle={circle} />}
+          {!circle.isFormer && <AvailabilitySwitch circleId={circle.id} />}
           {isOffline && (
             <Banner icon={SignalSlashIcon} color="amber" message={t('sharedItems.offline')} />
           )}

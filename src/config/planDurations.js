@@ -1,0 +1,1 @@
+export const PLAN_DURATIONS_MINUTES = [30, 60, 90, 120, 180, 240];

@@ -1,0 +1,110 @@
+import {useFormikContext} from 'formik';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import CalendarDaysIcon from 'react-native-heroicons/outline/esm/CalendarDaysIcon.js';
+import {useSelector} from 'react-redux';
+import {addMinutes} from '../../../functions/shared/dates.js';
+import {toWallClock} from '../../../functions/shared/timeZones.js';
+import Banner from '../../components/ui/Banner.jsx';
+import ChipRow from '../../components/ui/ChipRow.jsx';
+import ChoiceChip from '../../components/ui/ChoiceChip.jsx';
+import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import {PLAN_DURATIONS_MINUTES} from '../../config/planDurations.js';
+import {useNowMs, useRegion} from '../../context/clock.jsx';
+import {AVAILABILITY_DAYS} from '../../domain/availability.js';
+import {
+  DAY_PARTS,
+  getDayPart,
+  getDurationMinutes,
+  suggestTimes,
+} from '../../domain/timeSuggestions.js';
+import {useOverlays} from '../../hooks/useOverlays.jsx';
+import {t} from '../../locales/i18n.js';
+import {formatDuration} from '../../locales/phrases.js';
+import {selectUserId} from '../../store/users.js';
+import {spacing} from '../../theme.js';
+import AvailabilityStatus from './AvailabilityStatus.jsx';
+import SuggestionCard from './SuggestionCard.jsx';
+import {useSchedules} from './useSchedules.js';
+
+/** Offers to move the Formik form's time span to when neither the user nor `participantIds` are known to be busy. */
+export default function SuggestedTimes({circleId, participantIds, excludedStart}) {
+  const {values, setValues, setFieldValue} = useFormikContext();
+  const {timeZone, today} = useRegion();
+  const nowMs = useNowMs();
+  const ownUserId = useSelector(selectUserId);
+  const {showMenu} = useOverlays();
+  // Null follows the form's start.
+  const [pickedDayPart, setPickedDayPart] = useState(null);
+  const {allDay} = values;
+  const dayPart = pickedDayPart ?? getDayPart(toWallClock(values.start, timeZone).time);
+  const durationMinutes = getDurationMinutes(values);
+  const memberSchedules = useSchedules(circleId, today, AVAILABILITY_DAYS);
+  const schedules = useMemo(
+    () =>
+      memberSchedules.filter(({userId}) => userId === ownUserId || participantIds.includes(userId)),
+    [memberSchedules, ownUserId, participantIds],
+  );
+  const suggestions = useMemo(
+    () =>
+      suggestTimes(schedules, {allDay, dayPart, durationMinutes, excludedStart, nowMs, timeZone}),
+    [allDay, dayPart, durationMinutes, excludedStart, nowMs, schedules, timeZone],
+  );
+  const isEveryoneKnown = schedules.every(({status}) => status === 'current');
+
+  function openDurationMenu() {
+    showMenu({
+      title: t('availability.duration'),
+      options: PLAN_DURATIONS_MINUTES.map(minutes => ({
+        label: formatDuration(minutes),
+        isSelected: minutes === durationMinutes,
+        onPress: () => setFieldValue('end', addMinutes(values.start, minutes)),
+      })),
+    });
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t(isEveryoneKnown ? 'availability.timesForEveryone' : 'availability.possibleTimes')}
+        detail={formatDuration(durationMinutes)}
+        onDetailPress={allDay ? undefined : openDurationMenu}
+      />
+      {!allDay && (
+        <ChipRow role="radiogroup" aria-label={t('availability.dayPart')} style={styles.dayParts}>
+          {DAY_PARTS.map(option => (
+            <ChoiceChip
+              key={option}
+              label={t(`availability.dayParts.${option}`)}
+              isSelected={option === dayPart}
+              onPress={() => setPickedDayPart(option)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {suggestions.length > 0 ? (
+        <View role="radiogroup" aria-label={t('availability.suggestions')} style={styles.cards}>
+          {suggestions.map(span => (
+            <SuggestionCard
+              key={span.start}
+              span={span}
+              isSelected={span.start === values.start}
+              onPress={() => setValues({...values, ...span})}
+            />
+          ))}
+        </View>
+      ) : (
+        <Banner
+          icon={CalendarDaysIcon}
+          message={t(allDay ? 'availability.noDays' : 'availability.noTimes')}
+        />
+      )}
+      <AvailabilityStatus circleId={circleId} schedules={schedules} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dayParts: {marginVertical: -spacing.xs},
+  cards: {flexDirection: 'row', gap: spacing.sm},
+});
