@@ -26,6 +26,7 @@ export const MAX_YEAR = '5000';
 
 const PERIOD_DAYS = {DAILY: 1, WEEKLY: 7};
 const PERIOD_MONTHS = {MONTHLY: 1, YEARLY: 12};
+const MAX_COUNT = 5_000;
 const MAX_COUNTED_PERIODS = 5_000;
 const MAX_COUNTED_YEARS = 100;
 /** Counting stops after a longer gap than the longest between two 29 Februaries. */
@@ -174,8 +175,30 @@ export function listRuleDates(rule, firstDate, lastDate) {
   ).filter(date => date >= lowerBound && date <= upperBound);
 }
 
+/** Returns whether every period of `rule` has the same number of dates. */
+function isUniform({freq, parts: {BYDAY, BYMONTH, BYMONTHDAY, BYSETPOS}}) {
+  return (
+    (freq === 'WEEKLY' || (freq === 'DAILY' && !BYDAY)) && !(BYMONTH || BYMONTHDAY || BYSETPOS)
+  );
+}
+
+/** As `findCountedDate` for a uniform `rule`, without visiting the periods in between. */
+function computeUniformCountedDate(rule, count) {
+  const periodDates = listPeriodDates(rule, 0, 0);
+  const dateIndex = periodDates.filter(date => date <= rule.startDate).length + count - 2;
+  const periodIndex = Math.floor(dateIndex / periodDates.length);
+  const dayCount = periodIndex * rule.interval * PERIOD_DAYS[rule.freq];
+  return addDays(periodDates[dateIndex % periodDates.length], dayCount);
+}
+
 /** Returns the date of occurrence number `count`, of which the start is the first, or null if it is out of reach. */
 function findCountedDate(rule, count) {
+  if (count > MAX_COUNT) {
+    return null;
+  }
+  if (count > 1 && isUniform(rule)) {
+    return computeUniformCountedDate(rule, count);
+  }
   const horizon = `${getYear(rule.startDate) + MAX_COUNTED_YEARS}-12-31`;
   const maxIndex = Math.min(getPeriodIndex(rule, horizon), MAX_COUNTED_PERIODS);
   const dates = [rule.startDate];
