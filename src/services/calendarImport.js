@@ -9,6 +9,8 @@ import {createReasonError} from '../utils/errors.js';
 import {runStepsAsync} from '../utils/steps.js';
 import {waitForOwnEvents} from './ownEvents.js';
 
+/** Some Android providers do not know the type of an .ics file. */
+const PICKER_MIME_TYPES = [ICS_MIME_TYPE, 'application/octet-stream'];
 const WRITE_BATCH_SIZE = 50;
 const WRITE_OPTIONS = {isBulk: true};
 
@@ -24,7 +26,7 @@ function pickImportedFields(event) {
 
 /** Lets the user pick a file. Resolves to its `{name, text}`, or to null if they cancel. */
 export async function pickCalendarFile({documentPicker, fileSystem}) {
-  const file = await documentPicker.pickFile({mimeTypes: [ICS_MIME_TYPE]});
+  const file = await documentPicker.pickFile({mimeTypes: PICKER_MIME_TYPES});
   if (file.status !== 'success') {
     return null;
   }

@@ -32,22 +32,24 @@ function readRrule(component, span) {
   }
   const isOutlookAllDay =
     span.allDay && hasKeyword(component, 'x-microsoft-cdo-alldayevent', 'TRUE');
-  const rrule = text
+  const parts = text
     .toUpperCase()
     .replace(/\s/g, '')
     .split(';')
     .filter(part => !REDUNDANT_PART_PATTERN.test(part))
-    .map(part => (isOutlookAllDay ? convertUntilToDate(part) : part))
-    .join(';');
+    .map(part => (isOutlookAllDay ? convertUntilToDate(part) : part));
+  const rrule = parts.join(';');
   const isSupported =
     otherTexts.length === 0 &&
     !getProperty(component, 'exrule') &&
     !/RSCALE=|SKIP=/.test(rrule) &&
     rrule.length <= MAX_RRULE_LENGTH;
-  if (!isSupported) {
+  const rule = isSupported && readSeries({...span, rrule}).rule;
+  if (!rule) {
     throw createReasonError('unsupported-rule');
   }
-  return rrule;
+  // The calendar would search for an unreachable COUNT on every launch.
+  return rule.lastDate ? rrule : parts.filter(part => !part.startsWith('COUNT=')).join(';');
 }
 
 export function isSeriesStart(series, start) {
@@ -94,9 +96,6 @@ export function assertExceptionCount(exceptionCount) {
 /** Returns the `{rrule, rdates, exceptions}` of `component`, whose first occurrence is `span`. */
 export function readRepeatFields(component, span, context) {
   const series = {...span, rrule: readRrule(component, span)};
-  if (series.rrule && !readSeries(series).rule) {
-    throw createReasonError('unsupported-rule');
-  }
   const rdateProperties = listProperties(component, 'rdate');
   const exdateProperties = listProperties(component, 'exdate');
   assertExceptionCount(Math.max(rdateProperties.length, exdateProperties.length));

@@ -103,6 +103,12 @@ test("keeps the last day of Outlook's all-day series on a device west of its zon
   expect(listStarts(event)).toEqual(['2027-01-04', '2027-01-11']);
 });
 
+test('drops the COUNT of a rule that never matches', () => {
+  const rrule = 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30';
+
+  expect(parseEvent('DTSTART:20270104', `RRULE:${rrule};COUNT=5`).rrule).toBe(rrule);
+});
+
 test('imports an override without its series as a single event', () => {
   const override = buildOverrideText('DTSTART:20270112T090000Z', 'RRULE:FREQ=WEEKLY');
 
