@@ -71,7 +71,7 @@ export default function TimeGrid({header, includesToday, children}) {
         onContentSizeChange={scrollToInitialHour}>
         <View>
           <HourLines />
-          <View style={styles.columns}>{children} </View>
+          <View style={styles.columns}>{children}</View>
         </View>
       </ScrollView>
     </Card>
