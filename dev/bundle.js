@@ -25,6 +25,7 @@ function buildBundle(platform) {
       'bundle',
       `--platform=${platform}`,
       '--dev=false',
+      '--reset-cache',
       '--minify=false',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
