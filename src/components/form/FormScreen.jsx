@@ -43,7 +43,7 @@ export default function FormScreen({
           ref={scrollRef}
           keyboardDismissMode="interactive"
           contentContainerStyle={styles.content}>
-          <ScrollToErrorContext value={scrollToError}>{children}</ScrollToErrorContext>{' '}
+          <ScrollToErrorContext value={scrollToError}>{children}</ScrollToErrorContext>
         </ScrollContent>
         <Footer>
           <SubmitError />

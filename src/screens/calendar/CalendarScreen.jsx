@@ -89,7 +89,7 @@ export default function CalendarScreen() {
           onSelect={setPickedCircleId}
         />
       )}
-      <PeriodSwiper onSwipe={handleShift}>{renderView()} </PeriodSwiper>
+      <PeriodSwiper onSwipe={handleShift}>{renderView()}</PeriodSwiper>
       {!isCurrentPeriod && <TodayButton onPress={() => selectDate(today)} />}
     </Screen>
   );
