@@ -36,10 +36,7 @@ export default function ResponseReminderBanner({request}) {
   return (
     <Banner
       icon={BellIcon}
-      message={t('availability.unanswered', {
-        names: formatLabels(pendingIds),
-        count: pendingIds.length,
-      })}
+      message={t('availability.unanswered', {names: formatLabels(pendingIds)})}
       actionLabel={t('availability.sendReminder')}
       onAction={() => sendResponseReminder(session, request)}
     />

@@ -90,7 +90,7 @@ test('a counter-proposal is sent for a suggested time', async () => {
   await launchApp({user: participants.invitees[1], timeZone: 'UTC'});
   await pressControl('Dinner');
   await pressControl('Counter-propose');
-  await screen.findByText(/^No busy times from Tom,/);
+  await screen.findByText('Availability is unknown for Tom.');
 
   await pressControl('Morning', {role: 'radio'});
   await pressControl('2 hours');
@@ -111,7 +111,7 @@ test('the form names unknown and stale invitees, and does not claim that a time 
   await pressControl('New request');
 
   expect(await screen.findByText('Busy times from Maya are out of date.')).toBeOnTheScreen();
-  expect(screen.getByText(/^No busy times from Jonas,/)).toBeOnTheScreen();
+  expect(screen.getByText('Availability is unknown for Jonas.')).toBeOnTheScreen();
   expect(screen.queryByText('Times that suit everyone')).toBeNull();
 });
 
