@@ -14,6 +14,7 @@ import ResultRow from './ResultRow.jsx';
 
 /** How many results of a group are listed while other groups are too. */
 const PREVIEW_ENTRY_COUNT = 3;
+const PARTLY_CACHED_GROUPS = ['all', 'events', 'messages'];
 
 function countEntries(results) {
   return sumBy(results, ({entries}) => entries.length);
@@ -29,6 +30,13 @@ function getRowKey({group, collection, record}) {
   return group ?? `${collection}/${record.id}`;
 }
 
+function getFooterText(selectedGroup, isIncomplete) {
+  if (isIncomplete) {
+    return t('search.incomplete');
+  }
+  return PARTLY_CACHED_GROUPS.includes(selectedGroup) ? t('search.coverage') : null;
+}
+
 function ResultList({results, terms, selectedGroup, onSelectGroup}) {
   const isIncomplete = useSelector(selectIsSearchIncomplete);
   const shownResults = results.filter(
@@ -36,6 +44,7 @@ function ResultList({results, terms, selectedGroup, onSelectGroup}) {
   );
   const rows = listRows(shownResults);
   const resultCount = countEntries(shownResults);
+  const footerText = getFooterText(selectedGroup, isIncomplete);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(t('search.resultCount', {count: resultCount}));
@@ -94,9 +103,11 @@ function ResultList({results, terms, selectedGroup, onSelectGroup}) {
       ItemSeparatorComponent={null}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
-        <Text variant="caption" color="textMuted" align="center" style={styles.footer}>
-          {t(isIncomplete ? 'search.incomplete' : 'search.coverage')}
-        </Text>
+        footerText && (
+          <Text variant="caption" color="textMuted" align="center" style={styles.footer}>
+            {footerText}
+          </Text>
+        )
       }
     />
   );

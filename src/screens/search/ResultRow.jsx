@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo} from 'react';
 import {Keyboard, View} from 'react-native';
+import ChipRow from '../../components/ui/ChipRow.jsx';
 import Divider from '../../components/ui/Divider.jsx';
 import IconTile from '../../components/ui/IconTile.jsx';
 import Text from '../../components/ui/Text.jsx';
@@ -35,12 +36,12 @@ function ResultRow({entry, terms, isFirst, isLast}) {
           {detail.length > 0 && (
             <SnippetText snippet={detail} variant="caption" color="textMuted" />
           )}
-          <View style={styles.footer}>
-            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.caption}>
+          <ChipRow style={styles.footer}>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
               {captions.filter(Boolean).join(' · ')}
             </Text>
-            <VisibilityChip circleId={circleId} style={styles.chip} />
-          </View>
+            <VisibilityChip circleId={circleId} />
+          </ChipRow>
         </View>
       </Touchable>
       {!isLast && <Divider />}
@@ -56,7 +57,5 @@ const useStyles = createThemedStyles(colors => ({
   lastRow: {borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
   row: {flexDirection: 'row', gap: spacing.md, paddingVertical: 14},
   text: {flex: 1, gap: 2},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  caption: {flex: 1},
-  chip: {maxWidth: '55%'},
+  footer: {justifyContent: 'space-between', rowGap: spacing.xs},
 }));

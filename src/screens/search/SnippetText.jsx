@@ -1,3 +1,4 @@
+import {Text as NativeText} from 'react-native';
 import Text from '../../components/ui/Text.jsx';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {getTint} from '../../theme.js';
@@ -9,9 +10,9 @@ export default function SnippetText({snippet, variant, color}) {
     <Text variant={variant} color={color}>
       {snippet.map(({text, isMatch}, index) =>
         isMatch ? (
-          <Text key={index} variant={variant} style={styles.match}>
+          <NativeText key={index} style={styles.match}>
             {text}
-          </Text>
+          </NativeText>
         ) : (
           text
         ),
@@ -21,5 +22,5 @@ export default function SnippetText({snippet, variant, color}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  match: {fontWeight: '700', backgroundColor: getTint(colors.accent, 0.36)},
+  match: {fontWeight: '700', color: colors.text, backgroundColor: getTint(colors.accent, 0.36)},
 }));
