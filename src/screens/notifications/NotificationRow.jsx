@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import BellIcon from 'react-native-heroicons/outline/esm/BellIcon.js';
 import {useSelector} from 'react-redux';
-import Divider from '../../components/ui/Divider.jsx';
+import CardSegment from '../../components/ui/CardSegment.jsx';
 import IconTile from '../../components/ui/IconTile.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
@@ -16,7 +16,6 @@ import {selectNotificationTarget} from '../../store/notifications.js';
 import {radii, spacing} from '../../theme.js';
 import {describeTarget, NOTIFICATION_ICONS} from './notificationPresentation.js';
 
-/** One row of a virtualised section. The first and the last row draw the ends of the section's card. */
 function NotificationRow({notification, isUnread, isFirst, isLast}) {
   const {type, actorId, circleId, targetId, createdAt} = notification;
   const styles = useStyles();
@@ -31,8 +30,10 @@ function NotificationRow({notification, isUnread, isFirst, isLast}) {
   const {title, route} = describeTarget(type, target);
 
   return (
-    <View style={[styles.card, isFirst && styles.firstCard, isLast && styles.lastCard]}>
-      {!isFirst && <Divider />}
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      style={[isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <Touchable style={styles.row} onPress={() => navigation.push(route.name, route.params)}>
         <IconTile icon={NOTIFICATION_ICONS[type] ?? BellIcon} color={circle?.color} />
         <View style={styles.text}>
@@ -50,24 +51,15 @@ function NotificationRow({notification, isUnread, isFirst, isLast}) {
         </View>
         {isUnread && <View style={styles.unreadDot} />}
       </Touchable>
-    </View>
+    </CardSegment>
   );
 }
 
 export default memo(NotificationRow);
 
 const useStyles = createThemedStyles(colors => ({
-  card: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
-  firstCard: {
-    marginTop: spacing.md,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCard: {
-    marginBottom: spacing.md,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  firstRow: {marginTop: spacing.md},
+  lastRow: {marginBottom: spacing.md},
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: 14},
   text: {flex: 1, gap: 1},
   unreadDot: {

@@ -1,22 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo} from 'react';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import CardSegment from '../../components/ui/CardSegment.jsx';
 import ChipRow from '../../components/ui/ChipRow.jsx';
-import Divider from '../../components/ui/Divider.jsx';
 import IconTile from '../../components/ui/IconTile.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import VisibilityChip from '../../components/VisibilityChip.jsx';
-import {createThemedStyles} from '../../context/appearance.jsx';
 import {buildSnippets} from '../../domain/search/snippets.js';
 import {useRecord} from '../../hooks/useRecord.js';
-import {radii, spacing} from '../../theme.js';
+import {spacing} from '../../theme.js';
 import SnippetText from './SnippetText.jsx';
 import {useResultPresentation} from './useResultPresentation.js';
 
-/** One row of a card that the list draws piece by piece. */
 function ResultRow({entry, terms, isFirst, isLast}) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const {icon, color, captions, circleId, route} = useResultPresentation(entry);
   const circle = useRecord('circles', circleId);
@@ -28,7 +25,7 @@ function ResultRow({entry, terms, isFirst, isLast}) {
   }
 
   return (
-    <View style={[styles.card, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable style={styles.row} onPress={handlePress}>
         <IconTile icon={icon} color={color ?? circle?.color} />
         <View style={styles.text}>
@@ -44,18 +41,14 @@ function ResultRow({entry, terms, isFirst, isLast}) {
           </ChipRow>
         </View>
       </Touchable>
-      {!isLast && <Divider />}
-    </View>
+    </CardSegment>
   );
 }
 
 export default memo(ResultRow);
 
-const useStyles = createThemedStyles(colors => ({
-  card: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
-  firstRow: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
-  lastRow: {borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md, paddingVertical: 14},
   text: {flex: 1, gap: 2},
   footer: {justifyContent: 'space-between', rowGap: spacing.xs},
-}));
+});

@@ -4,7 +4,7 @@ import DocumentTextIcon from 'react-native-heroicons/outline/esm/DocumentTextIco
 import ListBulletIcon from 'react-native-heroicons/outline/esm/ListBulletIcon.js';
 import PhotoIcon from 'react-native-heroicons/outline/esm/PhotoIcon.js';
 import {useSelector} from 'react-redux';
-import Divider from '../../components/ui/Divider.jsx';
+import CardSegment from '../../components/ui/CardSegment.jsx';
 import IconTile from '../../components/ui/IconTile.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
@@ -67,7 +67,7 @@ function getRowActions(item, circle, {openItem, unshareItem, deleteItem, showIte
     : {label: t('sharedItems.unshare.label'), onButtonPress: unshareItem, onPress: showItemMenu};
 }
 
-/** One row of a card that the list draws piece by piece. `actions` is the result of `useSharedItemActions`. */
+/** `actions` is the result of `useSharedItemActions`. */
 export default function SharedItemRow({item, circle, actions, isFirst, isLast}) {
   const styles = useStyles();
   const {width, fontScale} = useWindowDimensions();
@@ -77,7 +77,7 @@ export default function SharedItemRow({item, circle, actions, isFirst, isLast}) 
   const Summary = onPress ? Touchable : View;
 
   return (
-    <View style={[styles.card, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
         <Summary style={styles.summary} onPress={onPress && (() => onPress(item))}>
           {width / fontScale >= MIN_WIDTH_FOR_ICON && (
@@ -103,15 +103,11 @@ export default function SharedItemRow({item, circle, actions, isFirst, isLast}) 
           </View>
         </Touchable>
       </View>
-      {!isLast && <Divider />}
-    </View>
+    </CardSegment>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
-  firstRow: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
-  lastRow: {borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   summary: {
     flex: 1,

@@ -1,22 +1,20 @@
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import CardSegment from '../../components/ui/CardSegment.jsx';
 import DateBlock from '../../components/ui/DateBlock.jsx';
-import Divider from '../../components/ui/Divider.jsx';
 import Row from '../../components/ui/Row.jsx';
-import {createThemedStyles} from '../../context/appearance.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {addDecimals} from '../../domain/decimals.js';
 import {hasUnit} from '../../domain/trackers.js';
 import {isTargetMet} from '../../domain/trackerTotals.js';
 import {t} from '../../locales/i18n.js';
 import {selectDayEntries} from '../../store/trackers.js';
-import {radii, spacing} from '../../theme.js';
+import {spacing} from '../../theme.js';
 import {formatProgress, formatValue} from './trackerPhrases.js';
 import {useNumberFormatter} from './useNumberFormatter.js';
 
-/** One day's total and notes. The rows are virtualised, so each draws its own part of the card. */
+/** One day's total and notes. */
 export default function LoggedDayRow({tracker, date, total, isFirst, isLast, onPress}) {
-  const styles = useStyles();
   const {today} = useRegion();
   const {formatNumber} = useNumberFormatter();
   const entries = useSelector(state => selectDayEntries(state, tracker.id, date));
@@ -33,30 +31,21 @@ export default function LoggedDayRow({tracker, date, total, isFirst, isLast, onP
   ].filter(Boolean);
 
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {!isFirst && <Divider />}
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      style={[isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <Row
         leading={<DateBlock date={date} />}
         title={title}
         subtitle={details.join(' · ')}
         onPress={onPress}
       />
-    </View>
+    </CardSegment>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  row: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
-  firstRow: {
-    marginTop: spacing.md,
-    paddingTop: 2,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    marginBottom: spacing.md,
-    paddingBottom: 2,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+const styles = StyleSheet.create({
+  firstRow: {marginTop: spacing.md, paddingTop: 2},
+  lastRow: {marginBottom: spacing.md, paddingBottom: 2},
+});
