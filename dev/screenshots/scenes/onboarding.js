@@ -35,3 +35,17 @@ export async function captureSignUp({openPhone}) {
   await phone.waitForText('Set up app lock');
   await phone.captureScreen('lock-offer');
 }
+
+export async function captureGoogleSignUp({openPhone}) {
+  const phone = await openPhone();
+  await phone.waitForText('Get started');
+  await phone.page.evaluate(email => {
+    window.platform.platformSignIn.setProvider('google');
+    window.platform.platformSignIn.setAccount({email, displayName: 'Robin'});
+  }, `${createDocumentId().toLowerCase()}@example.com`);
+  await phone.pressControl('I already have an account');
+  await phone.captureScreen('google');
+  await phone.pressControl('Continue with Google');
+  await phone.waitForText('Start planning');
+  await phone.captureScreen('name-and-birth-date');
+}

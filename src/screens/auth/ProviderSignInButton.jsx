@@ -1,4 +1,6 @@
 import {useState} from 'react';
+import AppleLogo from '../../assets/AppleLogo.jsx';
+import GoogleLogo from '../../assets/GoogleLogo.jsx';
 import Button from '../../components/ui/Button.jsx';
 import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
 import Text from '../../components/ui/Text.jsx';
@@ -7,6 +9,8 @@ import {usePlatform} from '../../context/platform.js';
 import {t} from '../../locales/i18n.js';
 import {formatError} from '../../locales/phrases.js';
 import {requestProviderCredential} from '../../services/signIn.js';
+
+const PROVIDER_LOGOS = {apple: AppleLogo, google: GoogleLogo};
 
 /**
  * "Continue with Apple" or Google, or nothing if no provider is configured. `onCredential` receives the result of
@@ -41,6 +45,7 @@ export default function ProviderSignInButton({onCredential}) {
         {t('auth.or')}
       </Text>
       <Button
+        icon={PROVIDER_LOGOS[provider]}
         label={t(`auth.continueWith.${provider}`)}
         isBusy={isBusy}
         style={{backgroundColor: colorScheme === 'dark' ? colors.onHeader : colors.black}}
