@@ -12,23 +12,22 @@ import {recordSignIn} from './notifications.js';
 
 const PROVIDER_IDS = {apple: 'apple.com', google: 'google.com'};
 
-// Set before a sign-in, so that quitting the app right after it cannot prevent its entry in the notifications.
+// Set before a platform sign-in, so that quitting the app right after it cannot prevent its notification.
 const UNRECORDED_SIGN_IN_STORAGE_KEY = 'device/hasUnrecordedSignIn';
 
 export function requestSignInCode(firebase, email) {
   return callFunction(firebase, 'requestCode', {email});
 }
 
-/** `birthDate` is needed only if `email` has no account yet. */
-export async function signInWithCode({firebase, storage}, {email, code, birthDate, timeZone}) {
+/** Resolves to the signed-in Auth user. `birthDate` is needed only if `email` has no account yet. */
+export async function signInWithCode({firebase}, {email, code, birthDate, timeZone}) {
   const {token} = await callFunction(firebase, 'verifyCode', {
     email,
     code,
     timeZone,
     ...(birthDate && {birthDate}),
   });
-  await storage.setItem(UNRECORDED_SIGN_IN_STORAGE_KEY, 'true');
-  await signInWithCustomToken(firebase.auth, token);
+  return (await signInWithCustomToken(firebase.auth, token)).user;
 }
 
 /** Opens Apple's or Google's sheet. Resolves to `{credential, displayName, authorizationCode}`, or null if cancelled. */
@@ -52,7 +51,7 @@ export async function signInWithProvider({firebase, storage}, credential) {
   await signInWithCredential(firebase.auth, credential);
 }
 
-/** Records the sign-in that opened `session`, unless an earlier launch has. */
+/** Records the platform sign-in that opened `session`, unless an earlier launch has. `verifyCode` records its own. */
 export async function recordPendingSignIn(session, {storage}) {
   if (await storage.getItem(UNRECORDED_SIGN_IN_STORAGE_KEY)) {
     recordSignIn(session);
@@ -70,11 +69,10 @@ export function isProviderLinked({firebase, platformSignIn}) {
 }
 
 /** Renews the sign-in time of the session's user. The session stays open. */
-export async function reauthenticateWithCode({firebase, userId}, {email, code, timeZone}) {
-  const {token} = await callFunction(firebase, 'verifyCode', {email, code, timeZone});
-  const {user} = await signInWithCustomToken(firebase.auth, token);
-  if (user.uid !== userId) {
-    await signOut(firebase.auth);
+export async function reauthenticateWithCode(session, {email, code, timeZone}) {
+  const user = await signInWithCode(session, {email, code, timeZone});
+  if (user.uid !== session.userId) {
+    await signOut(session.firebase.auth);
     throw createReasonError('user-mismatch');
   }
 }
