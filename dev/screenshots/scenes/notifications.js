@@ -1,7 +1,9 @@
 import {addMinutes, HOUR_MS, MINUTE_MS, toInstant} from '../../../functions/shared/dates.js';
+import {seedDocuments} from '../../factories/documents.js';
 import {seedEvent} from '../../factories/events.js';
 import {seedList} from '../../factories/lists.js';
 import {seedMessage} from '../../factories/messages.js';
+import {buildNotification, seedNotification} from '../../factories/notifications.js';
 import {seedEventReminder, seedReminder} from '../../factories/reminders.js';
 import {seedConfirmedPlan} from '../../factories/requests.js';
 import {seedTracker} from '../../factories/trackers.js';
@@ -32,6 +34,22 @@ export async function captureUpdates({openPhone}) {
   await phone.captureScreen('updates');
   await phone.getText('Tom joined the circle').scrollIntoViewIfNeeded();
   await phone.captureScreen('updates-earlier');
+}
+
+export async function captureUpdatesFailure({openPhone}) {
+  const user = await seedUser();
+  // These fill the first page and are hidden, because their target does not exist.
+  const hiddenNotifications = Array.from({length: 30}, () =>
+    buildNotification({user, type: 'taskAssigned', targetId: 'missing'}),
+  );
+  await seedDocuments('notifications', hiddenNotifications);
+  await seedNotification({user, type: 'signIn'});
+  const phone = await openPhone({user});
+  await phone.page.getByRole('button', {name: 'Updates, 1 new'}).waitFor();
+  await phone.setOnline(false);
+  await phone.pressControl('Updates, 1 new');
+  await phone.waitForText("Couldn't load older updates.");
+  await phone.captureScreen('updates-failed');
 }
 
 export async function captureSettings({openPhone}) {
