@@ -1,11 +1,8 @@
 import '../backend/environment.js';
 import {buildPlanEvent} from '../../functions/requests/planEvents.js';
+import {getResponseRef} from '../../functions/requests/requestDocuments.js';
 import {addDays, addMinutes, DAY_MS, toUtcDate} from '../../functions/shared/dates.js';
-import {
-  getPlanEventId,
-  getProposalExpiryMs,
-  getResponseId,
-} from '../../functions/shared/requests.js';
+import {getPlanEventId, getProposalExpiryMs} from '../../functions/shared/requests.js';
 import {createDocumentId, seedDocument, seedDocuments} from './documents.js';
 
 export function createProposalId(requestId) {
@@ -58,7 +55,7 @@ export async function seedRequest({
   await seedDocuments(
     `planRequests/${id}/responses`,
     Object.entries(answers).map(([userId, answer]) => ({
-      id: getResponseId(proposalId, userId),
+      id: getResponseRef(id, proposalId, userId).id,
       ...parentIds,
       proposalId,
       userId,

@@ -3,7 +3,6 @@ import {randomUUID} from 'node:crypto';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, toRecord} from '../common/documents.js';
 import {getRequestRef} from '../requests/requestDocuments.js';
-import {getPlanEventId} from '../shared/requests.js';
 import {writeAnonymousTombstone} from './anonymousTombstones.js';
 
 const CLEARED_PROPOSAL_FIELDS = {place: null, lat: null, lng: null, note: null};
@@ -50,23 +49,16 @@ function buildAnonymousRequestFields(context) {
 }
 
 async function anonymizeRequest(transaction, requestRef, userId) {
-  const remindersQuery = firestore
-    .collection('reminders')
-    .where('targetId', '==', getPlanEventId(requestRef.id, userId));
-  const [requestSnapshot, proposals, responses, reminders] = await Promise.all([
+  const [requestSnapshot, proposals, responses] = await Promise.all([
     transaction.get(requestRef),
     transaction.get(requestRef.collection('proposals').where('authorId', '==', userId)),
     transaction.get(requestRef.collection('responses').where('userId', '==', userId)),
-    transaction.get(remindersQuery),
   ]);
   const request = toRecord(requestSnapshot);
   const writeTombstones = (snapshots, queryField) =>
-    snapshots.forEach(snapshot =>
-      writeAnonymousTombstone(transaction, snapshot, {queryField, userId}),
-    );
+    snapshots.forEach(snapshot => writeAnonymousTombstone(transaction, snapshot, queryField));
 
   writeTombstones(responses.docs, 'circleId');
-  writeTombstones(reminders.docs, 'userId');
   if (!request) {
     writeTombstones(proposals.docs, 'circleId');
     return;

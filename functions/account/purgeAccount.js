@@ -25,9 +25,9 @@ function queryWhere(collection, field, value) {
   return firestore.collection(collection).where(field, '==', value);
 }
 
-function replaceWithTombstones(query, options) {
+function replaceWithTombstones(query, queryField) {
   return writeAllQueryResults(query, (transaction, snapshot) =>
-    writeAnonymousTombstone(transaction, snapshot, options),
+    writeAnonymousTombstone(transaction, snapshot, queryField),
   );
 }
 
@@ -44,7 +44,7 @@ async function purgeChildren(userId, {parentCollection, childCollection, rehomeC
     if (ownParentIds.has(child.get(queryField))) {
       transaction.delete(child.ref);
     } else {
-      writeAnonymousTombstone(transaction, child, {queryField, userId});
+      writeAnonymousTombstone(transaction, child, queryField);
     }
   });
 }
@@ -60,27 +60,27 @@ async function purgeOwnedDocuments(userId) {
     childCollection: 'mediaItems',
     rehomeChildren: rehomeOtherMembersImages,
   });
-  await replaceWithTombstones(queryOwnedDocuments('messages', userId), {
-    queryField: 'circleId',
-    userId,
-  });
-  for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications']) {
+  await replaceWithTombstones(queryOwnedDocuments('messages', userId), 'circleId');
+  for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications', 'pendingUploads']) {
     await deleteOwnedDocuments(collection, userId);
   }
   await deleteExportJobs(queryOwnedDocuments('exportJobs', userId));
 }
 
+/** The ID of a plan's event contains its owner's ID, and other members' reminders can name that event. */
+async function purgePlanReminders(userId) {
+  const {docs: events} = await queryOwnedDocuments('events', userId).select().get();
+  for (const {id} of events.filter(event => event.id.endsWith(userId))) {
+    await replaceWithTombstones(queryWhere('reminders', 'targetId', id), 'userId');
+  }
+}
+
 /** Removes the user from the documents that belong to other members or to the server. */
 async function purgeReferences(userId) {
   await anonymizeRequests(userId, await listCircleIds(userId));
-  await replaceWithTombstones(queryWhere('notifications', 'actorId', userId), {
-    queryField: 'userId',
-    userId,
-  });
-  await replaceWithTombstones(queryWhere('blocks', 'blockedId', userId), {
-    queryField: 'blockerId',
-    userId,
-  });
+  await replaceWithTombstones(queryWhere('notifications', 'actorId', userId), 'userId');
+  await purgePlanReminders(userId);
+  await deleteQueryResults(queryWhere('blocks', 'blockedId', userId));
   await deleteQueryResults(queryWhere('invites', 'createdBy', userId));
   await deleteQueryResults(queryWhere('invites', 'usedBy', userId));
   await deleteQueryResults(queryWhere('rateLimits', 'subjectId', userId));

@@ -1,5 +1,11 @@
 import {FieldValue} from 'firebase-admin/firestore';
+import {createHash} from 'node:crypto';
 import {buildTombstone, getNextEditTime} from '../shared/collections.js';
+
+/** Returns a document ID that is the same for equal `parts`, and reveals none of them. */
+export function getHashedId(...parts) {
+  return createHash('sha256').update(parts.join('/')).digest('hex').slice(0, 32);
+}
 
 /** Returns the document of `snapshot` with its `id`, or null if it is missing or a tombstone. */
 export function toRecord(snapshot) {

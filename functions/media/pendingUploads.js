@@ -1,5 +1,5 @@
-// An upload can finish without ever getting a document: the app is removed, or the PUT arrives after the image or the
-// account was deleted. Each signed key is therefore recorded, and checked once its URL has long expired.
+// An upload can finish without ever getting a document: the app is removed, or the PUT arrives after the image was
+// deleted. Each signed key is therefore recorded, and checked once its URL has long expired.
 import {Timestamp} from 'firebase-admin/firestore';
 import {onSchedule} from 'firebase-functions/v2/scheduler';
 import {firestore} from '../common/admin.js';
@@ -14,10 +14,10 @@ export function getPendingUploadRef(key) {
   return firestore.doc(`pendingUploads/${key.replaceAll('/', '~')}`);
 }
 
-export async function recordPendingUploads(keys) {
+export async function recordPendingUploads(userId, keys) {
   const expiresAt = Timestamp.fromMillis(Date.now() + PENDING_UPLOAD_LIFETIME_MS);
   const batch = firestore.batch();
-  keys.forEach(key => batch.set(getPendingUploadRef(key), {key, expiresAt}));
+  keys.forEach(key => batch.set(getPendingUploadRef(key), {userId, key, expiresAt}));
   await batch.commit();
 }
 

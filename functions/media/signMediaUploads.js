@@ -19,7 +19,7 @@ export const signMediaUploads = defineCallable(
   async ({input: {files}, user}) => {
     const keys = files.map(({key}) => key);
     keys.forEach(key => requireOwnKey(key, user.id));
-    await recordPendingUploads(keys);
+    await recordPendingUploads(user.id, keys);
     return {urls: await Promise.all(files.map(signUploadUrl))};
   },
 );

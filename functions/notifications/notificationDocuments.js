@@ -1,14 +1,8 @@
-import {createHash} from 'node:crypto';
 import {GrpcStatus} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin.js';
-import {addUpdatedAt} from '../common/documents.js';
+import {addUpdatedAt, getHashedId} from '../common/documents.js';
 
 const CONFLICT_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
-
-/** The ID travels in push payloads, so it is a hash that names no user, circle or item. */
-function getNotificationId(userId, key) {
-  return createHash('sha256').update(`${userId}/${key}`).digest('hex').slice(0, 32);
-}
 
 /**
  * Stores the notification that `key` identifies for `userId`, and returns its ID. It replaces one with an earlier
@@ -24,7 +18,8 @@ export async function storeNotification(notification) {
     circleId = null,
     targetId = null,
   } = notification;
-  const ref = firestore.doc(`notifications/${getNotificationId(userId, key)}`);
+  // Push payloads contain the ID, so it must name no user, circle or item.
+  const ref = firestore.doc(`notifications/${getHashedId(userId, key)}`);
   const snapshot = await ref.get();
   if (snapshot.get('deleted') || (snapshot.exists && snapshot.get('createdAt') >= createdAt)) {
     return null;

@@ -1,10 +1,9 @@
 import {FieldValue, Timestamp} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin.js';
-import {addUpdatedAt, toRecord} from '../common/documents.js';
+import {addUpdatedAt, getHashedId, toRecord} from '../common/documents.js';
 import {
   getProposalExpiryMs,
   getRequestState,
-  getResponseId,
   isRescheduling,
   proposalFields,
 } from '../shared/requests.js';
@@ -21,8 +20,9 @@ export function getProposalRef(requestId, proposalId) {
   return getRequestRef(requestId).collection('proposals').doc(proposalId);
 }
 
+/** The ID is a hash, because a response's tombstone outlasts the purge of its user. */
 export function getResponseRef(requestId, proposalId, userId) {
-  return getRequestRef(requestId).collection('responses').doc(getResponseId(proposalId, userId));
+  return getRequestRef(requestId).collection('responses').doc(getHashedId(proposalId, userId));
 }
 
 /** Returns the request as stored, with `confirmedProposal` while it is being rescheduled, or null. */

@@ -8,10 +8,6 @@ export const RESPONSE_REMINDER_INTERVAL_MS = DAY_MS;
 
 export const proposalFields = {...timeSpanFields, ...placeAndNoteFields};
 
-export function getResponseId(proposalId, userId) {
-  return `${proposalId}_${userId}`;
-}
-
 export function getPlanEventId(requestId, userId) {
   return `${requestId}_${userId}`;
 }

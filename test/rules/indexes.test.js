@@ -10,7 +10,9 @@ function buildIndex(collectionGroup, fieldPaths, queryScope = 'COLLECTION') {
 }
 
 test.each([
-  ...Object.entries(OWNER_FIELDS).filter(([collection]) => collection !== 'messages'),
+  ...Object.entries(OWNER_FIELDS).filter(
+    ([collection]) => !['blocks', 'messages'].includes(collection),
+  ),
   ...Object.entries(READER_QUERY_FIELDS),
   ['notifications', 'userId'],
   ['planRequests', 'circleId'],

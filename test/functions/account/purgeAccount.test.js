@@ -1,4 +1,4 @@
-import {seedCircle} from '../../../dev/factories/circles.js';
+import {seedBlock, seedCircle} from '../../../dev/factories/circles.js';
 import {
   readDocument,
   readDocumentsWhere,
@@ -7,6 +7,7 @@ import {
 import {seedList} from '../../../dev/factories/lists.js';
 import {listStoredKeys} from '../../../dev/factories/media.js';
 import {seedMessage} from '../../../dev/factories/messages.js';
+import {seedEventReminder} from '../../../dev/factories/reminders.js';
 import {
   buildProposal,
   createProposalId,
@@ -51,23 +52,18 @@ async function findDocumentsContaining(...texts) {
     .filter(document => texts.some(text => JSON.stringify(document).includes(text)));
 }
 
-/** Two documents have the user's ID in their own ID, and remain as empty tombstones until `purgeAt`. */
-async function expectNothingLeftOf(user, {otherUser, circle}) {
-  const tombstone = {deleted: true, updatedAt: expect.anything(), purgeAt: expect.anything()};
-  expect(await findDocumentsContaining(user.id, user.email, user.displayName)).toEqual([
-    {...tombstone, path: `blocks/${otherUser.id}_${user.id}`, blockerId: otherUser.id},
-    {...tombstone, path: expect.stringContaining('/responses/'), circleId: circle.id},
-  ]);
+async function expectNothingLeftOf(user) {
+  expect(await findDocumentsContaining(user.id, user.email, user.displayName)).toEqual([]);
   expect(await listStoredKeys(user.id)).toEqual([]);
   expect(await findAuthUser({uid: user.id})).toBeNull();
 }
 
 test("leaves nothing of the user's in any collection, the object store or Auth", async () => {
-  const {user, ...others} = await seedLinkedAccounts();
+  const {user} = await seedLinkedAccounts();
 
   await deleteAndPurge(user);
 
-  await expectNothingLeftOf(user, others);
+  await expectNothingLeftOf(user);
 });
 
 test("keeps every text and file of the other member's", async () => {
@@ -105,7 +101,7 @@ test.each([
 );
 
 test('finishes on the next run after failing halfway', async () => {
-  const {user, ...others} = await seedLinkedAccounts();
+  const {user} = await seedLinkedAccounts();
   await requestDeletion(user);
   const runTransaction = firestore.runTransaction.bind(firestore);
   const spy = jest
@@ -120,7 +116,7 @@ test('finishes on the next run after failing halfway', async () => {
 
   await purgeDeletedAccounts();
 
-  await expectNothingLeftOf(user, others);
+  await expectNothingLeftOf(user);
 });
 
 test("keeps the user's plan for its other attendees, who can still move it", async () => {
@@ -156,6 +152,17 @@ test("keeps the user's plan for its other attendees, who can still move it", asy
   expect(await readDocument(eventPath)).toMatchObject({start: proposal.start});
 });
 
+test("removes another member's reminder of the user's copy of a plan", async () => {
+  const [maya, jonas, priya] = await seedUsers('Maya', 'Jonas', 'Priya');
+  const circle = await seedCircle({owner: maya, members: [jonas, priya]});
+  const plan = await seedConfirmedPlan({circle, creator: maya, invitees: [jonas]});
+  await seedEventReminder({user: priya, event: await readDocument(`events/${plan.id}_${maya.id}`)});
+
+  await deleteAndPurge(maya);
+
+  expect(await findDocumentsContaining(maya.id)).toEqual([]);
+});
+
 test("reaches the cache of a member's phone that was offline", async () => {
   const [maya, jonas] = await seedUsers('Maya', 'Jonas');
   const circle = await seedCircle({owner: maya, members: [jonas]});
@@ -168,7 +175,10 @@ test("reaches the cache of a member's phone that was offline", async () => {
     title: 'Secret',
     proposal: {note: 'Secret'},
   });
+  const block = await seedBlock({blocker: jonas, blocked: maya});
+  await updateDocument(`blocks/${block.id}`, {active: false});
   const device = await startSyncedDevice(jonas);
+  await waitForRecord(device, 'blocks', block.id);
   await waitForRecord(device, 'messages', message.id);
   await waitForRecord(device, 'listItems', list.items[0].id);
   await waitForRecord(device, 'proposals', request.currentProposalId);

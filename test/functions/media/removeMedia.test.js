@@ -51,16 +51,16 @@ describe('removeMedia', () => {
 });
 
 describe('removeOrphanedUploads', () => {
-  async function seedExpiredUpload(key) {
-    await recordPendingUploads([key]);
+  async function seedExpiredUpload(owner, key) {
+    await recordPendingUploads(owner.id, [key]);
     await getPendingUploadRef(key).update({expiresAt: new Date(Date.now() - 1000)});
   }
 
   test('removes an expired upload without a document, and keeps a recent one', async () => {
     const owner = await seedUser();
     const {storageKey: expiredKey, thumbnailKey: recentKey} = await seedStoredImage({owner});
-    await seedExpiredUpload(expiredKey);
-    await recordPendingUploads([recentKey]);
+    await seedExpiredUpload(owner, expiredKey);
+    await recordPendingUploads(owner.id, [recentKey]);
 
     await removeOrphanedUploads();
 
@@ -70,7 +70,7 @@ describe('removeOrphanedUploads', () => {
   test('keeps an expired upload that has a document', async () => {
     const {owner, album} = await seedSharedAlbum();
     const {storageKey} = await seedMediaItem({owner, album});
-    await seedExpiredUpload(storageKey);
+    await seedExpiredUpload(owner, storageKey);
 
     await removeOrphanedUploads();
 
