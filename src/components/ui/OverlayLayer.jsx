@@ -1,8 +1,9 @@
 import {useEffect, useMemo, useState} from 'react';
-import {Animated, BackHandler, KeyboardAvoidingView, Pressable} from 'react-native';
+import {Animated, KeyboardAvoidingView, Pressable} from 'react-native';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {useIsLocked} from '../../context/appLock.js';
 import {OverlayContext} from '../../context/overlay.js';
+import {useBackHandler} from '../../hooks/useBackHandler.js';
 import {t} from '../../locales/i18n.js';
 
 const TRANSITION_MS = 180;
@@ -31,16 +32,7 @@ export default function OverlayLayer({
     return () => transition.stop();
   }, [isMotionReduced, isOpen, onExited, progress]);
 
-  useEffect(() => {
-    if (!isTopmost || isLocked) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isLocked, isTopmost, onClose]);
+  useBackHandler(isTopmost && !isLocked ? onClose : undefined);
 
   return (
     <Animated.View

@@ -5,6 +5,7 @@ import LaunchScreen from '../../components/ui/LaunchScreen.jsx';
 import {IsLockedContext, MarkAuthenticatedContext} from '../../context/appLock.js';
 import {usePlatform} from '../../context/platform.js';
 import {useSession} from '../../context/session.js';
+import {useBackHandler} from '../../hooks/useBackHandler.js';
 import {t} from '../../locales/i18n.js';
 import {restoreLockSettings} from '../../services/appLock.js';
 import {selectLockSettings} from '../../store/appLock.js';
@@ -12,7 +13,6 @@ import {selectProfile} from '../../store/users.js';
 import InactiveAppCover from './InactiveAppCover.jsx';
 import LockScreen from './LockScreen.jsx';
 import PinSetup from './PinSetup.jsx';
-import {useBackHandler} from './useBackHandler.js';
 import {useLockState} from './useLockState.js';
 
 /** Hides `children` while the app is locked. They stay mounted, so that forms and picker results survive. */

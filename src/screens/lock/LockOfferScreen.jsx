@@ -6,9 +6,9 @@ import Footer from '../../components/ui/Footer.jsx';
 import Header from '../../components/ui/Header.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import ScrollContent from '../../components/ui/ScrollContent.jsx';
+import {useBackHandler} from '../../hooks/useBackHandler.js';
 import {t} from '../../locales/i18n.js';
 import PinSetup from './PinSetup.jsx';
-import {useBackHandler} from './useBackHandler.js';
 
 /** The last step of signing up. */
 export default function LockOfferScreen({onDone}) {

@@ -5,11 +5,11 @@ import Header from '../../components/ui/Header.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import {useSession} from '../../context/session.js';
+import {useBackHandler} from '../../hooks/useBackHandler.js';
 import {t} from '../../locales/i18n.js';
 import {recordSignIn} from '../../services/notifications.js';
 import Reauthentication from '../auth/Reauthentication.jsx';
 import PinSetup from './PinSetup.jsx';
-import {useBackHandler} from './useBackHandler.js';
 
 /** Replaces a forgotten PIN after a new sign-in. The session stays open, so unsent changes are kept. */
 export default function PinReset({timeoutCount, onSaved, onCancel}) {
