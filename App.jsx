@@ -4,6 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ui/ErrorBoundary.jsx';
 import {AppearanceProvider} from './src/context/appearance.jsx';
 import {ClockProvider} from './src/context/clock.jsx';
+import {FooterHeightProvider} from './src/context/footerHeight.jsx';
 import {PendingInviteProvider} from './src/context/pendingInvite.jsx';
 import {PlatformContext} from './src/context/platform.js';
 import {SignUpDraftProvider} from './src/context/signUpDraft.jsx';
@@ -21,7 +22,9 @@ export default function App({platform, InsetsProvider = SafeAreaProvider}) {
               <ClockProvider>
                 <PendingInviteProvider>
                   <SignUpDraftProvider>
-                    <SessionRouter />
+                    <FooterHeightProvider>
+                      <SessionRouter />
+                    </FooterHeightProvider>
                   </SignUpDraftProvider>
                 </PendingInviteProvider>
               </ClockProvider>

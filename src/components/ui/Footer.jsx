@@ -1,13 +1,13 @@
-import {View} from 'react-native';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {useBottomInset} from '../../hooks/useBottomInset.js';
 import {spacing} from '../../theme.js';
+import FooterContainer from './FooterContainer.jsx';
 
 /** Holds a screen's main actions above the keyboard and the home indicator. */
 export default function Footer({children}) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
-  return <View style={[styles.footer, {paddingBottom}]}>{children}</View>;
+  return <FooterContainer style={[styles.footer, {paddingBottom}]}>{children}</FooterContainer>;
 }
 
 const useStyles = createThemedStyles(colors => ({

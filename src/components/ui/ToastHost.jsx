@@ -1,16 +1,17 @@
-import {View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import ExclamationCircleSolidIcon from 'react-native-heroicons/solid/esm/ExclamationCircleIcon.js';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {createThemedStyles} from '../../context/appearance.jsx';
+import {useFooterHeight} from '../../context/footerHeight.jsx';
 import {useAnnouncement} from '../../hooks/useAnnouncement.js';
+import {useBottomInset} from '../../hooks/useBottomInset.js';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// Clears the tab bar and a footer with one button.
-const BOTTOM_OFFSET = 84;
+// Clears the tab bar and the button of a sheet.
+const MIN_BOTTOM_OFFSET = 84;
 
 function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, toastId}}) {
   const styles = useStyles();
@@ -39,14 +40,23 @@ function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, to
 const renderToast = toastProps => <ToastContent {...toastProps} />;
 const TOAST_CONFIG = {success: renderToast, error: renderToast};
 
+/** Shows toasts above the keyboard and the screen's footer. The library avoids the keyboard only on iOS. */
 export default function ToastHost() {
-  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const [footerHeight] = useFooterHeight();
+  const marginBottom = Math.max(useBottomInset() + MIN_BOTTOM_OFFSET, footerHeight + spacing.sm);
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <KeyboardAvoidingView behavior="padding" testID="toast-layer" style={styles.layer}>
+      <View testID="toast-area" style={[styles.area, {marginBottom}]}>
+        <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+  area: {flex: 1, pointerEvents: 'box-none'},
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
