@@ -1,4 +1,3 @@
-import sum from 'lodash-es/sum.js';
 import {StyleSheet, View} from 'react-native';
 import {COLOR_NAMES} from '../../../functions/shared/fieldSchemas.js';
 import {useColors} from '../../context/appearance.jsx';
@@ -6,11 +5,19 @@ import {getTint, radii} from '../../theme.js';
 import {getInitial} from '../../utils/text.js';
 import Text from './Text.jsx';
 
+const HASH_BASE = 31;
+const HASH_MODULUS = 10_007;
+
+function hashText(text) {
+  return [...text].reduce(
+    (hash, character) => (hash * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
+}
+
 /** Returns the colour token that identifies `userId` on every screen and device. */
 export function getUserColor(userId) {
-  return COLOR_NAMES[
-    sum([...userId].map(character => character.charCodeAt(0))) % COLOR_NAMES.length
-  ];
+  return COLOR_NAMES[hashText(userId) % COLOR_NAMES.length];
 }
 
 export default function Avatar({userId, name, size = 40}) {
