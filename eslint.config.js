@@ -142,6 +142,8 @@ export default [
     files: APP_FILES,
     rules: {
       'no-console': 'error',
+      // A phone reports text outside Text as an error, but the browser preview and Jest render it.
+      'react-native/no-raw-text': 'error',
       'no-restricted-globals': [
         'error',
         '__DEV__',
