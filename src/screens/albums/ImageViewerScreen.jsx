@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
@@ -17,6 +17,11 @@ export default function ImageViewerScreen({navigation, route}) {
   const records = useSelector(state => selectSiblingImages(state, collection, currentId));
   const orderKey = useMemo(() => records.map(({id}) => id).join(), [records]);
   const index = records.findIndex(({id}) => id === currentId);
+
+  // From iOS 26 a swipe anywhere goes back by default, which competes with panning a zoomed image.
+  useEffect(() => {
+    navigation.setOptions({fullScreenGestureEnabled: false});
+  }, [navigation]);
 
   function showNeighbor() {
     const neighbor = records[index + 1] ?? records[index - 1];
