@@ -52,6 +52,9 @@ export function buildTombstone(collection, document) {
 
 /** Returns an edit time that wins over the current values of `fieldNames`, even if `nowMs` is from a slow clock. */
 export function getNextEditTime(document, fieldNames, nowMs) {
-  const editTimes = fieldNames.map(field => document?.fieldUpdatedAt?.[field] ?? 0);
+  // The rules do not check these values, so another member's can be of any type.
+  const editTimes = fieldNames
+    .map(field => document?.fieldUpdatedAt?.[field])
+    .filter(Number.isFinite);
   return Math.max(nowMs, ...editTimes.map(editTime => editTime + 1));
 }

@@ -5,6 +5,10 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Dates compare as text, so arithmetic on one must not leave the four-digit years.
+const MIN_YEAR = '1000';
+export const MAX_YEAR = '5000';
+
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 
@@ -22,6 +26,12 @@ export function isValidInstant(text) {
 
 export function isValidDate(text) {
   return DATE_PATTERN.test(text) && isValidInstant(`${text}T00:00:00.000Z`);
+}
+
+/** Returns whether `value` is a date, if `allDay`, or else an instant, in a year that the calendar can show. */
+export function isValidBound(value, allDay) {
+  const hasUsableYear = typeof value === 'string' && value >= MIN_YEAR && value < MAX_YEAR;
+  return hasUsableYear && (allDay ? isValidDate(value) : isValidInstant(value));
 }
 
 export function addDays(date, dayCount) {

@@ -1,6 +1,6 @@
 // Yup schemas for fields that several forms and callables share. A message is a translation key, or `{key, values}`.
 import {boolean, number, string} from 'yup';
-import {isValidDate, isValidInstant} from './dates.js';
+import {isValidBound, isValidDate} from './dates.js';
 import {
   MAX_EVENT_NOTE_LENGTH,
   MAX_ID_LENGTH,
@@ -46,7 +46,7 @@ export const timeZoneSchema = string().required().test('timeZone', isValidTimeZo
 const timeSpanBoundSchema = string()
   .required('validation.dateRequired')
   .test('format', 'validation.dateInvalid', (value, {parent}) =>
-    parent.allDay ? isValidDate(value) : isValidInstant(value),
+    isValidBound(value, parent.allDay),
   );
 
 export const timeSpanFields = {

@@ -1,7 +1,7 @@
 // These functions read no timestamp field, so they accept both a server document and a record of the app's store.
 import {addDays, DAY_MS} from './dates.js';
 import {placeAndNoteFields, timeSpanFields} from './fieldSchemas.js';
-import {getDayStartInstant} from './timeZones.js';
+import {getDayStartInstant, getSupportedTimeZone} from './timeZones.js';
 
 export const MIN_PARTICIPANT_COUNT = 2;
 export const RESPONSE_REMINDER_INTERVAL_MS = DAY_MS;
@@ -34,7 +34,9 @@ export function getParticipantIdsByAnswer(request, answer) {
 
 /** A timed proposal expires at its start, and an all-day proposal at the end of its first day in its own zone. */
 export function getProposalExpiryMs({allDay, start, timeZone}) {
-  return Date.parse(allDay ? getDayStartInstant(addDays(start, 1), timeZone) : start);
+  return Date.parse(
+    allDay ? getDayStartInstant(addDays(start, 1), getSupportedTimeZone(timeZone)) : start,
+  );
 }
 
 /** Returns the state at `nowMs`, including an expiry that the scheduled function has not stored yet. */

@@ -54,6 +54,11 @@ export function isValidTimeZone(timeZone) {
   }
 }
 
+/** Returns `timeZone`, or UTC if this runtime does not know it. Another device or the server can know more zones. */
+export function getSupportedTimeZone(timeZone) {
+  return isValidTimeZone(timeZone) ? timeZone : 'UTC';
+}
+
 /** Returns the `{date, time}` that a clock in `timeZone` shows at `instant` (an ISO string or epoch milliseconds). */
 export function toWallClock(instant, timeZone) {
   const epochMs = new Date(instant).getTime();

@@ -1,6 +1,7 @@
 import {addMonths, getMonthStart} from '../../functions/shared/dates.js';
+import {isRepeating, isValidSpan} from '../domain/series.js';
 
-/** The `month` index value of an event that can occur in any month: a series, or a very long event. */
+/** The `month` index value of an event that can occur in any month: a series, a part split from one, or a very long event. */
 export const ANY_MONTH = 'any';
 
 const MAX_INDEXED_MONTHS = 12;
@@ -26,12 +27,12 @@ const INDEXED_FIELDS = {
 
 /** Returns the UTC months, as `YYYY-MM`, that `event` touches. */
 function listEventMonths(event) {
-  if (event.rrule || event.rdates?.length > 0) {
+  if (isRepeating(event) || event.seriesId) {
     return [ANY_MONTH];
   }
   const months = [event.start.slice(0, 7)];
   while (months.at(-1) < event.end.slice(0, 7)) {
-    if (months.length === MAX_INDEXED_MONTHS) {
+    if (months.length === MAX_INDEXED_MONTHS || !isValidSpan(event)) {
       return [ANY_MONTH];
     }
     months.push(addMonths(getMonthStart(months.at(-1)), 1).slice(0, 7));

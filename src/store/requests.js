@@ -6,6 +6,7 @@ import {
   getRequestState,
   restoreConfirmedProposal,
 } from '../../functions/shared/requests.js';
+import {getSupportedTimeZone} from '../../functions/shared/timeZones.js';
 import {getSpanInstants} from '../domain/timeSpans.js';
 import {selectRecord, selectRecordsWhere} from './records.js';
 import {selectUserId} from './users.js';
@@ -39,7 +40,8 @@ export const selectRequestsToAnswer = createSelector(
 
 function getRequestGroup(request, nowMs) {
   const state = getRequestState(request, nowMs);
-  const {end} = getSpanInstants(request.currentProposal, request.currentProposal.timeZone);
+  const proposal = request.currentProposal;
+  const {end} = getSpanInstants(proposal, getSupportedTimeZone(proposal.timeZone));
   if (state === 'confirmed' && Date.parse(end) > nowMs) {
     return 'upcoming';
   }
