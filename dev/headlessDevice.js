@@ -46,7 +46,7 @@ export async function startHeadlessDevice({user, clockOffsetMs = 0}) {
     },
     /** Starts again from storage alone. `whileStopped` runs in between. */
     async restartApp(whileStopped) {
-      await device.session.close();
+      await device.session.closeAndKeepCache();
       await terminate(firebase.firestore);
       await whileStopped?.();
       firebase.firestore = getFirestore(firebase.app);
@@ -54,7 +54,7 @@ export async function startHeadlessDevice({user, clockOffsetMs = 0}) {
       await startSession();
     },
     async close() {
-      await device.session.close();
+      await device.session.closeAndKeepCache();
       await deleteApp(firebase.app);
       proxy.close();
     },

@@ -9,8 +9,9 @@ import {watchSession} from '../services/sessionLifecycle.js';
 import SignedInRoot from './SignedInRoot.jsx';
 import SignedOutRoot from './SignedOutRoot.jsx';
 
-function showSyncNotice({type, reason}) {
-  showErrorToast(type === 'refused' ? formatRefusalReason(reason) : t(`sync.${type}`));
+function showSyncNotice({type, reason, hasRefusedText}) {
+  const cause = type === 'refused' ? formatRefusalReason(reason) : t(`sync.${type}`);
+  showErrorToast(hasRefusedText ? t('home.refused.notice', {cause}) : cause);
 }
 
 export default function SessionRouter() {

@@ -105,7 +105,7 @@ export function watchSession({platform, onStateChange, onNotice}) {
     unsubscribeFromAuth();
     queueTransition(() => {
       stopFollowingConnectivity();
-      return session?.close();
+      return session?.closeAndKeepCache();
     });
   };
 }

@@ -21,6 +21,11 @@ export function updateUploads(session, uploads, fields) {
 
 async function queueImage(session, platform, image, {albumId = null, circleId = null}) {
   const preparedFields = await prepareUploadFiles(session, platform, image);
+  // A sign-out has already erased the directory, and a closed session stores no queue.
+  if (session.isClosed()) {
+    await removeUploadFiles(session, platform, preparedFields.id);
+    return;
+  }
   const state = session.store.getState();
   const order =
     albumId &&
@@ -38,7 +43,8 @@ export async function queuePickedImages(session, platform, images, destination) 
     await queueImage(session, platform, image, destination).catch(error => errors.push(error));
     await platform.fileSystem.removePath(image.path);
   }
-  return errors;
+  // A sign-out removes the picker's files, and the resulting errors must not reach the next user.
+  return session.isClosed() ? [] : errors;
 }
 
 /** Queues a copy of each of `records`, which gets its own stored files. Resolves to one error per failure. */

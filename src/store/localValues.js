@@ -16,3 +16,10 @@ export const {localValuesChanged} = localValuesSlice.actions;
 export function selectLocalValue(state, key) {
   return state.localValues[key] ?? null;
 }
+
+/** The keys that start with `keyPrefix` and have a value. The result is not memoised. */
+export function selectLocalKeys(state, keyPrefix) {
+  return Object.keys(state.localValues).filter(
+    key => key.startsWith(keyPrefix) && selectLocalValue(state, key) !== null,
+  );
+}

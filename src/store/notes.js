@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {buildJournalRows} from '../domain/notes.js';
-import {selectLocalValue} from './localValues.js';
-import {selectRecords, selectRecordsWhere} from './records.js';
+import {selectLocalKeys, selectLocalValue} from './localValues.js';
+import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 
 /** The journal's rows for the notes of `type`, or for all notes if it is null. */
 export const selectJournalRows = createSelector(
@@ -26,8 +26,10 @@ export const selectCircleNoteIds = createSelector(
       .map(row => row.id),
 );
 
+const OVERFLOW_KEY_PREFIX = 'noteOverflow/';
+
 export function getNoteOverflowKey(noteId, field) {
-  return `noteOverflow/${noteId}/${field}`;
+  return `${OVERFLOW_KEY_PREFIX}${noteId}/${field}`;
 }
 
 /** The text of `field` (title or body) that is past its limit, and so is stored only on this device. */
@@ -38,4 +40,10 @@ export function selectNoteOverflow(state, noteId, field) {
 /** The first field of the note that has overflow, or null. */
 export function selectOverflowField(state, noteId) {
   return ['title', 'body'].find(field => selectNoteOverflow(state, noteId, field)) ?? null;
+}
+
+/** The number of notes that have overflow. A deleted note's overflow does not count. */
+export function selectOverflowNoteCount(state) {
+  const noteIds = selectLocalKeys(state, OVERFLOW_KEY_PREFIX).map(key => key.split('/')[1]);
+  return new Set(noteIds.filter(noteId => selectRecord(state, 'notes', noteId))).size;
 }

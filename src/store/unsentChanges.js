@@ -1,7 +1,18 @@
+import {selectOverflowNoteCount} from './notes.js';
+import {selectRefusedTexts} from './refusedTexts.js';
 import {selectUnsentCount} from './syncStatus.js';
 import {selectUploads} from './uploads.js';
 
-/** The number of changes and images that exist only on this phone. */
+/** Counts what exists only on this phone. A connection sends only the queued changes and images. */
+export function selectLocalOnlyCountsByKind(state) {
+  return {
+    queuedCount: selectUnsentCount(state) + selectUploads(state).length,
+    overflowNoteCount: selectOverflowNoteCount(state),
+    refusedTextCount: selectRefusedTexts(state).length,
+  };
+}
+
 export function selectLocalOnlyCount(state) {
-  return selectUnsentCount(state) + selectUploads(state).length;
+  const {queuedCount, overflowNoteCount, refusedTextCount} = selectLocalOnlyCountsByKind(state);
+  return queuedCount + overflowNoteCount + refusedTextCount;
 }

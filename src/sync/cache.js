@@ -101,14 +101,16 @@ export function createCache({storage, userId, onWriteResult}) {
   }
 
   /** Writes what is queued, ignores later writes, and erases `erasedSections` in the given order. */
-  async function close({erasedSections}) {
+  async function closeCache({erasedSections}) {
     isClosed = true;
     await flushWrites();
     clearTimeout(retryTimer);
+    // What a full disk left queued would otherwise be written by the next flush, after its section was erased.
+    queuedWrites.clear();
     for (const keys of chunk(await listKeys(erasedSections), MAX_BATCH_SIZE)) {
       await storage.removeMany(keys);
     }
   }
 
-  return {loadSections, writeValue, flushWrites, close};
+  return {loadSections, writeValue, flushWrites, closeCache};
 }

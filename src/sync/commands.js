@@ -44,12 +44,12 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     if (lastEntry && !lastEntry.call && lastEntry.changes[0].type !== 'delete') {
       sender.cancelDelay(lastEntry);
     }
+    const isMessage = change.collection === 'messages';
     // A circle's messages share one key, so that they are sent in order.
-    const ordering =
-      change.collection === 'messages'
-        ? {writeKeys: [`chat/${record.circleId}`], circleId: record.circleId}
-        : {writeKeys: [path]};
-    return addEntry({changes: [change], readKeys, isBulk, ...ordering}, delayMs);
+    const writeKeys = [isMessage ? `chat/${record.circleId}` : path];
+    // An entry with a `circleId` is dropped with the membership, but a former member can still delete a message.
+    const circleId = isMessage && change.type === 'create' ? record.circleId : null;
+    return addEntry({changes: [change], writeKeys, readKeys, circleId, isBulk}, delayMs);
   }
 
   function publishAndSend() {

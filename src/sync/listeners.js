@@ -52,7 +52,7 @@ export function createListeners({
     }
   }
 
-  function subscribe(source, callbacks) {
+  function subscribeToSource(source, callbacks) {
     switch (source.mode) {
       case 'document':
         return listenToDocument({firebase, source, ...callbacks});
@@ -85,7 +85,7 @@ export function createListeners({
     const listener = {source, hasServerResult: false};
     const isCurrent = () => listeners.get(source.key) === listener;
     listeners.set(source.key, listener);
-    listener.unsubscribe = subscribe(source, {
+    listener.unsubscribe = subscribeToSource(source, {
       onUpdate(update) {
         if (isCurrent()) {
           listener.hasServerResult ||= Boolean(update.cursor);
@@ -164,6 +164,6 @@ export function createListeners({
       listeners.has(sourceKey) && startListener(listeners.get(sourceKey).source),
     loadOlderPage,
     isUpToDate: sourceKey => Boolean(listeners.get(sourceKey)?.isUpToDate),
-    stop: () => [...listeners.keys()].forEach(stopListener),
+    stopListeners: () => [...listeners.keys()].forEach(stopListener),
   };
 }

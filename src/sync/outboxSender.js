@@ -34,11 +34,12 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
   function finishEntry(entry, notice) {
     failureCounts.delete(entry.sequence);
     onReachabilityChange(true);
+    // An entry that left the outbox during its attempt was withdrawn, or has been reported.
+    if (notice && outbox.hasEntry(entry)) {
+      onNotice(notice, [entry]);
+    }
     outbox.removeEntry(entry);
     outbox.publishServerChanges();
-    if (notice) {
-      onNotice({...notice, paths: entry.writeKeys});
-    }
   }
 
   function scheduleRetry({sequence}) {
@@ -111,7 +112,7 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
       failureCounts.clear();
       sendReadyEntries();
     },
-    stop() {
+    stopSending() {
       isEnabled = false;
       attempts.clear();
       clearTimers(delayTimers);

@@ -155,6 +155,6 @@ export function createReplica({store, cache, cachedDocuments}) {
     listDocuments: sourceKey =>
       [...(pathsBySource.get(sourceKey) ?? [])].map(path => documents.get(path)),
     listSourceKeys: () => [...pathsBySource.keys()],
-    stop: () => timers.forEach(timer => clearTimeout(timer)),
+    clearTimers: () => timers.forEach(timer => clearTimeout(timer)),
   };
 }

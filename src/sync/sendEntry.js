@@ -47,12 +47,22 @@ function buildPrivateChange(change, record) {
   };
 }
 
+/** Returns `{change, noticeType}` for a version of the refused `change` that the server may accept, or null. */
+function buildFallback(change, record) {
+  if (change.collection === 'listItems' && change.fields.assigneeId) {
+    const fields = {...change.fields, assigneeId: null};
+    return {change: {...change, fields}, noticeType: 'keptUnassigned'};
+  }
+  const privateChange = buildPrivateChange(change, record);
+  return privateChange && {change: privateChange, noticeType: 'keptPrivate'};
+}
+
 async function sendChange({firebase, replica, change}) {
   // An edit that races a delete is denied once, and finds the tombstone on its second attempt.
   let result = (await tryCommit(firebase, change)) ?? (await tryCommit(firebase, change));
-  const privateChange = result ? null : buildPrivateChange(change, replica.getRecord(change));
-  if (privateChange) {
-    result = await tryCommit(firebase, privateChange);
+  const fallback = result ? null : buildFallback(change, replica.getRecord(change));
+  if (fallback) {
+    result = await tryCommit(firebase, fallback.change);
   }
   if (!result) {
     return {type: 'refused', reason: 'write-refused'};
@@ -62,8 +72,8 @@ async function sendChange({firebase, replica, change}) {
       result.serverDocument,
     ]);
   }
-  if (privateChange) {
-    return {type: 'keptPrivate'};
+  if (fallback) {
+    return {type: fallback.noticeType};
   }
   return result.hasConflictCopy ? {type: 'conflictCopy'} : null;
 }

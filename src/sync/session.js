@@ -2,6 +2,7 @@ import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {addMonths, getMonthStart, toUtcDate} from '../../functions/shared/dates.js';
 import {createStore} from '../store/createStore.js';
 import {localValuesChanged} from '../store/localValues.js';
+import {getRefusedTextKey} from '../store/refusedTexts.js';
 import {getSourceKey, syncStatusChanged} from '../store/syncStatus.js';
 import {createCache} from './cache.js';
 import {callFunction} from './callables.js';
@@ -9,6 +10,7 @@ import {createCommands} from './commands.js';
 import {createListeners} from './listeners.js';
 import {createOutbox} from './outbox.js';
 import {createOutboxSender} from './outboxSender.js';
+import {buildRefusedText} from './refusedTexts.js';
 import {createReplica} from './replica.js';
 import {sendEntry} from './sendEntry.js';
 import {listOwnMemberships, listSources, SOURCE_DEFINING_COLLECTIONS} from './sources.js';
@@ -19,8 +21,8 @@ const PAST_SHARED_EVENT_MONTHS = 3;
  * Loads the cache of `userId` into a new store and returns the session that services work with. It uses no network
  * until `setConnected` is called, which must wait for Firebase Auth to have that user.
  *
- * `onNotice` receives `{type, reason, paths}` for what the user must be told. `onAccountDenied` is called when the server
- * refuses the user's own profile, as it does after an account deletion.
+ * `onNotice` receives `{type, reason, paths, hasRefusedText}` for what the user must be told. `onAccountDenied` is called
+ * when the server refuses the user's own profile, as it does after an account deletion.
  */
 export async function openSession({
   firebase,
@@ -57,7 +59,7 @@ export async function openSession({
   const sender = createOutboxSender({
     outbox,
     sendEntry: entry => sendEntry({firebase, replica, entry}),
-    onNotice,
+    onNotice: reportEntries,
     onReachabilityChange: isServerReachable => setStatus({isServerReachable}),
   });
   const listeners = createListeners({
@@ -86,6 +88,26 @@ export async function openSession({
     listeners.restartListener(ownMembershipsKey);
   }
 
+  /** Stores a JSON `value` for this user on this device; null removes it. */
+  function setLocalValue(key, value) {
+    cache.writeValue('localValues', key, value);
+    store.dispatch(localValuesChanged({[key]: value}));
+  }
+
+  /** Reports `notice` for `entries`, which leave the outbox. The text of a refused entry is kept as a local value. */
+  function reportEntries(notice, entries) {
+    const refusedTexts =
+      notice.type === 'refused' ? entries.map(buildRefusedText).filter(Boolean) : [];
+    refusedTexts.forEach(refusedText =>
+      setLocalValue(getRefusedTextKey(refusedText.id), refusedText),
+    );
+    onNotice({
+      ...notice,
+      paths: entries.flatMap(entry => entry.writeKeys),
+      hasRefusedText: refusedTexts.length > 0,
+    });
+  }
+
   function dropEntriesOfFormerCircles() {
     const formerCircleIds = listOwnMemberships({userId, replica})
       .filter(({status}) => status !== 'active')
@@ -95,7 +117,7 @@ export async function openSession({
     );
     entries.forEach(outbox.removeEntry);
     if (entries.length > 0) {
-      onNotice({type: 'refused', reason: 'not-member'});
+      reportEntries({type: 'refused', reason: 'not-member'}, entries);
       sender.sendReadyEntries();
     }
   }
@@ -126,13 +148,13 @@ export async function openSession({
     }
   }
 
-  function close(erasedSections) {
+  function closeSession(erasedSections) {
     isClosed = true;
     isListening = false;
-    sender.stop();
-    listeners.stop();
-    replica.stop();
-    return cache.close({erasedSections});
+    sender.stopSending();
+    listeners.stopListeners();
+    replica.clearTimers();
+    return cache.closeCache({erasedSections});
   }
 
   store.dispatch(localValuesChanged(cached.localValues));
@@ -146,11 +168,7 @@ export async function openSession({
     setConnected: isConnected => (isClosed ? undefined : setConnected(isConnected)),
     /** Calls a function now, for a request that needs its reply. It is not queued. */
     callFunction: (name, data, options) => callFunction(firebase, name, data, options),
-    /** Stores a JSON `value` for this user on this device; null removes it. */
-    setLocalValue(key, value) {
-      cache.writeValue('localValues', key, value);
-      store.dispatch(localValuesChanged({[key]: value}));
-    },
+    setLocalValue,
     /** Resolves when what was saved so far has been handed to storage. */
     flushCache: cache.flushWrites,
     /** True while the source's listener is connected and has delivered all of the server's documents. */
@@ -166,10 +184,11 @@ export async function openSession({
         updateSources();
       }
     },
-    /** Stops syncing and keeps the cache, as when the app exits. */
-    close: () => close([]),
+    isClosed: () => isClosed,
+    /** Stops syncing, as when the app exits. */
+    closeAndKeepCache: () => closeSession([]),
     /** Stops syncing and erases what the server also has. Unsent changes wait for this user's next sign-in. */
-    closeAndEraseRecords: () => close(['cursors', 'documents']),
-    closeAndEraseAll: () => close(['cursors', 'documents', 'outbox', 'localValues']),
+    closeAndEraseRecords: () => closeSession(['cursors', 'documents']),
+    closeAndEraseAll: () => closeSession(['cursors', 'documents', 'outbox', 'localValues']),
   };
 }

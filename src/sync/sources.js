@@ -5,7 +5,9 @@
 import {OWNER_FIELDS} from '../../functions/shared/collections.js';
 import {getSourceKey} from '../store/syncStatus.js';
 
-const OWN_COLLECTIONS = Object.keys(OWNER_FIELDS).filter(collection => collection !== 'messages');
+const OWN_CURSOR_COLLECTIONS = Object.keys(OWNER_FIELDS).filter(
+  collection => !['blocks', 'messages'].includes(collection),
+);
 const SHARED_FILTER = ['visibility', '==', 'circle'];
 const PAGE_SIZE = 30;
 
@@ -71,8 +73,10 @@ export function listSources({userId, replica, eventHorizon}) {
   return [
     profileSource,
     createSource('snapshot', 'memberships', 'userId', userId),
+    // An account purge deletes the blocks of that user without a tombstone.
+    createSource('snapshot', 'blocks', 'blockerId', userId),
     createSource('cursor', 'notifications', 'userId', userId, {pageSize: PAGE_SIZE}),
-    ...OWN_COLLECTIONS.map(collection =>
+    ...OWN_CURSOR_COLLECTIONS.map(collection =>
       createSource('cursor', collection, OWNER_FIELDS[collection], userId),
     ),
     ...memberships.flatMap(membership => listCircleSources(membership, eventHorizon)),

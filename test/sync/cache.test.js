@@ -95,3 +95,17 @@ test('leaves nothing in storage after a sign-out', async () => {
 
   expect(await device.storage.getAllKeys()).toEqual([]);
 });
+
+test('does not store after a sign-out what a full disk left queued', async () => {
+  const device = await startOfflineDevice();
+  const setMany = jest
+    .spyOn(device.storage, 'setMany')
+    .mockRejectedValue(new Error('database or disk is full'));
+  device.session.createRecord('notes', buildNoteFields());
+
+  await device.session.closeAndEraseAll();
+  setMany.mockRestore();
+  await device.session.closeAndEraseRecords();
+
+  expect(await device.storage.getAllKeys()).toEqual([]);
+});

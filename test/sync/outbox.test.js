@@ -1,10 +1,15 @@
 import {seedCircle} from '../../dev/factories/circles.js';
 import {readDocument, readDocumentsWhere} from '../../dev/factories/documents.js';
-import {seedRequest} from '../../dev/factories/requests.js';
+import {seedList} from '../../dev/factories/lists.js';
+import {seedMessage} from '../../dev/factories/messages.js';
+import {buildProposal, seedRequest} from '../../dev/factories/requests.js';
 import {seedUser, seedUsers} from '../../dev/factories/users.js';
 import {endMembership} from '../../functions/circles/endMembership.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
-import {answerRequest} from '../../src/services/requests.js';
+import {addListItems} from '../../src/services/listItems.js';
+import {deleteMessage, sendMessage} from '../../src/services/messages.js';
+import {answerRequest, createRequest} from '../../src/services/requests.js';
+import {selectRefusedTexts} from '../../src/store/refusedTexts.js';
 import {
   buildNoteFields,
   startSyncedDevice,
@@ -157,5 +162,89 @@ test('marks a note that was made private offline as still visible to its circle'
   expect(device.getRecord('notes', id)).toMatchObject({
     circleId: null,
     unsentUnshareCircleId: circle.id,
+  });
+});
+
+test('keeps a task unassigned when its assignee has left the circle', async () => {
+  const {device, circle, owner} = await startMemberDevice();
+  const list = await seedList({owner: device.user, circle, type: 'tasks'});
+  await device.setOnline(false);
+  addListItems(device.session, list.id, [
+    {text: 'Book the ferry', done: false, assigneeId: owner.id},
+  ]);
+  await endMembership({circleId: circle.id, userId: owner.id, status: 'left'});
+
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readDocumentsWhere('listItems', 'listId', list.id)).toMatchObject([
+    {text: 'Book the ferry', assigneeId: null},
+  ]);
+  expect(device.notices).toMatchObject([{type: 'keptUnassigned'}]);
+});
+
+test('sends the queued delete of a message after its sender has lost the circle', async () => {
+  const {device, circle, removeMember} = await startMemberDevice();
+  const message = await seedMessage({circle, sender: device.user});
+  await waitForRecord(device, 'messages', message.id);
+  // The delayed message holds the delete in the outbox until the device learns of the removal.
+  const fields = {circleId: circle.id, text: 'Hello', sentAt: Date.now()};
+  device.session.createRecord('messages', fields, {delayMs: 60_000});
+  deleteMessage(device.session, message.id);
+
+  await removeMember();
+  await waitUntilSent(device);
+
+  expect(await readDocumentsWhere('messages', 'circleId', circle.id)).toMatchObject([
+    {deleted: true},
+  ]);
+});
+
+describe('refused text', () => {
+  test('keeps each message of a lost circle once, in order', async () => {
+    const {device, circle, removeMember} = await startMemberDevice();
+    await device.setOnline(false);
+    ['First', 'Second'].forEach(text => sendMessage(device.session, circle.id, text));
+    await removeMember();
+
+    await device.setOnline(true);
+    await waitUntilSent(device);
+
+    expect(selectRefusedTexts(device.getState())).toMatchObject([
+      {text: 'First'},
+      {text: 'Second'},
+    ]);
+  });
+
+  test('keeps an item of an inaccessible list through a restart', async () => {
+    const {device, owner} = await startMemberDevice();
+    const privateList = await seedList({owner});
+    addListItems(device.session, privateList.id, [{text: 'Oat milk', done: false}]);
+    await waitUntilSent(device);
+
+    await device.restartApp();
+
+    expect(selectRefusedTexts(device.getState())).toMatchObject([
+      {collection: 'listItems', text: 'Oat milk'},
+    ]);
+  });
+
+  test('keeps the title, place and note of a request whose time has passed', async () => {
+    const {device, circle, owner} = await startMemberDevice();
+    const proposal = buildProposal({
+      start: '2020-01-01T18:00:00.000Z',
+      place: 'Lupa',
+      note: 'My treat',
+    });
+
+    createRequest(device.session, {
+      circleId: circle.id,
+      title: 'Dinner',
+      inviteeIds: [owner.id],
+      ...proposal,
+    });
+    await waitUntilSent(device);
+
+    expect(selectRefusedTexts(device.getState())).toMatchObject([{text: 'Dinner\nLupa\nMy treat'}]);
   });
 });

@@ -13,20 +13,21 @@ export default function OverlayHost({children}) {
 
   const addOverlay = useCallback((renderContent, onResult) => {
     const id = uniqueId();
-    function close(result) {
+    function closeOverlay(result) {
       setOverlays(current =>
         current.map(overlay => (overlay.id === id ? {...overlay, isOpen: false} : overlay)),
       );
       onResult(result);
     }
-    const remove = () => setOverlays(current => current.filter(overlay => overlay.id !== id));
+    const removeOverlay = () =>
+      setOverlays(current => current.filter(overlay => overlay.id !== id));
 
     Keyboard.dismiss();
     setOverlays(current => [
       ...current,
-      {id, isOpen: true, content: renderContent(close), close, remove},
+      {id, isOpen: true, content: renderContent(closeOverlay), closeOverlay, removeOverlay},
     ]);
-    return close;
+    return closeOverlay;
   }, []);
 
   const topmostOverlay = overlays.findLast(overlay => overlay.isOpen);
@@ -42,8 +43,8 @@ export default function OverlayHost({children}) {
           isOpen={overlay.isOpen}
           isTopmost={overlay === topmostOverlay}
           isMotionReduced={isMotionReduced}
-          onClose={overlay.close}
-          onExited={overlay.remove}>
+          onClose={overlay.closeOverlay}
+          onExited={overlay.removeOverlay}>
           {overlay.content}
         </OverlayLayer>
       ))}

@@ -7,6 +7,7 @@ import DueRemindersSection from '../reminders/DueRemindersSection.jsx';
 import TodayTrackersSection from '../trackers/TodayTrackersSection.jsx';
 import CirclePrompt from './CirclePrompt.jsx';
 import HomeHeader from './HomeHeader.jsx';
+import RefusedTextsSection from './RefusedTextsSection.jsx';
 import RequestsToAnswerSection from './RequestsToAnswerSection.jsx';
 
 export default function HomeScreen() {
@@ -15,6 +16,7 @@ export default function HomeScreen() {
       <HomeHeader />
       <SyncIndicator />
       <ScrollContent>
+        <RefusedTextsSection />
         <RequestsToAnswerSection />
         <DueRemindersSection />
         <UpcomingEventsSection />

@@ -1,9 +1,11 @@
 import {signOut} from 'firebase/auth';
 import {readDocument} from '../../../dev/factories/documents.js';
 import {seedEvent} from '../../../dev/factories/events.js';
+import {seedNote} from '../../../dev/factories/notes.js';
 import {seedUser} from '../../../dev/factories/users.js';
+import {MAX_TITLE_LENGTH} from '../../../functions/shared/limits.js';
 import {openSetting, signInWithEmail, signOutFromHome} from '../../helpers/account.js';
-import {fillField, pressControl, screen} from '../../helpers/actions.js';
+import {fillField, openTab, pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
@@ -37,6 +39,20 @@ test('warns that unsent changes will be lost', async () => {
   await openSetting('Sign out');
 
   expect(await screen.findByText(/^1 change has not been sent yet/)).toBeOnTheScreen();
+});
+
+test('warns that the text of a note past its limit will be lost', async () => {
+  const user = await seedUser();
+  await seedNote({owner: user, title: 'Trip'});
+  const device = await launchApp({user});
+  await openTab('Library');
+  await pressControl(/Trip/);
+  await fillField('Title', 'a'.repeat(MAX_TITLE_LENGTH + 1));
+  await device.restartApp();
+
+  await openSetting('Sign out');
+
+  expect(await screen.findByText(/^A note has text past its length limit/)).toBeOnTheScreen();
 });
 
 test("shows and stores nothing of the first user's for the next", async () => {
