@@ -367,7 +367,7 @@ service cloud.firestore {
       function isValidEvent(event) {
         let fields = [
           'ownerId', 'visibility', 'circleId', 'title', 'start', 'end', 'allDay', 'timeZone', 'lastEnd', 'place',
-          'lat', 'lng', 'note', 'rrule', 'rdates', 'exceptions', 'isFree', 'importUid', 'sourceRequestId'
+          'lat', 'lng', 'note', 'rrule', 'rdates', 'exceptions', 'isFree', 'importUid', 'seriesId', 'sourceRequestId'
         ];
         return hasOnlyFields(fields)
           && hasValidSharing(event)
@@ -385,7 +385,8 @@ service cloud.firestore {
           && hasOptionalList('rdates', 1000)
           && hasOptionalMap('exceptions', 1000)
           && hasOptionalBoolean('isFree')
-          && hasOptionalText('importUid', 500);
+          && hasOptionalText('importUid', 500)
+          && hasOptionalId('seriesId');
       }
 
       function isEventOrTombstone() {

@@ -72,7 +72,7 @@ function listAbsoluteAlarms(entry, range) {
 }
 
 function buildAlarm(entry, fields) {
-  return {...entry, ...fields, id: `${entry.reminder.id}-${fields.fireAtMs}`};
+  return {...entry, ...fields, id: `${entry.reminder.id}-${entry.target.id}-${fields.fireAtMs}`};
 }
 
 /** Returns the undismissed alarms of `entry` that are due at any time in `range`, earliest first. */

@@ -13,6 +13,20 @@ export function isRelativeReminder(reminder) {
   return Number.isInteger(reminder.offsetMinutes);
 }
 
+/**
+ * Returns those of `parts`, the events of one series, for which `reminder` fires. An absolute reminder fires for only
+ * one: the part that is current at its time or, if it repeats, the part that ends last.
+ */
+export function listRemindedParts(reminder, parts) {
+  if (isRelativeReminder(reminder) || parts.length <= 1) {
+    return parts;
+  }
+  const sortedParts = sortBy(parts, 'lastEnd');
+  const currentPart =
+    reminder.repeat === 'none' && sortedParts.find(part => part.lastEnd > reminder.fireAt);
+  return [currentPart || sortedParts.at(-1)];
+}
+
 /** An all-day event has no start time, so only the whole days of `offsetMinutes` count. */
 export function countOffsetDays(offsetMinutes) {
   return Math.floor(offsetMinutes / DAY_MINUTES);

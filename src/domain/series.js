@@ -23,6 +23,11 @@ export function isRepeating(event) {
   return Boolean(event.rrule) || event.rdates?.length > 0;
 }
 
+/** Returns the ID that reminders of `event` target. The parts of a split series share the original event's ID. */
+export function getSeriesId(event) {
+  return event.seriesId ?? event.id;
+}
+
 /** Returns whether `value` is a date, if `allDay`, or else an instant, in a year that the calendar can show. */
 export function isValidBound(value, allDay) {
   const hasUsableYear = typeof value === 'string' && value >= MIN_YEAR && value < MAX_YEAR;

@@ -8,7 +8,7 @@ import {
 } from '../../functions/shared/dates.js';
 import {fromWallClock, getDayStartInstant, toWallClock} from '../../functions/shared/timeZones.js';
 
-const DEFAULT_START_TIME = '09:00';
+export const DEFAULT_START_TIME = '09:00';
 const DEFAULT_END_TIME = '10:00';
 
 export function pickTimeSpan({start, end, allDay, timeZone}) {

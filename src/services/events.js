@@ -3,7 +3,7 @@ import {getSharingFields} from '../../functions/shared/collections.js';
 import {buildSeriesUpdate, diffDrafts} from '../domain/eventDrafts.js';
 import {hasOccurrences} from '../domain/recurrence.js';
 import {buildRrule} from '../domain/repeatSettings.js';
-import {computeLastEnd} from '../domain/series.js';
+import {computeLastEnd, getSeriesId} from '../domain/series.js';
 import {
   cancelOccurrence,
   overrideOccurrence,
@@ -71,8 +71,9 @@ export function saveEventEdits(session, event, {scope, originalStart, initialDra
     const laterPartId = createEvent(session, {
       ...pick(laterPart, SERIES_FIELDS),
       ...buildSeriesUpdate(laterPart, initialDraft, draft),
+      seriesId: getSeriesId(event),
     });
-    updateEvent(session, event, truncateSeries(event, originalStart));
+    deleteOccurrences(session, event, {scope, originalStart});
     return laterPartId;
   }
   const fields =

@@ -2,6 +2,7 @@
 import {addMinutes, toInstant} from '../../functions/shared/dates.js';
 import {fromWallClock} from '../../functions/shared/timeZones.js';
 import {isRelativeReminder} from '../domain/reminders.js';
+import {getSeriesId} from '../domain/series.js';
 import {selectRecord} from '../store/records.js';
 import {selectEventReminderOffset, selectRemindersOf} from '../store/reminders.js';
 
@@ -14,15 +15,16 @@ function listReminderIds(session, targetId, predicate = () => true) {
 /** Reminds the user `offsetMinutes` before each occurrence of `eventId`. Null removes that reminder. */
 export function setEventReminder(session, eventId, offsetMinutes) {
   const state = session.store.getState();
-  if (offsetMinutes === selectEventReminderOffset(state, eventId)) {
+  const event = selectRecord(state, 'events', eventId);
+  if (!event || offsetMinutes === selectEventReminderOffset(state, event)) {
     return;
   }
-  session.deleteRecords('reminders', listReminderIds(session, eventId, isRelativeReminder));
-  const event = selectRecord(state, 'events', eventId);
-  if (event && offsetMinutes !== null) {
+  const targetId = getSeriesId(event);
+  session.deleteRecords('reminders', listReminderIds(session, targetId, isRelativeReminder));
+  if (offsetMinutes !== null) {
     session.createRecord('reminders', {
       targetType: 'event',
-      targetId: eventId,
+      targetId,
       offsetMinutes,
       fireAt: addMinutes(event.start, -offsetMinutes),
       repeat: 'none',

@@ -5,7 +5,8 @@ import groupBy from 'lodash-es/groupBy.js';
 import max from 'lodash-es/max.js';
 import {toInstant} from '../../functions/shared/dates.js';
 import {listDueAlarms} from '../domain/alarms.js';
-import {isRelativeReminder} from '../domain/reminders.js';
+import {isRelativeReminder, listRemindedParts} from '../domain/reminders.js';
+import {ANY_MONTH} from './recordIndexes.js';
 import {selectRecordGetter, selectRecords, selectRecordsWhere} from './records.js';
 import {findLatestReminder} from './reminders.js';
 
@@ -35,9 +36,29 @@ const selectRemindersOfType = createSelector(
   },
 );
 
+/** Maps an event's ID to the later parts that were split from its series. */
+const selectLaterPartsBySeriesId = createSelector(
+  [state => selectRecordsWhere(state, 'events', 'month', ANY_MONTH)],
+  events => {
+    const laterParts = events.filter(event => event.seriesId);
+    return new Map(Object.entries(groupBy(laterParts, 'seriesId')));
+  },
+);
+
 const selectEventEntries = createSelector(
-  [state => selectRemindersOfType(state, 'event'), state => selectRecordGetter(state, 'events')],
-  joinTargets,
+  [
+    state => selectRemindersOfType(state, 'event'),
+    state => selectRecordGetter(state, 'events'),
+    selectLaterPartsBySeriesId,
+  ],
+  (reminders, getEvent, laterPartsBySeriesId) =>
+    reminders.flatMap(reminder => {
+      const {targetId} = reminder;
+      const parts = [getEvent(targetId), ...(laterPartsBySeriesId.get(targetId) ?? [])].filter(
+        Boolean,
+      );
+      return listRemindedParts(reminder, parts).map(part => getEntry(reminder, part));
+    }),
   STABLE_LIST_OPTIONS,
 );
 

@@ -1,5 +1,6 @@
 import maxBy from 'lodash-es/maxBy.js';
 import {isRelativeReminder} from '../domain/reminders.js';
+import {getSeriesId} from '../domain/series.js';
 import {selectRecordsWhere} from './records.js';
 
 export function selectRemindersOf(state, targetId) {
@@ -11,9 +12,9 @@ export function findLatestReminder(reminders) {
   return maxBy(reminders, reminder => reminder.fieldUpdatedAt?.fireAt ?? 0) ?? null;
 }
 
-/** How many minutes before each occurrence of `eventId` the user is reminded, or null. */
-export function selectEventReminderOffset(state, eventId) {
-  const reminders = selectRemindersOf(state, eventId).filter(isRelativeReminder);
+/** How many minutes before each occurrence of `event` the user is reminded, or null. */
+export function selectEventReminderOffset(state, event) {
+  const reminders = selectRemindersOf(state, getSeriesId(event)).filter(isRelativeReminder);
   return findLatestReminder(reminders)?.offsetMinutes ?? null;
 }
 

@@ -77,6 +77,7 @@ describe('events', () => {
     }),
     isFree: makeOptional(BOOLEAN_CASES),
     importUid: makeOptional(buildTextCases(0, MAX_IMPORT_UID_LENGTH)),
+    seriesId: makeOptional(ID_CASES),
     sourceRequestId: {valid: [null], invalid: ['request1']},
   });
 
@@ -99,6 +100,7 @@ describe('events', () => {
         rdates: [LATER_INSTANT],
         exceptions: buildExceptions(1),
         importUid: 'event1@example.com',
+        seriesId: 'event0',
       }),
     ));
 

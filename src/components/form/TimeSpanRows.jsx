@@ -1,4 +1,6 @@
 import {useFormikContext} from 'formik';
+import isEqual from 'lodash-es/isEqual.js';
+import {useRef} from 'react';
 import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
 import SunIcon from 'react-native-heroicons/outline/esm/SunIcon.js';
 import {useRegion} from '../../context/clock.jsx';
@@ -21,6 +23,16 @@ export default function TimeSpanRows() {
   const span = pickTimeSpan(values);
   const wallClocks = getSpanWallClocks(span, timeZone);
   const setSpan = nextSpan => setValues(current => ({...current, ...nextSpan}));
+  const lastToggleRef = useRef(null);
+
+  // An all-day span has no times, so switching straight back restores the span instead of converting it.
+  function handleAllDayChange(allDay) {
+    const nextSpan = isEqual(lastToggleRef.current?.result, span)
+      ? lastToggleRef.current.source
+      : setSpanAllDay(span, allDay, timeZone);
+    lastToggleRef.current = {source: span, result: nextSpan};
+    setSpan(nextSpan);
+  }
 
   return (
     <>
@@ -28,7 +40,7 @@ export default function TimeSpanRows() {
         icon={SunIcon}
         title={t('dates.allDay')}
         value={span.allDay}
-        onValueChange={allDay => setSpan(setSpanAllDay(span, allDay, timeZone))}
+        onValueChange={handleAllDayChange}
       />
       <Divider />
       <WallClockRow

@@ -23,7 +23,7 @@ import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {findShownOccurrence} from '../../domain/recurrence.js';
 import {readRepeatSettings} from '../../domain/repeatSettings.js';
-import {isRepeating} from '../../domain/series.js';
+import {getSeriesId, isRepeating} from '../../domain/series.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
@@ -94,7 +94,7 @@ function EventDetail({event, occurrence}) {
             />
           )}
           <SavedReminderRow event={event} />
-          <ReminderRow targetType="event" targetId={event.id} />
+          <ReminderRow targetType="event" targetId={getSeriesId(event)} />
           {isOwner && isActivePlan && (
             <FreeSwitchRow
               event={event}

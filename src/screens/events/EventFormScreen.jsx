@@ -12,7 +12,7 @@ import {createDraft, createOccurrenceDraft} from '../../domain/eventDrafts.js';
 import {findClosestOccurrence, findOccurrence} from '../../domain/recurrence.js';
 import {isRepeating, readSeries} from '../../domain/series.js';
 import {listEditScopes, sliceSeries} from '../../domain/seriesEdits.js';
-import {createTimedSpan, getNextFullHour} from '../../domain/timeSpans.js';
+import {createTimedSpan, DEFAULT_START_TIME, getNextFullHour} from '../../domain/timeSpans.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {createEventFromDraft, saveEventEdits} from '../../services/events.js';
@@ -22,7 +22,6 @@ import {selectRecord} from '../../store/records.js';
 import {selectEventReminderOffset} from '../../store/reminders.js';
 import EventForm from './EventForm.jsx';
 
-const DEFAULT_START_TIME = '09:00';
 const DEFAULT_DURATION_MINUTES = 60;
 
 function NewEventForm({date, time, draft, initialReminderOffset}) {
@@ -82,7 +81,9 @@ function EditEventForm({eventId, scope, originalStart}) {
   const session = useSession();
   const {timeZone} = useRegion();
   const event = useRecord('events', eventId);
-  const savedReminderOffset = useSelector(state => selectEventReminderOffset(state, eventId));
+  const savedReminderOffset = useSelector(
+    state => event && selectEventReminderOffset(state, event),
+  );
   const target = {scope, originalStart};
   const hasTarget = hasEditTarget(event, target);
   const [initialDraft] = useState(() => hasTarget && createEditDraft(event, target, timeZone));

@@ -9,7 +9,7 @@ import EventReminderRow from '../reminders/EventReminderRow.jsx';
 export default function SavedReminderRow({event}) {
   const session = useSession();
   const circle = useRecord('circles', event.circleId);
-  const offsetMinutes = useSelector(state => selectEventReminderOffset(state, event.id));
+  const offsetMinutes = useSelector(state => selectEventReminderOffset(state, event));
   return (
     <EventReminderRow
       value={offsetMinutes}

@@ -25,7 +25,7 @@ export function useEventActions(event, occurrence) {
   const session = useSession();
   const {timeZone} = useRegion();
   const {showMenu, showOverlay} = useOverlays();
-  const reminderOffset = useSelector(state => selectEventReminderOffset(state, event.id));
+  const reminderOffset = useSelector(state => selectEventReminderOffset(state, event));
   const {originalStart} = occurrence;
   const isInFormerCircle = useSelector(
     state =>

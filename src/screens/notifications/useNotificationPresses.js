@@ -18,9 +18,11 @@ function selectNotificationRoute(state, notificationId) {
   return target && describeTarget(notification.type, target).route;
 }
 
-function selectPressRoute(state, {notificationId, reminderId, occurrenceStart}) {
+function selectPressRoute(state, {notificationId, reminderId, targetId, occurrenceStart}) {
   if (reminderId) {
-    const entry = selectReminderEntries(state).find(({reminder}) => reminder.id === reminderId);
+    const entry = selectReminderEntries(state).find(
+      ({reminder, target}) => reminder.id === reminderId && target.id === targetId,
+    );
     return entry && getTargetRoute(entry, occurrenceStart);
   }
   // A push usually arrives before its records. Updates opens at once and waits for them.

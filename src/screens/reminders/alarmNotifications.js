@@ -14,13 +14,17 @@ function formatBody({reminder, occurrence}, {dateFormatter, timeZone}) {
 
 /** Returns the local notification of `alarm` under `style`, which is discreet or detailed. */
 export function buildAlarmNotification(alarm, {style, dateFormatter, timeZone}) {
-  const {id, reminder, occurrence, fireAtMs} = alarm;
+  const {id, reminder, target, occurrence, fireAtMs} = alarm;
   const content = {title: getAlarmTitle(alarm), body: formatBody(alarm, {dateFormatter, timeZone})};
   return {
     // iOS stores a trigger as local date fields, so a change of zone must replace it.
     id: `${id}-${timeZone}`,
     fireAtMs,
     ...applyNotificationStyle(style, content),
-    data: {reminderId: reminder.id, ...(occurrence && {occurrenceStart: occurrence.originalStart})},
+    data: {
+      reminderId: reminder.id,
+      targetId: target.id,
+      ...(occurrence && {occurrenceStart: occurrence.originalStart}),
+    },
   };
 }

@@ -8,6 +8,7 @@ import {
 import {seedEvent} from '../../../dev/factories/events.js';
 import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {expandOccurrences} from '../../../src/domain/recurrence.js';
+import {setSwitch} from '../../helpers/account.js';
 import {fillField, pickDateTime, pressControl, screen} from '../../helpers/actions.js';
 import {openCalendarDate, selectCalendarDate} from '../../helpers/calendar.js';
 import {launchApp} from '../../helpers/device.jsx';
@@ -29,13 +30,14 @@ function waitForStoredOccurrences(user, expected) {
 }
 
 /** Opens the second of three weekly occurrences. */
-async function openSeriesOccurrence() {
+async function openSeriesOccurrence(fields) {
   const user = await seedUser();
   await seedEvent({
     owner: user,
     title: 'Yoga',
     start: '2027-03-01T18:00:00.000Z',
     rrule: 'FREQ=WEEKLY;COUNT=3',
+    ...fields,
   });
   await launchApp({user});
   await openCalendarDate('2027-03-08');
@@ -131,6 +133,33 @@ test.each(['Only this event', 'This and following events', 'All events in the se
     expect(await screen.findByText('Yoga')).toBeOnTheScreen();
   },
 );
+
+test('a split leaves no earlier part without occurrences', async () => {
+  const user = await openSeriesOccurrence({
+    exceptions: {'2027-03-01T18:00:00.000Z': {cancelled: true}},
+  });
+  await pressControl('Edit');
+  await pressControl('This and following events');
+
+  await fillField('Title', 'Run');
+  await pressControl('Save event');
+
+  await waitUntil(async () => {
+    const events = await readDocumentsWhere('events', 'ownerId', user.id);
+    expect(events.filter(event => !event.deleted)).toMatchObject([{title: 'Run'}]);
+  });
+});
+
+test('switching all day on and off keeps the times', async () => {
+  await openSeriesOccurrence();
+  await pressControl('Edit');
+  await pressControl('Only this event');
+
+  await setSwitch('All day', true);
+  await setSwitch('All day', false);
+
+  expect(await screen.findByRole('button', {name: /^Start time.*18:00/})).toBeOnTheScreen();
+});
 
 test('an occurrence moved to another month shows there', async () => {
   await openSeriesOccurrence();
