@@ -63,7 +63,7 @@ export default function EntryBars({entries, dates, maxLaneCount, laneHeight, onO
       <View key={dates[index]} style={getFrame(maxLaneCount - 1, index)}>
         {isInteractive ? (
           <Touchable
-            aria-label={t('calendar.showMore', {count})}
+            aria-label={t('common.showMore', {count})}
             hitSlop={spacing.sm}
             style={styles.bar}
             onPress={() => onOverflowPress(dates[index])}>

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import CalendarDaysIcon from 'react-native-heroicons/outline/esm/CalendarDaysIcon.js';
 import {useSelector} from 'react-redux';
 import {addDays} from '../../../functions/shared/dates.js';
@@ -8,9 +7,11 @@ import DateBlock from '../../components/ui/DateBlock.jsx';
 import PromptCard from '../../components/ui/PromptCard.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import ShowMoreButton from '../../components/ui/ShowMoreButton.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import {useDateFormatter, useRegion} from '../../context/clock.jsx';
 import {useRecord} from '../../hooks/useRecord.js';
+import {useShownItems} from '../../hooks/useShownItems.js';
 import {t} from '../../locales/i18n.js';
 import {selectHasOwnEvents} from '../../store/events.js';
 import {selectIsLoading} from '../../store/syncStatus.js';
@@ -19,7 +20,7 @@ import EntryRow from './EntryRow.jsx';
 import {useEventEntries} from './useCalendarEntries.js';
 
 const DAY_COUNT = 7;
-const MAX_ROW_COUNT = 12;
+const INITIAL_ROW_COUNT = 12;
 
 function EmptyWeekPrompt() {
   const navigation = useNavigation();
@@ -60,14 +61,12 @@ export default function UpcomingEventsSection() {
   const {today} = useRegion();
   const entries = useEventEntries(today, addDays(today, DAY_COUNT));
   const isLoading = useSelector(state => selectIsLoading(state, 'events'));
-  const [isExpanded, setIsExpanded] = useState(false);
+  const {shownItems, nextPageSize, showNextPage} = useShownItems(entries, INITIAL_ROW_COUNT);
 
   if (entries.length === 0) {
     return isLoading ? <Skeleton /> : <EmptyWeekPrompt />;
   }
-  const shownEntries = isExpanded ? entries : entries.slice(0, MAX_ROW_COUNT);
-  const hiddenCount = entries.length - shownEntries.length;
-  const dates = shownEntries.map(({firstDate}) => (firstDate < today ? today : firstDate));
+  const dates = shownItems.map(({firstDate}) => (firstDate < today ? today : firstDate));
   return (
     <>
       <SectionHeader
@@ -76,20 +75,14 @@ export default function UpcomingEventsSection() {
         onDetailPress={() => navigation.navigate('Calendar')}
       />
       <RowGroup>
-        {shownEntries.map((entry, index) => (
+        {shownItems.map((entry, index) => (
           <UpcomingRow
             key={entry.key}
             entry={entry}
             date={dates[index] === dates[index - 1] ? null : dates[index]}
           />
         ))}
-        {hiddenCount > 0 && (
-          <Button
-            variant="plain"
-            label={t('calendar.showMore', {count: hiddenCount})}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
+        {nextPageSize > 0 && <ShowMoreButton count={nextPageSize} onPress={showNextPage} />}
       </RowGroup>
     </>
   );

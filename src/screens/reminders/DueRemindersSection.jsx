@@ -1,17 +1,16 @@
-import {useState} from 'react';
-import Button from '../../components/ui/Button.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import ShowMoreButton from '../../components/ui/ShowMoreButton.jsx';
+import {useShownItems} from '../../hooks/useShownItems.js';
 import {t} from '../../locales/i18n.js';
 import AlarmRow from './AlarmRow.jsx';
 import {useDueAlarms} from './useDueAlarms.js';
 
 const INITIAL_ROW_COUNT = 3;
-const ADDED_ROW_COUNT = 10;
 
 export default function DueRemindersSection() {
   const alarms = useDueAlarms();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const {shownItems, nextPageSize, showNextPage} = useShownItems(alarms, INITIAL_ROW_COUNT);
   if (alarms.length === 0) {
     return null;
   }
@@ -22,17 +21,10 @@ export default function DueRemindersSection() {
         detail={t('reminders.dueCount', {count: alarms.length})}
       />
       <RowGroup>
-        {alarms.slice(0, rowCount).map(alarm => (
+        {shownItems.map(alarm => (
           <AlarmRow key={alarm.id} alarm={alarm} />
         ))}
-        {alarms.length > rowCount && (
-          <Button
-            isCompact
-            variant="plain"
-            label={t('reminders.showMore')}
-            onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
-          />
-        )}
+        {nextPageSize > 0 && <ShowMoreButton count={nextPageSize} onPress={showNextPage} />}
       </RowGroup>
     </>
   );

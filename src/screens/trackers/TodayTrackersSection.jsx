@@ -3,16 +3,21 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
+import ShowMoreButton from '../../components/ui/ShowMoreButton.jsx';
 import {useRegion} from '../../context/clock.jsx';
+import {useShownItems} from '../../hooks/useShownItems.js';
 import {t} from '../../locales/i18n.js';
 import {selectHomeTrackers} from '../../store/trackers.js';
 import {spacing} from '../../theme.js';
 import TrackerLogRow from './TrackerLogRow.jsx';
 
+const INITIAL_ROW_COUNT = 10;
+
 export default function TodayTrackersSection() {
   const navigation = useNavigation();
   const {today} = useRegion();
   const trackers = useSelector(state => selectHomeTrackers(state, today));
+  const {shownItems, nextPageSize, showNextPage} = useShownItems(trackers, INITIAL_ROW_COUNT);
   if (trackers.length === 0) {
     return null;
   }
@@ -24,7 +29,7 @@ export default function TodayTrackersSection() {
         onDetailPress={() => navigation.navigate('Trackers')}
       />
       <RowGroup>
-        {trackers.map(tracker => (
+        {shownItems.map(tracker => (
           <View key={tracker.id} style={styles.row}>
             <TrackerLogRow
               tracker={tracker}
@@ -33,6 +38,7 @@ export default function TodayTrackersSection() {
             />
           </View>
         ))}
+        {nextPageSize > 0 && <ShowMoreButton count={nextPageSize} onPress={showNextPage} />}
       </RowGroup>
     </>
   );
