@@ -108,3 +108,20 @@ export async function captureRescheduling({openPhone}) {
   await phone.pressControl(/^Climbing/);
   await phone.captureScreen('new-time-detail');
 }
+
+export async function captureDeclinedRequest({openPhone}) {
+  const [creator, invitee] = await seedUsers('Maya', 'Jonas');
+  const circle = await seedCircle({owner: creator, members: [invitee]});
+  await seedRequest({
+    circle,
+    creator,
+    invitees: [invitee],
+    state: 'declined',
+    answers: {[invitee.id]: 'decline'},
+  });
+  const phone = await openPhone({user: creator});
+  await phone.pressControl(/^Circles/, 'tab');
+  await phone.pressControl(new RegExp(`^${circle.name}`));
+  await phone.pressControl(/^Dinner/);
+  await phone.captureScreen('declined');
+}

@@ -19,7 +19,11 @@ export default function AnswerFooter({request}) {
   if (request.currentProposal.authorId === userId) {
     return (
       <Footer>
-        <Button variant="secondary" label={t('requests.changeProposal')} onPress={handleCounter} />
+        <Button
+          variant="secondary"
+          label={t('requests.proposalForm.revision.title')}
+          onPress={handleCounter}
+        />
       </Footer>
     );
   }

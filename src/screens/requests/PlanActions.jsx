@@ -53,7 +53,7 @@ export default function PlanActions({requestId, onLeave}) {
       {isAttendee && request?.state === 'confirmed' && (
         <Row
           icon={ClockIcon}
-          title={t('requests.reschedule.title')}
+          title={t('requests.proposalForm.reschedule.title')}
           onPress={() => navigation.navigate('ProposalForm', {requestId})}
         />
       )}

@@ -16,12 +16,20 @@ import SuggestedTimes from '../availability/SuggestedTimes.jsx';
 import {createReplacementSchema} from './formSchemas.js';
 import ProposalFields from './ProposalFields.jsx';
 
+function getProposalKind(request, userId) {
+  if (request.confirmedProposalId) {
+    return 'reschedule';
+  }
+  return request.currentProposal.authorId === userId ? 'revision' : 'counter';
+}
+
 function ProposalForm({navigation, request}) {
   const session = useSession();
   const {timeZone} = useRegion();
   const {formatSpan} = useDateFormatter();
   const currentProposal = pick(request.currentProposal, Object.keys(proposalFields));
-  const isPlan = Boolean(request.confirmedProposalId);
+  const kind = getProposalKind(request, session.userId);
+  const isPlan = kind === 'reschedule';
   const participantIds = useMemo(
     () => (isPlan ? request.attendeeIds : getParticipantIds(request)),
     [isPlan, request],
@@ -39,8 +47,12 @@ function ProposalForm({navigation, request}) {
 
   const form = useEditorForm({
     schema: createReplacementSchema(currentProposal),
-    // A plan's note is also its events' note, which an empty one would erase.
-    initialValues: {...currentProposal, timeZone, note: isPlan ? currentProposal.note : ''},
+    // The new note replaces the current one, so it starts empty only in answer to another member.
+    initialValues: {
+      ...currentProposal,
+      timeZone,
+      note: kind === 'counter' ? '' : currentProposal.note,
+    },
     onSubmit(proposal) {
       if (request.state === 'confirmed') {
         proposeNewTime(session, request, proposal);
@@ -54,9 +66,9 @@ function ProposalForm({navigation, request}) {
   return (
     <FormScreen
       form={form}
-      title={t(isPlan ? 'requests.reschedule.title' : 'requests.counterTitle')}
+      title={t(`requests.proposalForm.${kind}.title`)}
       subtitle={request.title}
-      submitLabel={t(isPlan ? 'requests.reschedule.send' : 'requests.counterSend')}>
+      submitLabel={t(`requests.proposalForm.${kind}.send`)}>
       <Banner
         icon={ArrowPathIcon}
         message={t(isPlan ? 'requests.reschedule.hint' : 'requests.counterHint', {

@@ -65,7 +65,9 @@ export default function ProposalHistory({request}) {
     if (index < agreedIndex) {
       return 'requests.proposedNewTime';
     }
-    return index === proposals.length - 1 ? 'requests.proposed' : 'requests.countered';
+    const replacedProposal = proposals[index + 1];
+    const isCounter = replacedProposal && replacedProposal.authorId !== proposals[index].authorId;
+    return isCounter ? 'requests.countered' : 'requests.proposed';
   }
 
   return (

@@ -9,6 +9,7 @@ import ButtonRow from '../../components/ui/ButtonRow.jsx';
 import Card from '../../components/ui/Card.jsx';
 import InlineMessage from '../../components/ui/InlineMessage.jsx';
 import Text from '../../components/ui/Text.jsx';
+import {showToast} from '../../components/ui/toasts.js';
 import Touchable from '../../components/ui/Touchable.jsx';
 import UnsentStatus from '../../components/UnsentStatus.jsx';
 import VisibilityChip from '../../components/VisibilityChip.jsx';
@@ -32,7 +33,10 @@ export default function RequestCard({request: storedRequest, showsCircle}) {
   const confirmedProposal = useSelector(state => selectConfirmedProposal(state, request));
   const {formatSpan} = useDateFormatter();
   const {getName} = useMemberNames(request.circleId);
-  const {handleConfirm, handleCounter, handleDecline} = useAnswerActions(request);
+  // An answered card leaves Home, so a toast acknowledges the answer.
+  const {handleConfirm, handleCounter, handleDecline} = useAnswerActions(request, {
+    onAnswer: answer => showToast(t(`requests.ownAnswer.${answer}`)),
+  });
   const proposal = request.currentProposal;
   const isUnanswered = isAwaitingAnswer(request, userId, nowMs);
 

@@ -4,21 +4,26 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {answerRequest} from '../../services/requests.js';
 import DeclineSheet from './DeclineSheet.jsx';
 
-/** Returns the press handlers for the three answers to `request`. */
-export function useAnswerActions(request) {
+/** Returns the press handlers for the three answers to `request`. `onAnswer` receives confirm or decline. */
+export function useAnswerActions(request, {onAnswer} = {}) {
   const navigation = useNavigation();
   const session = useSession();
   const {showOverlay} = useOverlays();
 
+  function submitAnswer(answer, reason) {
+    answerRequest(session, request, {answer, reason});
+    onAnswer?.(answer);
+  }
+
   async function handleDecline() {
     const values = await showOverlay(close => <DeclineSheet request={request} onSubmit={close} />);
     if (values) {
-      answerRequest(session, request, {answer: 'decline', reason: values.reason});
+      submitAnswer('decline', values.reason);
     }
   }
 
   return {
-    handleConfirm: () => answerRequest(session, request, {answer: 'confirm'}),
+    handleConfirm: () => submitAnswer('confirm'),
     handleCounter: () => navigation.navigate('ProposalForm', {requestId: request.id}),
     handleDecline,
   };

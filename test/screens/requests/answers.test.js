@@ -54,7 +54,7 @@ test('the creator goes ahead with those who confirmed', async () => {
   });
 });
 
-test('a request whose start has passed is expired and has no actions', async () => {
+test('a request whose start has passed is expired and cannot be changed', async () => {
   const participants = await seedParticipants();
   await seedRequest({...participants, proposal: {start: toInstant(Date.now() - HOUR_MS)}});
 
@@ -62,6 +62,55 @@ test('a request whose start has passed is expired and has no actions', async () 
 
   expect(await screen.findByText(/The proposed time passed/)).toBeOnTheScreen();
   expect(screen.queryByText(/Cancel request|Change time or place/)).toBeNull();
+});
+
+test('a declined request can be suggested again with its title', async () => {
+  const participants = await seedParticipants();
+  await seedRequest({...participants, state: 'declined'});
+  await openRequestAsCreator(participants);
+
+  await pressControl('Suggest another time');
+  await pressControl('Send request');
+
+  await waitUntil(async () =>
+    expect(
+      await readDocumentsWhere('planRequests', 'circleId', participants.circle.id),
+    ).toContainEqual(expect.objectContaining({title: 'Dinner', state: 'open'})),
+  );
+});
+
+test('an author who changes their own proposal keeps its note', async () => {
+  const participants = await seedParticipants();
+  const request = await seedRequest({...participants, proposal: {note: 'Bring wine'}});
+  await openRequestAsCreator(participants);
+
+  await pressControl('Change time or place');
+  await fillField('Place', 'Lupa');
+  await pressControl('Send change');
+
+  await waitForStoredRequest(request, {currentProposal: {place: 'Lupa', note: 'Bring wine'}});
+});
+
+test('an answer on Home is acknowledged', async () => {
+  const participants = await seedParticipants();
+  await seedRequest(participants);
+  await launchApp({user: participants.invitees[0]});
+
+  await pressControl('Confirm');
+
+  expect(await screen.findByText('You confirmed')).toBeOnTheScreen();
+});
+
+test('Home shows three requests, and the others on demand', async () => {
+  const participants = await seedParticipants();
+  await Promise.all(Array.from({length: 5}, () => seedRequest(participants)));
+  await launchApp({user: participants.invitees[0]});
+  await screen.findByText('Show 2 more');
+  expect(screen.getAllByText('Dinner')).toHaveLength(3);
+
+  await pressControl('Show 2 more');
+
+  expect(screen.getAllByText('Dinner')).toHaveLength(5);
 });
 
 test('an offline answer to a replaced proposal is refused and asked again', async () => {
