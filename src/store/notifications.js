@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash-es/orderBy.js';
 import {selectLocalValue} from './localValues.js';
-import {selectReadUntilMs} from './readMarkers.js';
+import {selectAreReadMarkersLoaded, selectReadUntilMs} from './readMarkers.js';
 import {selectRecord, selectRecords} from './records.js';
 import {selectProfile} from './users.js';
 
@@ -56,10 +56,17 @@ export function selectNotifications(state, storedAfterMs = 0) {
   );
 }
 
+/** Infinity until the read markers have synced, so that a new phone does not count read notifications as unread. */
+export function selectNotificationsReadUntilMs(state) {
+  return selectAreReadMarkersLoaded(state)
+    ? selectReadUntilMs(state, NOTIFICATIONS_READ_SCOPE)
+    : Infinity;
+}
+
 /** As `selectNotifications`, after `readUntilMs`. Reading a chat also reads the notification of its messages. */
 export function selectUnreadNotifications(
   state,
-  readUntilMs = selectReadUntilMs(state, NOTIFICATIONS_READ_SCOPE),
+  readUntilMs = selectNotificationsReadUntilMs(state),
 ) {
   return selectNotifications(state, readUntilMs).filter(
     ({type, circleId, createdAt}) =>

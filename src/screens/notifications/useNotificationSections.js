@@ -8,20 +8,18 @@ import {markRead} from '../../services/readMarkers.js';
 import {
   NOTIFICATIONS_READ_SCOPE,
   selectNotifications,
+  selectNotificationsReadUntilMs,
   selectUnreadNotifications,
 } from '../../store/notifications.js';
-import {selectAreReadMarkersLoaded, selectReadUntilMs} from '../../store/readMarkers.js';
 
-/** Returns the read marker as it was when the screen opened. Until the markers have synced, nothing counts as unread. */
+/** Returns the read marker as it was when the screen opened, or when the markers first synced. */
 function useInitialReadUntilMs() {
-  const readUntilMs = useSelector(state =>
-    selectAreReadMarkersLoaded(state) ? selectReadUntilMs(state, NOTIFICATIONS_READ_SCOPE) : null,
-  );
+  const readUntilMs = useSelector(selectNotificationsReadUntilMs);
   const [initialReadUntilMs, setInitialReadUntilMs] = useState(readUntilMs);
-  if (initialReadUntilMs === null && readUntilMs !== null) {
+  if (readUntilMs < initialReadUntilMs) {
     setInitialReadUntilMs(readUntilMs);
   }
-  return initialReadUntilMs ?? Infinity;
+  return initialReadUntilMs;
 }
 
 /** Marks the shown notifications as read, and returns their sections. What was unread stays under "New" until closing. */
