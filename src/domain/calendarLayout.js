@@ -1,10 +1,8 @@
 // Positions calendar entries: time spans with the `firstDate` and `lastDate` on which they show.
 import partition from 'lodash-es/partition.js';
 import sortBy from 'lodash-es/sortBy.js';
-import {countMinutesBetween} from '../../functions/shared/dates.js';
+import {countMinutesBetween, DAY_MINUTES} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
-
-export const DAY_MINUTES = 24 * 60;
 
 /** A shorter entry is drawn this long, so that its title fits. */
 const MIN_BLOCK_MINUTES = 30;

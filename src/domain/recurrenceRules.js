@@ -13,16 +13,13 @@ import {
   getWeekday,
   getWeekStart,
   isValidDate,
+  MAX_YEAR,
 } from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 
 /** The BYDAY code of each weekday, from Sunday. */
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const MAX_INTERVAL = 999;
-
-// Dates compare as text, so arithmetic on one must not leave the four-digit years.
-export const MIN_YEAR = '1000';
-export const MAX_YEAR = '5000';
 
 const PERIOD_DAYS = {DAILY: 1, WEEKLY: 7};
 const PERIOD_MONTHS = {MONTHLY: 1, YEARLY: 12};

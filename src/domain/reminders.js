@@ -1,13 +1,17 @@
 // A reminder with `offsetMinutes` is relative: it follows each occurrence of its event. Any other is absolute: it fires
 // at `fireAt` and then by `repeat`.
 import sortBy from 'lodash-es/sortBy.js';
-import {addDays, addMinutes, DAY_MS, MINUTE_MS, toInstant} from '../../functions/shared/dates.js';
-import {fromWallClock, toWallClock} from '../../functions/shared/timeZones.js';
+import {
+  addDays,
+  addMinutes,
+  DAY_MINUTES,
+  MINUTE_MS,
+  toInstant,
+} from '../../functions/shared/dates.js';
+import {fromWallClock, isValidTimeZone, toWallClock} from '../../functions/shared/timeZones.js';
 import {DEFAULT_REMINDER_TIME, SNOOZE_DURATIONS_MINUTES} from '../config/reminderOffsets.js';
 
 export const REPEAT_VALUES = ['none', 'daily', 'weekly'];
-
-const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 export function isRelativeReminder(reminder) {
   return Number.isInteger(reminder.offsetMinutes);
@@ -46,7 +50,7 @@ export function getRelativeFireAt(span, offsetMinutes, timeZone) {
  * keeps its clock time in every zone, and a one-time reminder keeps its instant.
  */
 export function getReminderWallClock(reminder, timeZone) {
-  const isFloating = reminder.repeat !== 'none' && Boolean(reminder.timeZone);
+  const isFloating = reminder.repeat !== 'none' && isValidTimeZone(reminder.timeZone);
   return toWallClock(reminder.fireAt, isFloating ? reminder.timeZone : timeZone);
 }
 

@@ -1,9 +1,13 @@
 // Reads the repeat fields of an event. The security rules check only their types and sizes, so another member's event
 // can hold anything in them, and whatever is malformed is left out here.
 import pickBy from 'lodash-es/pickBy.js';
-import {isValidDate, isValidInstant, toInstant, toUtcDate} from '../../functions/shared/dates.js';
-import {fromWallClock, isValidTimeZone, toWallClock} from '../../functions/shared/timeZones.js';
-import {MAX_YEAR, MIN_YEAR, parseRule} from './recurrenceRules.js';
+import {isValidBound, toInstant, toUtcDate} from '../../functions/shared/dates.js';
+import {
+  fromWallClock,
+  getSupportedTimeZone,
+  toWallClock,
+} from '../../functions/shared/timeZones.js';
+import {parseRule} from './recurrenceRules.js';
 
 /** The `lastEnd` of a series without an end. */
 export const ENDLESS_LAST_END = '9999-12-31';
@@ -26,12 +30,6 @@ export function isRepeating(event) {
 /** Returns the ID that reminders of `event` target. The parts of a split series share the original event's ID. */
 export function getSeriesId(event) {
   return event.seriesId ?? event.id;
-}
-
-/** Returns whether `value` is a date, if `allDay`, or else an instant, in a year that the calendar can show. */
-export function isValidBound(value, allDay) {
-  const hasUsableYear = typeof value === 'string' && value >= MIN_YEAR && value < MAX_YEAR;
-  return hasUsableYear && (allDay ? isValidDate(value) : isValidInstant(value));
 }
 
 export function isValidSpan({start, end, allDay}) {
@@ -68,7 +66,7 @@ function readException(event, originalStart, exception) {
 }
 
 function buildSeries(event) {
-  const timeZone = isValidTimeZone(event.timeZone) ? event.timeZone : 'UTC';
+  const timeZone = getSupportedTimeZone(event.timeZone);
   const wallClock = event.allDay ? {date: event.start} : toWallClock(event.start, timeZone);
   const exceptionEntries = Object.entries((isRepeating(event) && event.exceptions) || {})
     .filter(([originalStart, exception]) => exception && isValidBound(originalStart, event.allDay))

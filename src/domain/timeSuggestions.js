@@ -2,12 +2,12 @@ import {
   addDays,
   addMinutes,
   countMinutesBetween,
+  DAY_MINUTES,
   listDates,
   toInstant,
 } from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 import {AVAILABILITY_DAYS, hasOverlap} from './availability.js';
-import {DAY_MINUTES} from './calendarLayout.js';
 import {createTimedSpan, getSpanInstants} from './timeSpans.js';
 
 /** The start times of each part of the day, in order of preference. */

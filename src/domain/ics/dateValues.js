@@ -1,7 +1,6 @@
 // A date value is `{date}` for a whole day, or `{date, time, timeZone, isUtc, isZoneUnknown}` with `time` as HH:mm:ss.
-import {HOUR_MS, toUtcDate} from '../../../functions/shared/dates.js';
+import {HOUR_MS, isValidBound, toUtcDate} from '../../../functions/shared/dates.js';
 import {fromWallClock} from '../../../functions/shared/timeZones.js';
-import {isValidBound} from '../series.js';
 
 export const MIDNIGHT = '00:00:00';
 

@@ -1,6 +1,12 @@
 // Reads the fields of one VEVENT. `adjustments` is a set that collects each way in which they differ from the file.
 import ICAL from 'ical.js';
-import {addDays, addMinutes, DAY_MS, toInstant} from '../../../functions/shared/dates.js';
+import {
+  addDays,
+  addMinutes,
+  DAY_MS,
+  isValidBound,
+  toInstant,
+} from '../../../functions/shared/dates.js';
 import {
   MAX_EVENT_NOTE_LENGTH,
   MAX_PLACE_LENGTH,
@@ -8,7 +14,7 @@ import {
 } from '../../../functions/shared/limits.js';
 import {getDayStartInstant, toWallClock} from '../../../functions/shared/timeZones.js';
 import {createReasonError} from '../../utils/errors.js';
-import {getOccurrenceBounds, isValidBound, isValidSpan} from '../series.js';
+import {getOccurrenceBounds, isValidSpan} from '../series.js';
 import {getProperty, getValue, hasKeyword, listProperties} from './components.js';
 import {getValueInstant, MIDNIGHT, readDateValue} from './dateValues.js';
 

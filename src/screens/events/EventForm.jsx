@@ -12,7 +12,6 @@ import TitleField from '../../components/form/TitleField.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import VisibilityPicker from '../../components/VisibilityPicker.jsx';
 import {getStartDate} from '../../domain/repeatSettings.js';
-import {isValidBound} from '../../domain/series.js';
 import {useEditorForm} from '../../hooks/useForm.js';
 import {t} from '../../locales/i18n.js';
 import EventReminderRow from '../reminders/EventReminderRow.jsx';
@@ -24,12 +23,6 @@ const eventSchema = object({
   title: titleSchema,
   ...timeSpanFields,
   ...placeAndNoteFields,
-  start: timeSpanFields.start.test('year', 'validation.dateInvalid', (start, {parent}) =>
-    isValidBound(start, parent.allDay),
-  ),
-  end: timeSpanFields.end.test('year', 'validation.dateInvalid', (end, {parent}) =>
-    isValidBound(end, parent.allDay),
-  ),
   repeat: mixed()
     .nullable()
     .test(
