@@ -51,7 +51,12 @@ export default function RefusedTextCard({collection, refusedTexts}) {
           label={t('home.refused.copy')}
           onPress={handleCopy}
         />
-        <Button isCompact variant="secondary" label={t('common.discard')} onPress={handleDiscard} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('home.refused.discard')}
+          onPress={handleDiscard}
+        />
       </ButtonRow>
     </Card>
   );
