@@ -1,9 +1,13 @@
 import partition from 'lodash-es/partition.js';
 import {StyleSheet, View} from 'react-native';
+import Divider from '../../components/ui/Divider.jsx';
+import Text from '../../components/ui/Text.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {isDayLong} from '../../domain/calendarLayout.js';
 import {listVisibleDates} from '../../domain/calendarPeriods.js';
 import {useWeekStartsOn} from '../../hooks/useWeekStartsOn.js';
+import {t} from '../../locales/i18n.js';
+import {spacing} from '../../theme.js';
 import DayColumn from './DayColumn.jsx';
 import EntryBars from './EntryBars.jsx';
 import TimeGrid, {GUTTER_WIDTH} from './TimeGrid.jsx';
@@ -18,6 +22,8 @@ export default function TimeGridView({dates, entries, onDayOpen, onAgendaOpen}) 
   const weekStartsOn = useWeekStartsOn();
   const isSingleDay = dates.length === 1;
   const [dayLongEntries, timedEntries] = partition(entries, isDayLong);
+  // Directly under the week's days, a single day's bars would seem to span the week.
+  const hasAllDayLabel = isSingleDay && dayLongEntries.length > 0;
 
   const header = (
     <>
@@ -28,7 +34,19 @@ export default function TimeGridView({dates, entries, onDayOpen, onAgendaOpen}) 
           onDatePress={onDayOpen}
         />
       </View>
-      <View style={styles.besideGutter}>
+      {hasAllDayLabel && <Divider />}
+      <View style={[styles.besideGutter, hasAllDayLabel && styles.belowDivider]}>
+        {hasAllDayLabel && (
+          <Text
+            aria-hidden
+            variant="label"
+            color="textMuted"
+            align="center"
+            allowFontScaling={false}
+            style={styles.allDayLabel}>
+            {t('dates.allDay')}
+          </Text>
+        )}
         <EntryBars
           entries={dayLongEntries}
           dates={dates}
@@ -50,4 +68,12 @@ export default function TimeGridView({dates, entries, onDayOpen, onAgendaOpen}) 
 
 const styles = StyleSheet.create({
   besideGutter: {marginLeft: GUTTER_WIDTH},
+  belowDivider: {marginTop: spacing.xs},
+  allDayLabel: {
+    position: 'absolute',
+    top: 5,
+    left: -GUTTER_WIDTH,
+    width: GUTTER_WIDTH,
+    fontWeight: '400',
+  },
 });
