@@ -1,18 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {getRequestState} from '../../../functions/shared/requests.js';
 import {toWallClock} from '../../../functions/shared/timeZones.js';
 import Avatar from '../../components/ui/Avatar.jsx';
 import Chip from '../../components/ui/Chip.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Text from '../../components/ui/Text.jsx';
-import {useDateFormatter, useRegion} from '../../context/clock.jsx';
+import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {t} from '../../locales/i18n.js';
 import {selectProposals} from '../../store/requests.js';
 import {spacing} from '../../theme.js';
 
-function ProposalRow({proposal, titleKey, isCurrent, isAgreed}) {
+function ProposalRow({proposal, titleKey, isCurrent, isAgreed, isRequestOpen}) {
   const {timeZone} = useRegion();
   const {formatRelativeDate, formatSpan} = useDateFormatter();
   const {getLabel, getName} = useMemberNames(proposal.circleId);
@@ -27,7 +28,7 @@ function ProposalRow({proposal, titleKey, isCurrent, isAgreed}) {
               name: getLabel(proposal.authorId),
             })}
           </Text>
-          {isCurrent || isAgreed ? (
+          {(isCurrent && isRequestOpen) || isAgreed ? (
             <Chip
               label={t(isAgreed ? 'requests.agreed' : 'requests.current')}
               color={isAgreed ? 'success' : 'teal'}
@@ -56,6 +57,7 @@ function ProposalRow({proposal, titleKey, isCurrent, isAgreed}) {
 
 export default function ProposalHistory({request}) {
   const proposals = useSelector(state => selectProposals(state, request.id));
+  const isRequestOpen = getRequestState(request, useNowMs()) === 'open';
   if (proposals.length === 0) {
     return null;
   }
@@ -82,6 +84,7 @@ export default function ProposalHistory({request}) {
             key={proposal.id}
             proposal={proposal}
             titleKey={getTitleKey(index)}
+            isRequestOpen={isRequestOpen}
             isCurrent={proposal.id === request.currentProposalId}
             isAgreed={proposal.id === request.confirmedProposalId && request.state !== 'cancelled'}
           />

@@ -17,6 +17,7 @@ import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {t} from '../../locales/i18n.js';
 import {isAwaitingAnswer, selectConfirmedProposal, selectRequest} from '../../store/requests.js';
+import {selectIsOffline} from '../../store/syncStatus.js';
 import {selectUserId} from '../../store/users.js';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme.js';
 import ConflictStatus from './ConflictStatus.jsx';
@@ -33,9 +34,10 @@ export default function RequestCard({request: storedRequest, showsCircle}) {
   const confirmedProposal = useSelector(state => selectConfirmedProposal(state, request));
   const {formatSpan} = useDateFormatter();
   const {getName} = useMemberNames(request.circleId);
-  // An answered card leaves Home, so a toast acknowledges the answer.
+  const isOffline = useSelector(selectIsOffline);
+  // An answered card leaves Home, so a toast acknowledges the answer. Offline, the card stays and shows its status.
   const {handleConfirm, handleCounter, handleDecline} = useAnswerActions(request, {
-    onAnswer: answer => showToast(t(`requests.ownAnswer.${answer}`)),
+    onAnswer: answer => !isOffline && showToast(t(`requests.ownAnswer.${answer}`)),
   });
   const proposal = request.currentProposal;
   const isUnanswered = isAwaitingAnswer(request, userId, nowMs);

@@ -7,6 +7,7 @@ import {
 import DetailHeader from '../../components/DetailHeader.jsx';
 import MapLinkRow, {hasLocation} from '../../components/MapLinkRow.jsx';
 import Button from '../../components/ui/Button.jsx';
+import Footer from '../../components/ui/Footer.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import ScrollContent from '../../components/ui/ScrollContent.jsx';
@@ -29,7 +30,7 @@ import PlanActions from './PlanActions.jsx';
 import ProposalHistory from './ProposalHistory.jsx';
 import RequestStateBanner from './RequestStateBanner.jsx';
 
-export default function RequestDetailScreen({route}) {
+export default function RequestDetailScreen({navigation, route}) {
   const {requestId} = route.params;
   const session = useSession();
   const nowMs = useNowMs();
@@ -98,6 +99,16 @@ export default function RequestDetailScreen({route}) {
         )}
       </ScrollContent>
       {canAnswerRequest(request, session.userId, nowMs) && <AnswerFooter request={request} />}
+      {(state === 'declined' || state === 'expired') && (
+        <Footer>
+          <Button
+            label={t('requests.suggestAgain')}
+            onPress={() =>
+              navigation.navigate('RequestForm', {circleId: circle.id, title: request.title})
+            }
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

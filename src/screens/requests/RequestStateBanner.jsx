@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
 import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
 import InformationCircleIcon from 'react-native-heroicons/outline/esm/InformationCircleIcon.js';
@@ -23,7 +22,6 @@ function getOutcomeName(request, state, userId) {
 
 /** Explains how `request` ended, or that its plan stands while a new time is decided. */
 export default function RequestStateBanner({request}) {
-  const navigation = useNavigation();
   const userId = useSelector(selectUserId);
   const {formatSpan} = useDateFormatter();
   const state = getRequestState(request, useNowMs());
@@ -41,16 +39,11 @@ export default function RequestStateBanner({request}) {
     );
   }
   const outcomeName = getOutcomeName(request, state, userId);
-  const canSuggestAgain = state === 'declined' || state === 'expired';
-  const openRequestForm = () =>
-    navigation.navigate('RequestForm', {circleId: request.circleId, title: request.title});
   return (
     <Banner
       icon={outcomeName === 'confirmed' ? CheckCircleIcon : InformationCircleIcon}
       color={REQUEST_STATE_COLORS[outcomeName]}
       message={t(`requests.outcome.${outcomeName}`)}
-      actionLabel={t('requests.suggestAgain')}
-      onAction={canSuggestAgain ? openRequestForm : undefined}
     />
   );
 }
