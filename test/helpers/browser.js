@@ -1,4 +1,5 @@
 import {startPreview} from '../../dev/browser/preview.js';
+import './listenerRetries.js';
 import {addTeardown} from './teardown.js';
 
 let preview;
