@@ -65,37 +65,36 @@ async function deletePlanEvents(transaction, request) {
   }
 }
 
-/** Updates an event to the newly confirmed proposal, but keeps a note that its owner has edited. */
-function movePlanEvent(transaction, snapshot, {request, nextRequest}) {
-  const previousProposal = request.confirmedProposal ?? request.currentProposal;
-  const isNoteEdited = snapshot.get('note') !== previousProposal.note;
+/** Updates an event to the newly confirmed proposal. A changed note replaces all but one that its owner wrote. */
+function movePlanEvent(transaction, snapshot, {request, nextRequest, isAuthorBlocked}) {
+  const previousNote = (request.confirmedProposal ?? request.currentProposal).note;
+  const hasOwnNote = Boolean(snapshot.get('note')) && snapshot.get('note') !== previousNote;
   const {note, ...timeAndPlace} = getProposedEventFields(nextRequest);
-  const fields = isNoteEdited ? timeAndPlace : {...timeAndPlace, note};
+  const keepsNote = note === previousNote || hasOwnNote || isAuthorBlocked;
+  const fields = keepsNote ? timeAndPlace : {...timeAndPlace, note};
   transaction.update(snapshot.ref, buildFieldUpdate(snapshot, fields));
 }
 
-/** Returns a map from each attendee to `request`, without the proposal's note if they have blocked its author. */
-async function readRequestByAttendee(transaction, request) {
-  const {attendeeIds, currentProposal} = request;
-  const redactedRequest = {...request, currentProposal: {...currentProposal, note: null}};
-  const entries = attendeeIds.map(async attendeeId => {
-    const isAuthorBlocked = await hasBlocked(transaction, attendeeId, currentProposal.authorId);
-    return [attendeeId, isAuthorBlocked ? redactedRequest : request];
-  });
-  return new Map(await Promise.all(entries));
+/** Returns the IDs of the attendees who have blocked the author of the current proposal. */
+async function readBlockerIds(transaction, {attendeeIds, currentProposal}) {
+  const results = await Promise.all(
+    attendeeIds.map(attendeeId => hasBlocked(transaction, attendeeId, currentProposal.authorId)),
+  );
+  return attendeeIds.filter((_, index) => results[index]);
 }
 
 async function upsertPlanEvents(transaction, request, nextRequest) {
   const attendeeEvents = await readPlanEvents(transaction, request, nextRequest.attendeeIds);
   const formerMemberEvents = await readFormerMemberEvents(transaction, request);
-  const requestByAttendee = await readRequestByAttendee(transaction, nextRequest);
+  const blockerIds = await readBlockerIds(transaction, nextRequest);
 
   for (const [ownerId, snapshot] of attendeeEvents) {
-    const visibleRequest = requestByAttendee.get(ownerId);
+    const isAuthorBlocked = blockerIds.includes(ownerId);
     if (!snapshot.exists) {
-      transaction.create(snapshot.ref, addUpdatedAt(buildPlanEvent(visibleRequest, ownerId)));
+      const event = {...buildPlanEvent(nextRequest, ownerId), ...(isAuthorBlocked && {note: null})};
+      transaction.create(snapshot.ref, addUpdatedAt(event));
     } else if (isPlanEvent(snapshot, request)) {
-      movePlanEvent(transaction, snapshot, {request, nextRequest: visibleRequest});
+      movePlanEvent(transaction, snapshot, {request, nextRequest, isAuthorBlocked});
     }
   }
   // A former member must not learn the new time and place, and the circle must not see the old ones.

@@ -2,7 +2,9 @@
 // by ID. Both maps are persistent, so an edit costs the same in a small and a large account.
 import {createSelector, createSlice, weakMapMemoize} from '@reduxjs/toolkit';
 import {Map as ImmutableMap} from 'immutable';
+import isEqual from 'lodash-es/isEqual.js';
 import {OWNER_FIELDS} from '../../functions/shared/collections.js';
+import {findBlockedNoteKeys, omitBlockedNote} from './blockedNotes.js';
 import {getIndexKey, listBucketKeys} from './recordIndexes.js';
 
 const EMPTY_BUCKET = ImmutableMap();
@@ -55,12 +57,31 @@ export const selectBlockedUserIds = createSelector(
     new Set([...blocks.values()].filter(block => block.active).map(block => block.blockedId)),
 );
 
-function isFromBlockedUser(collection, record, blockedUserIds) {
-  return blockedUserIds.has(record[AUTHOR_FIELDS[collection]]);
-}
+// An equal result keeps its identity, so that a new proposal does not invalidate every list of records.
+const selectBlockedNoteKeys = createSelector(
+  [
+    state => selectBucket(state, 'proposals'),
+    state => selectBucket(state, 'planRequests'),
+    selectBlockedUserIds,
+  ],
+  (proposals, requests, blockedUserIds) =>
+    blockedUserIds.size > 0
+      ? findBlockedNoteKeys([...proposals.values()], [...requests.values()], blockedUserIds)
+      : new Set(),
+  {memoizeOptions: {resultEqualityCheck: isEqual}},
+);
 
-const listVisibleRecords = weakMapMemoize((bucket, blockedUserIds, collection) =>
-  [...bucket.values()].filter(record => !isFromBlockedUser(collection, record, blockedUserIds)),
+/** Returns `applyBlocks(collection, record)`, which returns what the user can see of `record`, or null. */
+const selectBlockFilter = createSelector(
+  [selectBlockedUserIds, selectBlockedNoteKeys],
+  (blockedUserIds, blockedNoteKeys) => (collection, record) =>
+    blockedUserIds.has(record[AUTHOR_FIELDS[collection]])
+      ? null
+      : omitBlockedNote(collection, record, blockedNoteKeys),
+);
+
+const listVisibleRecords = weakMapMemoize((bucket, applyBlocks, collection) =>
+  [...bucket.values()].map(record => applyBlocks(collection, record)).filter(Boolean),
 );
 
 // The selectors below are the only way to read records, and they hide blocked members' content. A returned list
@@ -68,10 +89,10 @@ const listVisibleRecords = weakMapMemoize((bucket, blockedUserIds, collection) =
 
 /** Returns `id => record | null`. The function keeps its identity until a record of `collection` changes. */
 export const selectRecordGetter = createSelector(
-  [selectBucket, selectBlockedUserIds, (state, collection) => collection],
-  (bucket, blockedUserIds, collection) => id => {
+  [selectBucket, state => selectBlockFilter(state), (state, collection) => collection],
+  (bucket, applyBlocks, collection) => id => {
     const record = bucket.get(id);
-    return record && !isFromBlockedUser(collection, record, blockedUserIds) ? record : null;
+    return record ? applyBlocks(collection, record) : null;
   },
 );
 
@@ -80,14 +101,10 @@ export function selectRecord(state, collection, id) {
 }
 
 export function selectRecords(state, collection) {
-  return listVisibleRecords(
-    selectBucket(state, collection),
-    selectBlockedUserIds(state),
-    collection,
-  );
+  return listVisibleRecords(selectBucket(state, collection), selectBlockFilter(state), collection);
 }
 
 export function selectRecordsWhere(state, collection, field, value) {
   const bucket = selectBucket(state, getIndexKey(collection, field, value));
-  return listVisibleRecords(bucket, selectBlockedUserIds(state), collection);
+  return listVisibleRecords(bucket, selectBlockFilter(state), collection);
 }

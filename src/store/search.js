@@ -3,7 +3,7 @@ import partition from 'lodash-es/partition.js';
 import {listEntries} from '../domain/search/entries.js';
 import {selectAreCirclesLoading} from './circles.js';
 import {selectCalendarEvents} from './events.js';
-import {selectBlockedUserIds, selectRecordGetter, selectRecords} from './records.js';
+import {selectRecordGetter, selectRecords} from './records.js';
 import {selectIsLoading} from './syncStatus.js';
 import {selectActiveTrackers, selectArchivedTrackers} from './trackers.js';
 
@@ -32,22 +32,6 @@ const selectEventEntries = createSelector(
     );
     return listEntries('events', currentEvents.concat(pastEvents.reverse()));
   },
-);
-
-/** A blocked member's counter-proposal shows its time and place, but not its note. */
-function omitBlockedNote(request, blockedUserIds) {
-  return blockedUserIds.has(request.currentProposal.authorId)
-    ? {...request, currentProposal: {...request.currentProposal, note: null}}
-    : request;
-}
-
-const selectRequestEntries = createSelector(
-  [state => selectRecords(state, 'planRequests'), selectBlockedUserIds],
-  (requests, blockedUserIds) =>
-    listNewestEntries(
-      'planRequests',
-      requests.map(request => omitBlockedNote(request, blockedUserIds)),
-    ),
 );
 
 const selectCollectionEntries = createSelector(
@@ -91,7 +75,7 @@ const selectMessageEntries = createSelector([state => selectRecords(state, 'mess
 export function selectSearchIndex(state, today) {
   return {
     events: selectEventEntries(state, today),
-    requests: selectRequestEntries(state),
+    requests: selectCollectionEntries(state, 'planRequests'),
     notes: selectCollectionEntries(state, 'notes'),
     lists: selectListEntries(state),
     trackers: selectTrackerSearchEntries(state),

@@ -1,8 +1,12 @@
 import {seedBlock} from '../../../dev/factories/circles.js';
+import {DAY_MS, toInstant} from '../../../functions/shared/dates.js';
 import {
   buildNewProposal,
+  proposeNewTime,
   readPlanEvent,
+  readRequest,
   seedOpenRequest,
+  seedPlan,
   sendAnswer,
   sendCounterProposal,
 } from './fixtures.js';
@@ -18,4 +22,36 @@ test("a blocked member's proposal note is left out of the blocker's event only",
 
   expect(await readPlanEvent(request, jonas)).toMatchObject({note: null});
   expect(await readPlanEvent(request, maya)).toMatchObject({note: 'Call me'});
+});
+
+describe('moving a plan', () => {
+  /** Proposes a new time with `note` as `author`, confirms it as each of `others`, and returns the plan. */
+  async function movePlan(plan, {author, others, note}) {
+    const start = toInstant(Date.parse(plan.currentProposal.start) + DAY_MS);
+    const reopened = await proposeNewTime(author, plan, buildNewProposal(plan, {start, note}));
+    for (const user of others) {
+      await sendAnswer(user, reopened, 'confirm');
+    }
+    return readRequest(plan);
+  }
+
+  test("a blocked member's proposal leaves the note of the blocker's event as it is", async () => {
+    const {maya, jonas, priya, plan} = await seedPlan();
+    await seedBlock({blocker: jonas, blocked: priya});
+    const moved = await movePlan(plan, {author: maya, others: [jonas, priya], note: 'Upstairs'});
+
+    await movePlan(moved, {author: priya, others: [jonas, maya], note: 'Call me'});
+
+    expect(await readPlanEvent(plan, jonas)).toMatchObject({note: 'Upstairs'});
+  });
+
+  test("the blocker's event takes a later note from another member", async () => {
+    const {maya, jonas, priya, plan} = await seedPlan();
+    await seedBlock({blocker: jonas, blocked: priya});
+    const moved = await movePlan(plan, {author: priya, others: [jonas, maya], note: 'Call me'});
+
+    await movePlan(moved, {author: maya, others: [jonas, priya], note: 'Upstairs'});
+
+    expect(await readPlanEvent(plan, jonas)).toMatchObject({note: 'Upstairs'});
+  });
 });

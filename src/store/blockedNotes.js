@@ -1,0 +1,48 @@
+// A proposal's note is copied into its request and into every attendee's event, which other members own.
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import sortBy from 'lodash-es/sortBy.js';
+import uniqBy from 'lodash-es/uniqBy.js';
+
+function getNoteKey({requestId, note}) {
+  return `${requestId}/${note}`;
+}
+
+/** Returns the keys of the notes that a blocked member wrote first. A later proposal can repeat anyone's note. */
+export function findBlockedNoteKeys(proposals, requests, blockedUserIds) {
+  // A request can reach the device before the document of its current proposal.
+  const currentProposals = requests.map(({id, currentProposal}) => ({
+    ...currentProposal,
+    requestId: id,
+  }));
+  const firstProposals = uniqBy(
+    [...sortBy(proposals, 'createdAt'), ...currentProposals],
+    getNoteKey,
+  );
+  return new Set(
+    firstProposals
+      .filter(({note, authorId}) => note && blockedUserIds.has(authorId))
+      .map(getNoteKey),
+  );
+}
+
+// Memoised, so that a selector returns the same record on each call.
+const omitEventNote = weakMapMemoize(event => ({...event, note: null}));
+const omitRequestNote = weakMapMemoize(request => ({
+  ...request,
+  currentProposal: {...request.currentProposal, note: null},
+}));
+
+/** Returns `record`, without its copy of a proposal's note if that is one of `blockedNoteKeys`. */
+export function omitBlockedNote(collection, record, blockedNoteKeys) {
+  if (blockedNoteKeys.size === 0) {
+    return record;
+  }
+  const isBlocked = (requestId, note) => blockedNoteKeys.has(getNoteKey({requestId, note}));
+  if (collection === 'events' && isBlocked(record.sourceRequestId, record.note)) {
+    return omitEventNote(record);
+  }
+  if (collection === 'planRequests' && isBlocked(record.id, record.currentProposal.note)) {
+    return omitRequestNote(record);
+  }
+  return record;
+}
