@@ -16,6 +16,7 @@ export default function ChartDayStepper({
   onSelectDate,
   onPress,
 }) {
+  const Summary = onPress ? Touchable : View;
   const getArrowProps = date => ({
     color: 'text',
     background: 'fill',
@@ -29,14 +30,14 @@ export default function ChartDayStepper({
         label={t('trackers.chart.previousDay')}
         {...getArrowProps(previousDate)}
       />
-      <Touchable style={styles.summary} onPress={onPress}>
+      <Summary style={styles.summary} onPress={onPress}>
         <Text variant="bodyStrong" align="center">
           {title}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
           {subtitle}
         </Text>
-      </Touchable>
+      </Summary>
       <IconButton
         icon={ChevronRightIcon}
         label={t('trackers.chart.nextDay')}

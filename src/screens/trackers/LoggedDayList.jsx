@@ -47,7 +47,7 @@ export default function LoggedDayList({history: {tracker, entries, today}, onOpe
     );
   }
 
-  const emptyState = (
+  const emptyState = tracker.archived ? null : (
     <PromptCard
       icon={ChartBarIcon}
       color={tracker.color}

@@ -22,6 +22,8 @@ export default function TrackerChart({history, selectedDate, onSelectDate, onOpe
   const days = listRecentDays(history, CHART_DAY_COUNT);
   const axisDays = [days[0], days[CHART_DAY_COUNT / 2], days.at(-1)];
   const selectedIndex = days.findIndex(day => day.date === selectedDate);
+  // An archived tracker's entries can be corrected, but it takes no new ones.
+  const canOpenDay = !tracker.archived || days[selectedIndex]?.status !== 'empty';
   const hasTarget = Boolean(tracker.target);
   const hasRunningTotals = hasTarget && tracker.period === 'week';
 
@@ -78,7 +80,7 @@ export default function TrackerChart({history, selectedDate, onSelectDate, onOpe
             previousDate={days[selectedIndex - 1]?.date}
             nextDate={days[selectedIndex + 1]?.date}
             onSelectDate={onSelectDate}
-            onPress={() => onOpenDay(selectedDate)}
+            onPress={canOpenDay ? () => onOpenDay(selectedDate) : undefined}
           />
         </>
       )}

@@ -30,6 +30,19 @@ function LogButton({color, isFilled, ...buttonProps}) {
   );
 }
 
+function StreakChip({tracker: {period, color}, streak}) {
+  return (
+    <View role="img" aria-label={t(`trackers.streakLabels.${period}`, {streak})}>
+      <Chip
+        icon={FireSolidIcon}
+        label={t(`trackers.streaks.${period}`, {count: streak})}
+        color={color}
+        style={styles.streak}
+      />
+    </View>
+  );
+}
+
 /** A tracker's status with the control that logs today. A number has to be typed, so its button calls `onOpenForm`. */
 export default function TrackerLogRow({tracker, onPress, onOpenForm, onLogged}) {
   const history = useTrackerHistory(tracker);
@@ -51,14 +64,7 @@ export default function TrackerLogRow({tracker, onPress, onOpenForm, onLogged}) 
           <View style={styles.text}>
             <View style={styles.titleLine}>
               <Text variant="bodyStrong">{name}</Text>
-              {streak > 0 && (
-                <Chip
-                  icon={FireSolidIcon}
-                  label={t(`trackers.streaks.${tracker.period}`, {count: streak})}
-                  color={color}
-                  style={styles.streak}
-                />
-              )}
+              {streak > 0 && <StreakChip tracker={tracker} streak={streak} />}
             </View>
             <Text variant="caption" color="textMuted">
               {formatStatus(tracker, periodTotal, formatNumber)}

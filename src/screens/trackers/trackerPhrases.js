@@ -2,6 +2,13 @@
 import {VALUE_RANGES} from '../../domain/trackers.js';
 import {t} from '../../locales/i18n.js';
 
+const PLURAL_UNIT_PATTERN = /s(\s|$)/i;
+
+/** A unit is the user's own text and has no known singular, so "1 glasses" becomes "1", and "1 hours" "1 (hours)". */
+function formatOneWithPluralUnit({kind, unit}, number) {
+  return kind === 'count' ? number : t('trackers.amountWithBracketedUnit', {number, unit});
+}
+
 /** Formats a sum or a target, such as "8 glasses" or "3 days". */
 function formatAmount({kind, unit}, value, formatNumber) {
   if (kind === 'yesno') {
@@ -11,6 +18,9 @@ function formatAmount({kind, unit}, value, formatNumber) {
     return t('trackers.points', {count: value});
   }
   const number = formatNumber(value);
+  if (value === 1 && unit && PLURAL_UNIT_PATTERN.test(unit)) {
+    return formatOneWithPluralUnit({kind, unit}, number);
+  }
   return unit ? t('trackers.amountWithUnit', {number, unit}) : number;
 }
 

@@ -39,7 +39,11 @@ export function useOpenDay(tracker) {
       subtitle: tracker.name,
       options: [
         ...entryOptions,
-        {icon: PlusIcon, label: t('trackers.entries.add'), onPress: () => openForm({date})},
+        !tracker.archived && {
+          icon: PlusIcon,
+          label: t('trackers.entries.add'),
+          onPress: () => openForm({date}),
+        },
       ],
     });
   };

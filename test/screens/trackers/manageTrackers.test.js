@@ -9,6 +9,12 @@ import {launchApp} from '../../helpers/device.jsx';
 import {waitUntil} from '../../helpers/waitUntil.js';
 import {launchWithTracker} from './fixtures.js';
 
+async function openArchivedTracker() {
+  await openTab('Trackers');
+  await pressControl('Archived trackers');
+  await pressControl(/^Water/);
+}
+
 test('a template creates a tracker', async () => {
   await launchApp({user: await seedUser()});
   await pressControl('Log a tracker');
@@ -72,6 +78,40 @@ test('archiving takes a tracker off Home', async () => {
 
   await screen.findByRole('button', {name: 'Log a tracker'});
   expect(screen.queryByText('Water')).not.toBeOnTheScreen();
+});
+
+test("an archived tracker's chart does not open a day without entries", async () => {
+  await launchWithTracker({archived: true});
+  await openArchivedTracker();
+
+  await pressControl(/^Tuesday,? 5 January: Nothing logged/);
+
+  expect(screen.getByText('Nothing logged')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^Nothing logged/})).not.toBeOnTheScreen();
+});
+
+test("an archived tracker's day offers no further entry", async () => {
+  await launchWithTracker({archived: true, entries: [{value: 3}, {value: 4}]});
+  await openArchivedTracker();
+
+  await pressControl('7');
+
+  expect(await screen.findByText('+4')).toBeOnTheScreen();
+  expect(screen.queryByText('Add another entry')).not.toBeOnTheScreen();
+});
+
+test("a reminder set on a tracker's screen repeats daily by default", async () => {
+  const {user, tracker} = await launchWithTracker();
+  await pressControl('Water');
+
+  await pressControl('Remind me');
+  await pressControl('Save reminder');
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('reminders', 'userId', user.id)).toMatchObject([
+      {targetType: 'tracker', targetId: tracker.id, repeat: 'daily'},
+    ]),
+  );
 });
 
 test('restoring an archived tracker returns it to the list with its history', async () => {

@@ -18,6 +18,12 @@ test('each tap on Home adds one to a count', async () => {
   expect(screen.getByText('2 of 8 glasses today')).toBeOnTheScreen();
 });
 
+test('a screen reader announces the streak chip as a streak', async () => {
+  await launchWithTracker({entries: [{date: '2027-01-12'}, {date: TODAY}]});
+
+  expect(await screen.findByLabelText('2-day streak')).toBeOnTheScreen();
+});
+
 test('Undo removes the entry that a tap added', async () => {
   await launchWithTracker();
   await pressControl('Add 1 to Water');
