@@ -1,6 +1,6 @@
 import {getStorageKey} from '../../functions/shared/media.js';
 import {selectRecord} from '../store/records.js';
-import {createMediaError} from './mediaErrors.js';
+import {createReasonError} from '../utils/errors.js';
 import {createMediaStore} from './mediaStore.js';
 import {getUploadPath} from './uploadFiles.js';
 
@@ -88,7 +88,7 @@ export function createImageCache({
     }
     if (!isReadable(fileName)) {
       await removeFile(index, fileName);
-      throw createMediaError('image-unavailable');
+      throw createReasonError('image-unavailable');
     }
     await recordUse(index, fileName, index.get(fileName) ?? (await fileSystem.getByteCount(path)));
     return path;

@@ -1,6 +1,6 @@
 import {MAX_SIGNING_BATCH_SIZE} from '../../functions/shared/media.js';
 import {createBatcher} from '../utils/batching.js';
-import {createMediaError} from './mediaErrors.js';
+import {createReasonError} from '../utils/errors.js';
 
 const SIGNING_DELAY_MS = 15;
 
@@ -28,7 +28,7 @@ export function createMediaStore(session, {fileSystem}) {
     async signedUrl(key, {collection, id}) {
       const url = await signDownload({key, collection, id});
       if (!url) {
-        throw createMediaError('image-unavailable');
+        throw createReasonError('image-unavailable');
       }
       return url;
     },

@@ -8,8 +8,8 @@ import {
 import {detectContentType} from '../domain/images/format.js';
 import {stripJpegMetadata} from '../domain/images/jpeg.js';
 import {stripPngMetadata} from '../domain/images/png.js';
+import {createReasonError} from '../utils/errors.js';
 import {createId} from '../utils/ids.js';
-import {createMediaError} from './mediaErrors.js';
 
 const METADATA_STRIPPERS = {'image/jpeg': stripJpegMetadata, 'image/png': stripPngMetadata};
 
@@ -31,13 +31,13 @@ export function eraseUploadFiles({userId}, {fileSystem}) {
 function stripMetadata(bytes, options) {
   const contentType = detectContentType(bytes);
   if (!contentType) {
-    throw createMediaError('image-unsupported');
+    throw createReasonError('image-unsupported');
   }
   try {
     const image = METADATA_STRIPPERS[contentType]?.(bytes, options);
     return image ? {...image, contentType} : null;
   } catch (error) {
-    throw createMediaError('image-damaged', error);
+    throw createReasonError('image-damaged', {cause: error});
   }
 }
 
@@ -68,7 +68,7 @@ async function encodeSizes(platform, path) {
   const image = stripMetadata(await platform.fileSystem.readBytes(path));
   const full = await resizeImage(platform, {path, image, maxEdgePixels: MAX_IMAGE_EDGE_PIXELS});
   if (!isWithinSize(full, MAX_IMAGE_EDGE_PIXELS)) {
-    throw createMediaError('image-not-converted');
+    throw createReasonError('image-not-converted');
   }
   const thumbnail = await resizeImage(platform, {
     path,
@@ -84,7 +84,7 @@ async function encodeSizes(platform, path) {
  */
 export async function prepareUploadFiles(session, platform, {path, byteCount}) {
   if (byteCount > MAX_IMAGE_BYTES) {
-    throw createMediaError('image-too-large');
+    throw createReasonError('image-too-large');
   }
   const images = await encodeSizes(platform, path);
   const id = createId();
@@ -98,7 +98,7 @@ export async function prepareUploadFiles(session, platform, {path, byteCount}) {
     }
   } catch (error) {
     await removeUploadFiles(session, platform, id);
-    throw createMediaError('image-not-saved', error);
+    throw createReasonError('image-not-saved', {cause: error});
   }
   return {id, width: images.full.width, height: images.full.height, files};
 }
