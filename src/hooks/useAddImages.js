@@ -10,8 +10,11 @@ import {useOverlays} from './useOverlays.jsx';
 
 const MAX_IMAGES_PER_PICK = 50;
 
-/** Returns `addImages(destination)`, which lets the user pick images and queues them for `{albumId}` or `{circleId}`. */
-export function useAddImages() {
+/**
+ * Returns `addImages(destination)`, which lets the user pick images and queues them for `{albumId}` or `{circleId}`.
+ * `onPick` is called unless the user picks none.
+ */
+export function useAddImages({onPick} = {}) {
   const session = useSession();
   const platform = usePlatform();
   const {askConfirmation, showMenu} = useOverlays();
@@ -45,6 +48,7 @@ export function useAddImages() {
         ? await platform.imagePicker.takePhoto()
         : await platform.imagePicker.pickImages({limit: MAX_IMAGES_PER_PICK});
     if (result.status === 'success') {
+      onPick?.();
       await queueImages(result, destination);
     } else if (result.status === 'denied') {
       await explainDenial(source);

@@ -1,26 +1,18 @@
-import {getSharingFields} from '../../functions/shared/collections.js';
 import {getMoveUpdates} from '../domain/albumOrder.js';
+import {getBoundSharingFields} from '../domain/sharing.js';
 import {selectAlbumItems} from '../store/albums.js';
 
 export function createAlbum(session, {title, kind, circleId = null}) {
-  return session.createRecord('albums', {
-    title,
-    kind,
-    ...getSharingFields(circleId),
-    boundCircleId: circleId,
-  });
+  return session.createRecord('albums', {title, kind, ...getBoundSharingFields(circleId)});
 }
 
 export function updateAlbum(session, album, fields) {
   session.updateRecord('albums', album.id, fields);
 }
 
-/** Shares `album` with `circleId`, or makes it private for null. The first circle becomes its bound circle. */
+/** Shares `album` with `circleId`, or makes it private for null. */
 export function setAlbumCircle(session, album, circleId) {
-  updateAlbum(session, album, {
-    ...getSharingFields(circleId),
-    boundCircleId: album.boundCircleId ?? circleId,
-  });
+  updateAlbum(session, album, getBoundSharingFields(circleId));
 }
 
 /** Returns an undo function. The server then deletes the owner's images and moves other members'. */

@@ -1,15 +1,10 @@
-import {getSharingFields} from '../../functions/shared/collections.js';
+import {getBoundSharingFields} from '../domain/sharing.js';
 import {selectSortedItems} from '../store/lists.js';
 import {addListItems} from './listItems.js';
 
-/** Sharing binds a list to its circle. Making it private leaves `boundCircleId` as it is. */
-function getListSharingFields(circleId) {
-  return {...getSharingFields(circleId), ...(circleId && {boundCircleId: circleId})};
-}
-
 /** Creates a list and returns its ID. */
 export function createList(session, {title, type, circleId}) {
-  return session.createRecord('lists', {title, type, ...getListSharingFields(circleId)});
+  return session.createRecord('lists', {title, type, ...getBoundSharingFields(circleId)});
 }
 
 export function renameList(session, list, title) {
@@ -17,7 +12,7 @@ export function renameList(session, list, title) {
 }
 
 export function setListCircle(session, list, circleId) {
-  session.updateRecord('lists', list.id, getListSharingFields(circleId));
+  session.updateRecord('lists', list.id, getBoundSharingFields(circleId));
 }
 
 /** Other members' items stay in their circle, so a copy of `list` for any other `circleId` leaves them out. */

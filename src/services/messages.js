@@ -1,9 +1,5 @@
 import {MESSAGE_DELETION_TIMEOUT_SECONDS} from '../../functions/shared/messages.js';
-import {getDraftKey, selectLastMessage, selectMessages} from '../store/messages.js';
-
-export function saveDraft(session, circleId, text) {
-  session.setLocalValue(getDraftKey(circleId), text === '' ? null : text);
-}
+import {selectLastMessage, selectMessages} from '../store/messages.js';
 
 export function sendMessage(session, circleId, text) {
   // The server replaces `sentAt`. Until then it orders the unsent messages, also if the clock is set back.

@@ -8,16 +8,8 @@ import {selectRecordsWhere} from './records.js';
 import {selectPartialRange} from './syncStatus.js';
 import {selectUserId} from './users.js';
 
-export function getDraftKey(circleId) {
-  return `chatDraft/${circleId}`;
-}
-
 export function getUnloadedUnreadKey(circleId) {
   return `unloadedUnread/${circleId}`;
-}
-
-export function selectDraft(state, circleId) {
-  return selectLocalValue(state, getDraftKey(circleId)) ?? '';
 }
 
 /** The messages of `circleId` that are on this device, unordered. */

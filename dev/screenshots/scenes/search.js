@@ -66,7 +66,7 @@ export async function captureSearch({openPhone}) {
   await phone.captureScreen('group');
   await phone.pressControl(/Book the cabin/);
   await phone.captureScreen('list-item');
-  await phone.pressControl('Done');
+  await phone.pressControl('Close');
   await phone.pressControl('Back');
   await phone.fillField('Search for', 'yoga');
   await phone.waitForText('Nothing in Lists');

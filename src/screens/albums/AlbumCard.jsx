@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import PhotoIcon from 'react-native-heroicons/outline/esm/PhotoIcon.js';
 import RectangleStackIcon from 'react-native-heroicons/outline/esm/RectangleStackIcon.js';
 import {useSelector} from 'react-redux';
@@ -16,11 +16,15 @@ import {radii, spacing} from '../../theme.js';
 
 export const KIND_ICONS = {album: PhotoIcon, collection: RectangleStackIcon};
 
+/** In a narrower card the chip always goes below the count, so that neighbouring cards line up. */
+const MIN_SINGLE_LINE_WIDTH = 165;
+
 export default function AlbumCard({album, width}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const coverItem = useSelector(state => selectCoverItem(state, album));
   const itemCount = useSelector(state => selectAlbumItems(state, album.id).length);
+  const isNarrow = width < MIN_SINGLE_LINE_WIDTH * useWindowDimensions().fontScale;
   const coverStyle = [styles.cover, {height: width * 0.92}];
 
   return (
@@ -37,7 +41,7 @@ export default function AlbumCard({album, width}) {
       <Text variant="bodyStrong" numberOfLines={2}>
         {album.title}
       </Text>
-      <View style={styles.details}>
+      <View style={[styles.details, isNarrow && styles.stackedDetails]}>
         <Text variant="caption" color="textMuted">
           {t('albums.photoCount', {count: itemCount})}
         </Text>
@@ -62,6 +66,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  stackedDetails: {flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start'},
   kindBadge: {
     position: 'absolute',
     top: spacing.sm,

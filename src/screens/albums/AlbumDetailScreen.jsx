@@ -1,23 +1,26 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
-import UnsentUnshareBanner from '../../components/UnsentUnshareBanner.jsx';
 import VisibilityChip from '../../components/VisibilityChip.jsx';
 import Button from '../../components/ui/Button.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import Text from '../../components/ui/Text.jsx';
+import {useSession} from '../../context/session.js';
 import {useAddImages} from '../../hooks/useAddImages.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
+import {setAlbumCircle} from '../../services/albums.js';
 import {
   selectAlbumItems,
   selectAreAlbumItemsLoading,
+  selectHasOtherMembersItems,
   selectIsAlbumWritable,
 } from '../../store/albums.js';
 import {selectAlbumUploads} from '../../store/uploads.js';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme.js';
+import SharingBanner from '../library/SharingBanner.jsx';
 import {KIND_ICONS} from './AlbumCard.jsx';
 import AlbumHeader from './AlbumHeader.jsx';
 import GridModeHeader from './GridModeHeader.jsx';
@@ -27,12 +30,17 @@ import UploadSummary from './UploadSummary.jsx';
 import {useGridMode} from './useGridMode.js';
 
 function AlbumDetail({album}) {
+  const session = useSession();
   const addImages = useAddImages();
   const items = useSelector(state => selectAlbumItems(state, album.id));
   const uploads = useSelector(state => selectAlbumUploads(state, album.id));
   const isWritable = useSelector(state => selectIsAlbumWritable(state, album.id));
   const isLoading = useSelector(state => selectAreAlbumItemsLoading(state, album));
+  const hasOtherMembersItems = useSelector(state => selectHasOtherMembersItems(state, album.id));
   const grid = useGridMode(items);
+  // An album shows its latest image first, and shared copies must arrive oldest first.
+  const selectedItems =
+    album.kind === 'album' ? grid.selectedItems.toReversed() : grid.selectedItems;
   const handleAddImages = () => addImages({albumId: album.id});
 
   const summary = (
@@ -43,7 +51,7 @@ function AlbumDetail({album}) {
           <Button
             isCompact
             variant="plain"
-            label={t('albums.selectAll')}
+            label={t(hasOtherMembersItems ? 'albums.selectAllOwn' : 'albums.selectAll')}
             onPress={grid.selectAll}
           />
         ) : (
@@ -54,7 +62,11 @@ function AlbumDetail({album}) {
           )
         )}
       </View>
-      <UnsentUnshareBanner record={album} style={styles.banner} />
+      <SharingBanner
+        record={album}
+        style={styles.banner}
+        onMakePrivate={() => setAlbumCircle(session, album, null)}
+      />
       <UploadSummary uploads={uploads} />
     </>
   );
@@ -91,7 +103,7 @@ function AlbumDetail({album}) {
         ListEmptyComponent={isLoading ? <Skeleton /> : emptyState}
       />
       {grid.mode === 'select' && (
-        <SelectionFooter items={grid.selectedItems} onDone={() => grid.setMode('browse')} />
+        <SelectionFooter items={selectedItems} onDone={() => grid.setMode('browse')} />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import CheckIcon from 'react-native-heroicons/outline/esm/CheckIcon.js';
 import InformationCircleIcon from 'react-native-heroicons/outline/esm/InformationCircleIcon.js';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
@@ -6,12 +5,10 @@ import {titleSchema} from '../../../functions/shared/fieldSchemas.js';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
 import VisibilityPicker from '../../components/VisibilityPicker.jsx';
 import FormScreen from '../../components/form/FormScreen.jsx';
+import RadioRowsField from '../../components/form/RadioRowsField.jsx';
 import TitleField from '../../components/form/TitleField.jsx';
 import Banner from '../../components/ui/Banner.jsx';
-import Icon from '../../components/ui/Icon.jsx';
 import InlineMessage from '../../components/ui/InlineMessage.jsx';
-import Row from '../../components/ui/Row.jsx';
-import RowGroup from '../../components/ui/RowGroup.jsx';
 import {useSession} from '../../context/session.js';
 import {useEditorForm} from '../../hooks/useForm.js';
 import {useRecord} from '../../hooks/useRecord.js';
@@ -24,30 +21,12 @@ import {KIND_ICONS} from './AlbumCard.jsx';
 
 const albumSchema = object({title: titleSchema});
 
-function KindPicker({value, onChange}) {
-  return (
-    <RowGroup>
-      {Object.entries(KIND_ICONS).map(([kind, icon]) => (
-        <Row
-          key={kind}
-          role="radio"
-          aria-checked={kind === value}
-          icon={icon}
-          title={t(`albums.${kind}.name`)}
-          subtitle={t(`albums.${kind}.hint`)}
-          trailing={
-            <Icon
-              icon={CheckIcon}
-              color={kind === value ? 'success' : 'transparent'}
-              strokeWidth={2.2}
-            />
-          }
-          onPress={() => onChange(kind)}
-        />
-      ))}
-    </RowGroup>
-  );
-}
+const KIND_OPTIONS = Object.entries(KIND_ICONS).map(([kind, icon]) => ({
+  value: kind,
+  icon,
+  title: t(`albums.${kind}.name`),
+  subtitle: t(`albums.${kind}.hint`),
+}));
 
 /** Edits the album `albumId`, or creates one, which starts shared with `circleId` if that is given. */
 export default function AlbumFormScreen({navigation, route: {params: {albumId, circleId} = {}}}) {
@@ -94,7 +73,7 @@ export default function AlbumFormScreen({navigation, route: {params: {albumId, c
         label={t('albums.titleLabel')}
         placeholder={t(`albums.${kind}.placeholder`)}
       />
-      <KindPicker value={kind} onChange={value => form.setFieldValue('kind', value)} />
+      <RadioRowsField name="kind" label={t('albums.kind')} options={KIND_OPTIONS} />
       <VisibilityPicker
         circleId={form.values.circleId}
         boundCircleId={album?.boundCircleId}

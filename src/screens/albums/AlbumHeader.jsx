@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowsUpDownIcon from 'react-native-heroicons/outline/esm/ArrowsUpDownIcon.js';
 import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/esm/EllipsisHorizontalIcon.js';
-import LockClosedIcon from 'react-native-heroicons/outline/esm/LockClosedIcon.js';
 import PencilIcon from 'react-native-heroicons/outline/esm/PencilIcon.js';
 import PlusIcon from 'react-native-heroicons/outline/esm/PlusIcon.js';
 import TrashIcon from 'react-native-heroicons/outline/esm/TrashIcon.js';
@@ -15,7 +14,7 @@ import {useSession} from '../../context/session.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
-import {deleteAlbum, setAlbumCircle} from '../../services/albums.js';
+import {deleteAlbum} from '../../services/albums.js';
 import {selectHasOtherMembersItems} from '../../store/albums.js';
 
 export default function AlbumHeader({album, grid, isWritable, onAddImages}) {
@@ -59,12 +58,6 @@ export default function AlbumHeader({album, grid, isWritable, onAddImages}) {
         label: t(`albums.${kind}.editTitle`),
         subtitle: t('albums.editHint'),
         onPress: () => navigation.navigate('AlbumForm', {albumId: album.id}),
-      },
-    isOwner &&
-      !isWritable && {
-        icon: LockClosedIcon,
-        label: t('albums.makePrivate'),
-        onPress: () => setAlbumCircle(session, album, null),
       },
     isOwner && {
       icon: TrashIcon,

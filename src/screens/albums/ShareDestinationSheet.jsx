@@ -42,10 +42,7 @@ function CircleDestinations({circle, sourceAlbumId, onSelect}) {
 export default function ShareDestinationSheet({records, onSelect}) {
   const circles = useSelector(selectCircles);
   return (
-    <Sheet
-      title={t('viewer.share')}
-      subtitle={circles.length > 0 && t('viewer.shareHint', {count: records.length})}>
-      {circles.length === 0 && <Text color="textMuted">{t('viewer.noCircles')}</Text>}
+    <Sheet title={t('viewer.share')} subtitle={t('viewer.shareHint', {count: records.length})}>
       {circles.map(circle => (
         <CircleDestinations
           key={circle.id}

@@ -7,11 +7,10 @@ import Button from '../../components/ui/Button.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import {showUndoToast} from '../../components/ui/toasts.js';
 import {useSession} from '../../context/session.js';
-import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {deleteMediaItems} from '../../services/albums.js';
-import {deleteMessage} from '../../services/messages.js';
 import {spacing} from '../../theme.js';
+import {useDeleteMessage} from '../chat/useDeleteMessage.js';
 import {useShareImages} from './useShareImages.jsx';
 
 /** What the user can do with an image of their own. `onDelete` is called just before `record` is deleted. */
@@ -19,24 +18,11 @@ export default function ViewerActions({collection, record, canEditCaption, onDel
   const navigation = useNavigation();
   const session = useSession();
   const shareImages = useShareImages();
-  const {askConfirmation} = useOverlays();
+  const confirmMessageDeletion = useDeleteMessage();
 
   function deleteItem() {
     onDelete();
     showUndoToast(t('albums.photosDeleted', {count: 1}), deleteMediaItems(session, [record]));
-  }
-
-  async function confirmMessageDeletion() {
-    const isConfirmed = await askConfirmation({
-      title: t('viewer.deleteMessageTitle'),
-      message: t('viewer.deleteMessageText'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      onDelete();
-      deleteMessage(session, record.id);
-    }
   }
 
   return (
@@ -59,7 +45,9 @@ export default function ViewerActions({collection, record, canEditCaption, onDel
       <IconButton
         icon={TrashIcon}
         label={t('common.delete')}
-        onPress={collection === 'messages' ? confirmMessageDeletion : deleteItem}
+        onPress={
+          collection === 'messages' ? () => confirmMessageDeletion(record, onDelete) : deleteItem
+        }
       />
     </View>
   );

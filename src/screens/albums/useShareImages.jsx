@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
 import {showErrorToast, showToast} from '../../components/ui/toasts.js';
 import {usePlatform} from '../../context/platform.js';
 import {useSession} from '../../context/session.js';
@@ -5,13 +7,28 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {formatError} from '../../locales/phrases.js';
 import {queueImageCopies} from '../../services/uploads.js';
+import {selectCircles} from '../../store/circles.js';
 import ShareDestinationSheet from './ShareDestinationSheet.jsx';
 
 /** Returns `shareImages(collection, records)`, which resolves to whether the user chose a destination. */
 export function useShareImages() {
   const session = useSession();
   const platform = usePlatform();
-  const {showOverlay} = useOverlays();
+  const navigation = useNavigation();
+  const {askConfirmation, showOverlay} = useOverlays();
+  const hasCircles = useSelector(state => selectCircles(state).length > 0);
+
+  async function offerNewCircle() {
+    const isConfirmed = await askConfirmation({
+      title: t('viewer.noCirclesTitle'),
+      message: t('viewer.noCirclesMessage'),
+      confirmLabel: t('viewer.createCircle'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (isConfirmed) {
+      navigation.navigate('CircleForm');
+    }
+  }
 
   async function queueCopies(copies) {
     const errors = await queueImageCopies(session, platform, copies);
@@ -23,6 +40,10 @@ export function useShareImages() {
   }
 
   return async function shareImages(collection, records) {
+    if (!hasCircles) {
+      await offerNewCircle();
+      return false;
+    }
     const choice = await showOverlay(close => (
       <ShareDestinationSheet records={records} onSelect={close} />
     ));

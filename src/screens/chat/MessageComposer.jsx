@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import PhotoIcon from 'react-native-heroicons/outline/esm/PhotoIcon.js';
 import PaperAirplaneSolidIcon from 'react-native-heroicons/solid/esm/PaperAirplaneIcon.js';
-import {useSelector} from 'react-redux';
 import {MAX_MESSAGE_LENGTH} from '../../../functions/shared/limits.js';
 import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
@@ -10,9 +9,9 @@ import {createThemedStyles} from '../../context/appearance.jsx';
 import {useSession} from '../../context/session.js';
 import {useAddImages} from '../../hooks/useAddImages.js';
 import {useBottomInset} from '../../hooks/useBottomInset.js';
+import {useTextDraft} from '../../hooks/useTextDraft.js';
 import {t} from '../../locales/i18n.js';
-import {saveDraft, sendMessage} from '../../services/messages.js';
-import {selectDraft} from '../../store/messages.js';
+import {sendMessage} from '../../services/messages.js';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme.js';
 
 const FIELD_HEIGHT = MIN_TOUCH_SIZE + 2;
@@ -21,20 +20,18 @@ const MAX_INPUT_HEIGHT = 128;
 export default function MessageComposer({circleId, onSend}) {
   const styles = useStyles();
   const session = useSession();
-  const addImages = useAddImages();
+  const addImages = useAddImages({onPick: onSend});
   const paddingBottom = useBottomInset() + spacing.sm;
-  const draft = useSelector(state => selectDraft(state, circleId));
-  const text = draft.trim();
+  const [draft, setDraft] = useTextDraft(
+    `chatDraft/${circleId}`,
+    t('chat.pasteRefused', {max: MAX_MESSAGE_LENGTH}),
+  );
+  const text = draft?.trim() ?? '';
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
   function handleSend() {
     sendMessage(session, circleId, text);
-    saveDraft(session, circleId, '');
-    onSend();
-  }
-
-  async function handleAddImages() {
-    await addImages({circleId});
+    setDraft(null);
     onSend();
   }
 
@@ -50,16 +47,16 @@ export default function MessageComposer({circleId, onSend}) {
             multiline
             label={t('chat.message')}
             placeholder={t('chat.message')}
-            value={draft}
+            value={draft ?? ''}
             style={styles.input}
-            onChangeText={nextDraft => saveDraft(session, circleId, nextDraft)}
+            onChangeText={nextDraft => setDraft(nextDraft || null)}
           />
           <IconButton
             icon={PhotoIcon}
             label={t('chat.addPhoto')}
             color="textMuted"
             background="transparent"
-            onPress={handleAddImages}
+            onPress={() => addImages({circleId})}
           />
         </View>
         <IconButton

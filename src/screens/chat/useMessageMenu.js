@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import DocumentDuplicateIcon from 'react-native-heroicons/outline/esm/DocumentDuplicateIcon.js';
 import LinkIcon from 'react-native-heroicons/outline/esm/LinkIcon.js';
+import PhotoIcon from 'react-native-heroicons/outline/esm/PhotoIcon.js';
 import TrashIcon from 'react-native-heroicons/outline/esm/TrashIcon.js';
 import {useDateFormatter} from '../../context/clock.jsx';
 import {usePlatform} from '../../context/platform.js';
@@ -10,16 +12,18 @@ import {splitTextByLinks} from '../../domain/textLinks.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
-import {deleteMessage} from '../../services/messages.js';
+import {useDeleteMessage} from './useDeleteMessage.js';
 import {useOpenLink} from './useOpenLink.js';
 
 /** Returns `showMessageMenu(message)`. The menu repeats the links, which a screen reader cannot reach in a bubble. */
 export function useMessageMenu(circleId) {
   const session = useSession();
+  const navigation = useNavigation();
   const {clipboard} = usePlatform();
   const {formatDateTime} = useDateFormatter();
   const {getName} = useMemberNames(circleId);
-  const {askConfirmation, showMenu} = useOverlays();
+  const {showMenu} = useOverlays();
+  const confirmDeletion = useDeleteMessage();
   const openLink = useOpenLink();
 
   return useCallback(
@@ -33,23 +37,17 @@ export function useMessageMenu(circleId) {
         AccessibilityInfo.announceForAccessibility(t('chat.copied'));
       }
 
-      async function handleDelete() {
-        const isConfirmed = await askConfirmation({
-          title: t(message.mediaKey ? 'chat.deletePhotoTitle' : 'chat.deleteTitle'),
-          message: t('chat.deleteMessage'),
-          confirmLabel: t('common.delete'),
-          isDestructive: true,
-        });
-        if (isConfirmed) {
-          deleteMessage(session, message.id);
-        }
-      }
-
       return showMenu({
         title: isOwn ? t('chat.ownMessage') : getName(message.senderId),
         subtitle: message.isUnsent ? t('chat.unsent') : formatDateTime(message.sentAt),
         options: [
           message.text && {label: t('chat.copy'), icon: DocumentDuplicateIcon, onPress: handleCopy},
+          message.mediaKey && {
+            label: t('chat.viewPhoto'),
+            icon: PhotoIcon,
+            onPress: () =>
+              navigation.navigate('ImageViewer', {collection: 'messages', id: message.id}),
+          },
           ...links.map(({text, url}) => ({
             label: t('chat.openLink'),
             subtitle: text,
@@ -60,11 +58,11 @@ export function useMessageMenu(circleId) {
             label: t('chat.delete'),
             icon: TrashIcon,
             isDestructive: true,
-            onPress: handleDelete,
+            onPress: () => confirmDeletion(message),
           },
         ],
       });
     },
-    [askConfirmation, clipboard, formatDateTime, getName, openLink, session, showMenu],
+    [clipboard, confirmDeletion, formatDateTime, getName, navigation, openLink, session, showMenu],
   );
 }

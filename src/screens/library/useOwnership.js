@@ -2,16 +2,17 @@ import {useSession} from '../../context/session.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useRecord} from '../../hooks/useRecord.js';
 
-/** Describes whose note or list `record` is. What is shared with a former circle is read-only until made private. */
+/** Describes whose note, list or album `record` is. One that a former circle can see is read-only until made private. */
 export function useOwnership(record) {
   const {userId} = useSession();
   const circle = useRecord('circles', record.circleId);
   const {getName} = useMemberNames(record.circleId);
-  const isOwn = record.userId === userId;
+  const ownerId = record.userId ?? record.ownerId;
+  const isOwn = ownerId === userId;
   return {
     circle,
     isOwn,
     isInFormerCircle: isOwn && Boolean(record.circleId) && !circle,
-    authorName: isOwn ? null : getName(record.userId),
+    authorName: isOwn ? null : getName(ownerId),
   };
 }

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
+import CheckMark from '../../components/ui/CheckMark.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import {useRecord} from '../../hooks/useRecord.js';
 import {spacing} from '../../theme.js';
-import CheckMark from './CheckMark.jsx';
 import DueDateText from './DueDateText.jsx';
 
 /** A list item's checkbox and text. `listTitle` follows the due date where the list is not obvious. */

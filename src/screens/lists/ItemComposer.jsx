@@ -4,6 +4,7 @@ import ArrowUpIcon from 'react-native-heroicons/outline/esm/ArrowUpIcon.js';
 import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import PlusIcon from 'react-native-heroicons/outline/esm/PlusIcon.js';
 import UserPlusIcon from 'react-native-heroicons/outline/esm/UserPlusIcon.js';
+import {MAX_LIST_ITEM_LENGTH} from '../../../functions/shared/limits.js';
 import Chip from '../../components/ui/Chip.jsx';
 import ChipRow from '../../components/ui/ChipRow.jsx';
 import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
@@ -16,12 +17,12 @@ import {createThemedStyles} from '../../context/appearance.jsx';
 import {useDateFormatter} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {findItemsError, hasLineBreak, parseItemLines} from '../../domain/listInput.js';
+import {useTextDraft} from '../../hooks/useTextDraft.js';
 import {t} from '../../locales/i18n.js';
 import {formatValidationMessage} from '../../locales/phrases.js';
 import {addListItems} from '../../services/listItems.js';
 import {radii, spacing} from '../../theme.js';
 import {useTaskPickers} from './useTaskPickers.js';
-import {useTextDraft} from './useTextDraft.js';
 
 /** Adds items to `list` and keeps the keyboard open. The input is multiline, so that a paste keeps its line breaks. */
 export default function ItemComposer({list, onAdd}) {
@@ -29,7 +30,10 @@ export default function ItemComposer({list, onAdd}) {
   const session = useSession();
   const inputRef = useRef(null);
   const {formatRelativeDate} = useDateFormatter();
-  const [draft, setDraft] = useTextDraft(`newItemDraft/${list.id}`);
+  const [draft, setDraft] = useTextDraft(
+    `newItemDraft/${list.id}`,
+    t('lists.pasteRefused', {max: MAX_LIST_ITEM_LENGTH}),
+  );
   const [taskFields, setTaskFields] = useState({});
   const {assigneeLabel, pickAssignee, pickDueDate} = useTaskPickers({
     task: taskFields,

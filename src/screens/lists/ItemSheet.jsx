@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {View} from 'react-native';
 import TrashIcon from 'react-native-heroicons/outline/esm/TrashIcon.js';
 import {useSelector} from 'react-redux';
+import {MAX_LIST_ITEM_LENGTH} from '../../../functions/shared/limits.js';
 import Button from '../../components/ui/Button.jsx';
 import ButtonRow from '../../components/ui/ButtonRow.jsx';
 import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
@@ -13,6 +14,7 @@ import {useSession} from '../../context/session.js';
 import {findItemsError} from '../../domain/listInput.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useRecord} from '../../hooks/useRecord.js';
+import {useTextDraft} from '../../hooks/useTextDraft.js';
 import {t} from '../../locales/i18n.js';
 import {formatValidationMessage} from '../../locales/phrases.js';
 import {selectListItem} from '../../store/lists.js';
@@ -20,11 +22,13 @@ import {radii} from '../../theme.js';
 import MoveItemRow from './MoveItemRow.jsx';
 import TaskRows from './TaskRows.jsx';
 import {useRemoveItems} from './useRemoveItems.js';
-import {useTextDraft} from './useTextDraft.js';
 
 function ItemTextInput({item, draftKey, onSubmit}) {
   const styles = useStyles();
-  const [draft, setDraft] = useTextDraft(draftKey);
+  const [draft, setDraft] = useTextDraft(
+    draftKey,
+    t('lists.pasteRefused', {max: MAX_LIST_ITEM_LENGTH}),
+  );
   const text = draft ?? item.text;
   const error = findItemsError([{text: text.trim()}]);
   return (
@@ -65,7 +69,7 @@ function ItemDetails({item, draftKey, onClose}) {
             label={t('common.delete')}
             onPress={() => removeItems([item])}
           />
-          <Button label={t('common.done')} onPress={onClose} />
+          <Button label={t(isOwn ? 'common.save' : 'lists.backToList')} onPress={onClose} />
         </ButtonRow>
       }>
       {isOwn ? (

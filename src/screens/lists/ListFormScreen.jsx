@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import {titleSchema} from '../../../functions/shared/fieldSchemas.js';
 import FormScreen from '../../components/form/FormScreen.jsx';
+import RadioRowsField from '../../components/form/RadioRowsField.jsx';
 import TitleField from '../../components/form/TitleField.jsx';
 import Banner from '../../components/ui/Banner.jsx';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
@@ -16,7 +17,14 @@ import {t} from '../../locales/i18n.js';
 import {createList, duplicateList, renameList, setListCircle} from '../../services/lists.js';
 import {selectDefaultCircleId} from '../../store/circles.js';
 import DuplicateSummary from './DuplicateSummary.jsx';
-import ListTypeField from './ListTypeField.jsx';
+import {LIST_ICONS} from './listIcons.js';
+
+const TYPE_OPTIONS = Object.entries(LIST_ICONS).map(([type, icon]) => ({
+  value: type,
+  icon,
+  title: t(`lists.types.${type}`),
+  subtitle: t(`lists.typeHints.${type}`),
+}));
 
 const listSchema = object({title: titleSchema});
 
@@ -49,7 +57,7 @@ function NewListForm({circleId}) {
         label={t('lists.title')}
         placeholder={t(`lists.titlePlaceholder.${form.values.type}`)}
       />
-      <ListTypeField />
+      <RadioRowsField name="type" label={t('lists.type')} options={TYPE_OPTIONS} />
       <ListVisibilityField />
     </FormScreen>
   );

@@ -1,6 +1,11 @@
-import {readDocument, readDocumentsWhere} from '../../../dev/factories/documents.js';
-import {seedMediaItem} from '../../../dev/factories/media.js';
+import {
+  readDocument,
+  readDocumentsWhere,
+  updateDocument,
+} from '../../../dev/factories/documents.js';
+import {seedAlbum, seedMediaItem} from '../../../dev/factories/media.js';
 import {seedUser} from '../../../dev/factories/users.js';
+import {sortAlbumItems} from '../../../src/domain/albumOrder.js';
 import {fillField, openCircle, openTab, pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
 import {createTaggedImage} from '../../helpers/images.js';
@@ -114,4 +119,52 @@ test('two taps move an image within a collection', async () => {
 
   expect(await screen.findByLabelText('Photo 1 of 3, Summit')).toBeOnTheScreen();
   expect(screen.getByLabelText('Photo 2 of 3, Lake')).toBeOnTheScreen();
+});
+
+test('images shared from an album to another keep their order', async () => {
+  const {owner, circle, album} = await seedSharedAlbum();
+  const destination = await seedAlbum({owner, circle, title: 'Best of'});
+  const older = await seedMediaItem({owner, album, subject: 'coast'});
+  const newer = await seedMediaItem({owner, album, subject: 'town'});
+  await launchInAlbum(owner, album);
+  await screen.findByLabelText('Photo 2 of 2');
+  await pressControl('More options');
+  await pressControl('Select photos');
+  await pressControl('Select all');
+
+  await pressControl('Share to circle');
+  await pressControl('Best of, Cabin crew');
+
+  const copies = (await waitForStoredItems(owner, 4)).filter(
+    item => item.albumId === destination.id,
+  );
+  expect(sortAlbumItems(copies, 'album')).toMatchObject([
+    {bytes: newer.bytes},
+    {bytes: older.bytes},
+  ]);
+});
+
+test('sharing an image without a circle offers to create one', async () => {
+  const owner = await seedUser();
+  const album = await seedAlbum({owner});
+  await seedMediaItem({owner, album});
+  await launchInAlbum(owner, album);
+  await pressControl(/^Photo 1/);
+
+  await pressControl('Share to circle');
+  await pressControl('Create a circle');
+
+  expect(await screen.findByRole('button', {name: 'Create circle'})).toBeOnTheScreen();
+});
+
+test('an album that a former circle can see offers to become private', async () => {
+  const {owner, circle, album} = await seedSharedAlbum();
+  await updateDocument(`memberships/${circle.id}_${owner.id}`, {status: 'left'});
+  await launchInAlbum(owner, album);
+
+  await pressControl('Make private');
+
+  await waitUntil(async () =>
+    expect(await readDocument(`albums/${album.id}`)).toMatchObject({visibility: 'private'}),
+  );
 });

@@ -1,10 +1,11 @@
 import {fireEvent} from '@testing-library/react-native/pure.js';
 import {seedCircle} from '../../../dev/factories/circles.js';
 import {readDocument, readDocumentsWhere} from '../../../dev/factories/documents.js';
-import {createPicture, listStoredKeys} from '../../../dev/factories/media.js';
+import {createPicture, listStoredKeys, seedStoredImage} from '../../../dev/factories/media.js';
 import {seedMessage, seedMessages} from '../../../dev/factories/messages.js';
 import {seedRequest} from '../../../dev/factories/requests.js';
 import {MAX_MESSAGE_LENGTH} from '../../../functions/shared/limits.js';
+import {MAX_INPUT_LENGTH} from '../../../src/config/textInput.js';
 import {fillField, pressControl, screen, waitFor} from '../../helpers/actions.js';
 import {longPressMessage, openChat, sendText} from '../../helpers/chat.js';
 import {seedThreeMemberCircle} from '../../helpers/circleCallables.js';
@@ -80,6 +81,17 @@ test('text past the limit is kept, and the limit is named', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
 });
 
+test('a paste that is too long to store is refused, and the draft is kept', async () => {
+  const {circle, maya} = await seedThreeMemberCircle();
+  await launchChat(maya, circle);
+  await fillField('Message', 'Look:');
+
+  await fillField('Message', 'a'.repeat(MAX_INPUT_LENGTH + 1));
+
+  expect(await screen.findByText(/^That's too long to paste.* 4,000 /)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Look:');
+});
+
 test("another member's message can be copied but not deleted", async () => {
   const {circle, maya, jonas} = await seedThreeMemberCircle();
   await seedMessage({circle, sender: jonas, text: 'Gate 4'});
@@ -121,6 +133,51 @@ test('deleting a sent photo removes its stored files', async () => {
   await pressControl('Delete');
 
   await waitUntil(async () => expect(await listStoredKeys(maya.id)).toEqual([]));
+});
+
+describe('the image viewer', () => {
+  /** Opens Maya's chat, which holds a photo from Jonas and then one of her own. */
+  async function launchWithPhotos() {
+    const {circle, maya, jonas} = await seedThreeMemberCircle();
+    const messages = [];
+    for (const sender of [jonas, maya]) {
+      const {storageKey, ...image} = await seedStoredImage({owner: sender});
+      messages.push(
+        await seedMessage({circle, sender, text: null, mediaKey: storageKey, ...image}),
+      );
+    }
+    await launchChat(maya, circle);
+    return messages;
+  }
+
+  test("opens at the tapped photo, among the chat's photos", async () => {
+    const [, ownMessage] = await launchWithPhotos();
+
+    await pressControl(/^You, Photo/);
+
+    expect(await screen.findByTestId(`full-image-${ownMessage.id}`)).toBeOnTheScreen();
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  test("opens from the menu of another member's photo", async () => {
+    await launchWithPhotos();
+
+    fireEvent(await screen.findByLabelText(/^Jonas, Photo/), 'longPress');
+    await pressControl('View photo');
+
+    expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+  });
+
+  test('shows the neighbouring photo after one is deleted', async () => {
+    await launchWithPhotos();
+    await pressControl(/^You, Photo/);
+
+    await pressControl('Delete');
+    await screen.findByText('Delete this photo?');
+    await pressControl('Delete');
+
+    expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+  });
 });
 
 test('a link opens on a tap', async () => {

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/esm/CheckIcon.js';
-import Icon from '../../components/ui/Icon.jsx';
 import {useColors} from '../../context/appearance.jsx';
 import {radii} from '../../theme.js';
+import Icon from './Icon.jsx';
 
 /** A ring that fills with the token `color` when it is checked. Its parent handles the press. */
 export default function CheckMark({isChecked, color = 'primary'}) {
