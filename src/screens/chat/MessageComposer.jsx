@@ -3,6 +3,7 @@ import PhotoIcon from 'react-native-heroicons/outline/esm/PhotoIcon.js';
 import PaperAirplaneSolidIcon from 'react-native-heroicons/solid/esm/PaperAirplaneIcon.js';
 import {MAX_MESSAGE_LENGTH} from '../../../functions/shared/limits.js';
 import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
+import FooterContainer from '../../components/ui/FooterContainer.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Input from '../../components/ui/Input.jsx';
 import {createThemedStyles} from '../../context/appearance.jsx';
@@ -36,7 +37,7 @@ export default function MessageComposer({circleId, onSend}) {
   }
 
   return (
-    <View style={[styles.composer, {paddingBottom}]}>
+    <FooterContainer style={[styles.composer, {paddingBottom}]}>
       <ErrorMessage
         message={isTooLong ? t('validation.tooLong', {max: MAX_MESSAGE_LENGTH}) : null}
         style={styles.error}
@@ -69,7 +70,7 @@ export default function MessageComposer({circleId, onSend}) {
           onPress={handleSend}
         />
       </View>
-    </View>
+    </FooterContainer>
   );
 }
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import DocumentDuplicateIcon from 'react-native-heroicons/outline/esm/DocumentDuplicateIcon.js';
 import LinkIcon from 'react-native-heroicons/outline/esm/LinkIcon.js';
 import PhotoIcon from 'react-native-heroicons/outline/esm/PhotoIcon.js';
 import TrashIcon from 'react-native-heroicons/outline/esm/TrashIcon.js';
+import {showToast} from '../../components/ui/toasts.js';
 import {useDateFormatter} from '../../context/clock.jsx';
 import {usePlatform} from '../../context/platform.js';
 import {useSession} from '../../context/session.js';
@@ -31,10 +31,9 @@ export function useMessageMenu(circleId) {
       const isOwn = message.senderId === session.userId;
       const links = splitTextByLinks(message.text ?? '').filter(segment => segment.url);
 
-      // A toast would cover the composer, into which the user is likely to paste.
       async function handleCopy() {
         await clipboard.copyText(message.text);
-        AccessibilityInfo.announceForAccessibility(t('chat.copied'));
+        showToast(t('chat.copied'));
       }
 
       return showMenu({
