@@ -7,6 +7,7 @@ import {useIsKeyboardVisible} from '../../hooks/useBottomInset.js';
 import {t} from '../../locales/i18n.js';
 import {radii, spacing} from '../../theme.js';
 import Badge from './Badge.jsx';
+import BottomFade from './BottomFade.jsx';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
@@ -53,7 +54,8 @@ function FloatingTabBar({state, descriptors, navigation}) {
     return null;
   }
   return (
-    <View style={[styles.container, {bottom}]}>
+    <View style={[styles.container, {paddingBottom: bottom}]}>
+      <BottomFade />
       <View role="tablist" style={[styles.bar, {maxWidth: state.routes.length * MAX_TAB_WIDTH}]}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -75,8 +77,10 @@ export function renderFloatingTabBar(tabBarProps) {
 const useStyles = createThemedStyles(colors => ({
   container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
