@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {SIGN_IN_CODE_RESEND_SECONDS} from '../../../functions/shared/limits.js';
 import Button from '../../components/ui/Button.jsx';
 import ErrorMessage from '../../components/ui/ErrorMessage.jsx';
@@ -7,6 +8,7 @@ import {usePlatform} from '../../context/platform.js';
 import {t} from '../../locales/i18n.js';
 import {formatError} from '../../locales/phrases.js';
 import {requestSignInCode} from '../../services/signIn.js';
+import {spacing} from '../../theme.js';
 
 /** It reports its result in place, because the app lock, which also uses it, hides toasts. */
 export default function ResendCodeButton({email, onSent}) {
@@ -37,20 +39,21 @@ export default function ResendCodeButton({email, onSent}) {
     }
   }
 
-  const label =
-    remainingSeconds > 0
-      ? t('auth.resendIn', {seconds: String(remainingSeconds).padStart(2, '0')})
-      : t('auth.resend');
   return (
     <>
-      <Button
-        isCompact
-        variant="plain"
-        label={label}
-        isBusy={status === 'sending'}
-        disabled={remainingSeconds > 0}
-        onPress={handlePress}
-      />
+      {remainingSeconds > 0 ? (
+        <Text color="textMuted" align="center" style={styles.countdown}>
+          {t('auth.resendIn', {seconds: String(remainingSeconds).padStart(2, '0')})}
+        </Text>
+      ) : (
+        <Button
+          isCompact
+          variant="plain"
+          label={t('auth.resend')}
+          isBusy={status === 'sending'}
+          onPress={handlePress}
+        />
+      )}
       {status === 'sent' && (
         <Text role="alert" variant="caption" color="success" align="center">
           {t('auth.resent')}
@@ -60,3 +63,7 @@ export default function ResendCodeButton({email, onSent}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: {paddingVertical: spacing.md, fontVariant: ['tabular-nums']},
+});

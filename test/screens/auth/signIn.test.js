@@ -71,7 +71,8 @@ test('asks for a new code after five wrong ones', async () => {
 
 test('sends a new code after 30 seconds, which signs in', async () => {
   const {email} = await openCodeForm();
-  expect(screen.getByRole('button', {name: /^Send a new code in/})).toBeDisabled();
+  expect(screen.getByText(/^Send a new code in/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^Send a new code/})).toBeNull();
   await resetEmailRateLimit(email);
   advanceClock(30_000);
 
