@@ -96,7 +96,7 @@ const STORE_IMPORTS = {
 };
 const APP_IMPORTS = {group: ['**/src/**'], message: 'functions/ is deployed without src/.'};
 const BARREL_MODULES = [
-  'lodash-es',
+  'lodash',
   'react-native-heroicons/outline',
   'react-native-heroicons/solid',
 ].map(name => ({name, message: 'Import by file: Metro does not tree-shake.'}));

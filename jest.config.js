@@ -5,7 +5,6 @@ const ES_MODULE_PACKAGES = [
   '@noble',
   '@notifee',
   '@invertase',
-  'lodash-es',
   'nanoid',
 ];
 

@@ -1,4 +1,4 @@
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {MINUTE_MS} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';

@@ -1,9 +1,9 @@
 // An alarm is one firing of a reminder: `{id, reminder, target, fireAtMs, expiresAtMs, occurrence?}`. It is due from
 // `fireAtMs` until it is dismissed or expires. Alarms are computed from the target's current state and never stored, so
 // they follow an event whoever moves it. An entry is `{reminder, target}`.
-import min from 'lodash-es/min.js';
-import sortBy from 'lodash-es/sortBy.js';
-import uniqBy from 'lodash-es/uniqBy.js';
+import min from 'lodash/min.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {addDays, countDaysBetween, DAY_MS} from '../../functions/shared/dates.js';
 import {fromWallClock, toWallClock} from '../../functions/shared/timeZones.js';
 import {expandOccurrences} from './recurrence.js';

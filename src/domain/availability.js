@@ -1,6 +1,6 @@
 // An interval is `{start, end}`: two instants, with an exclusive end. A list of busy intervals is sorted and disjoint.
-import sortBy from 'lodash-es/sortBy.js';
-import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 import {DAY_MS, isValidInstant, toInstant} from '../../functions/shared/dates.js';
 import {MAX_BUSY_INTERVALS} from '../../functions/shared/limits.js';
 import {isBusy} from './recurrence.js';

@@ -1,6 +1,6 @@
 // Positions calendar entries: time spans with the `firstDate` and `lastDate` on which they show.
-import partition from 'lodash-es/partition.js';
-import sortBy from 'lodash-es/sortBy.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import {countMinutesBetween, DAY_MINUTES} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 

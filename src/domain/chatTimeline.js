@@ -1,6 +1,6 @@
-import partition from 'lodash-es/partition.js';
-import sortBy from 'lodash-es/sortBy.js';
-import sortedIndexBy from 'lodash-es/sortedIndexBy.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import {MINUTE_MS} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 

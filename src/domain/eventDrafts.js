@@ -1,6 +1,6 @@
 // A draft is what the event form edits: an event's content and time span, with `repeat` settings and `circleId`.
-import omit from 'lodash-es/omit.js';
-import pick from 'lodash-es/pick.js';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import {pickChangedFields} from '../utils/objects.js';
 import {buildRrule, isCustomRepeat, readRepeatSettings} from './repeatSettings.js';
 import {rescheduleSeries} from './seriesEdits.js';

@@ -1,7 +1,7 @@
 // Properties and components are in jCal form (RFC 7265), which ical.js escapes and folds.
 import ICAL from 'ical.js';
-import clamp from 'lodash-es/clamp.js';
-import groupBy from 'lodash-es/groupBy.js';
+import clamp from 'lodash/clamp.js';
+import groupBy from 'lodash/groupBy.js';
 import {toInstant} from '../../functions/shared/dates.js';
 import {fromWallClock, toWallClock} from '../../functions/shared/timeZones.js';
 import {DESIGN_SET} from './ics/components.js';

@@ -1,6 +1,6 @@
 // An occurrence is an event's fields with one occurrence's `start`, `end` and overrides, plus `originalStart`, the
 // start that the series gives it and the key of its exception.
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {addDays, DAY_MS, isValidDate, toUtcDate} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 import {listRuleDates} from './recurrenceRules.js';

@@ -1,9 +1,9 @@
 // The dates of an RFC 5545 rule, in floating time. ical.js parses the rule and iterates days and weekdays. The parts
 // that limit those dates are applied here, because its iterator gets them wrong or never returns: see docs/calendar.md.
 import ICAL from 'ical.js';
-import groupBy from 'lodash-es/groupBy.js';
-import memoize from 'lodash-es/memoize.js';
-import range from 'lodash-es/range.js';
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import range from 'lodash/range.js';
 import {
   addDays,
   addMonths,

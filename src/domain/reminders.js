@@ -1,6 +1,6 @@
 // A reminder with `offsetMinutes` is relative: it follows each occurrence of its event. Any other is absolute: it fires
 // at `fireAt` and then by `repeat`.
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {
   addDays,
   addMinutes,

@@ -1,6 +1,6 @@
 // The rules that the event form can edit. Repeat settings are `{freq, interval, weekdays, monthlyMode, weekStartsOn,
 // count, untilDate}`. They name no day of the month, and empty `weekdays` mean the start's, so they follow the start.
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {addMonths, getDayOfMonth, getWeekday} from '../../functions/shared/dates.js';
 import {fromWallClock} from '../../functions/shared/timeZones.js';
 import {countDaysInMonth, listRuleDates, WEEKDAY_CODES} from './recurrenceRules.js';

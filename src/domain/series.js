@@ -1,6 +1,6 @@
 // Reads the repeat fields of an event. The security rules check only their types and sizes, so another member's event
 // can hold anything in them, and whatever is malformed is left out here.
-import pickBy from 'lodash-es/pickBy.js';
+import pickBy from 'lodash/pickBy.js';
 import {isValidBound, toInstant, toUtcDate} from '../../functions/shared/dates.js';
 import {
   fromWallClock,

@@ -1,6 +1,6 @@
 // Each function returns the fields to store for one kind of edit. An edit's scope is `occurrence`, `following` (that
 // occurrence and the later ones) or `series`.
-import pickBy from 'lodash-es/pickBy.js';
+import pickBy from 'lodash/pickBy.js';
 import {addDays, countDaysBetween} from '../../functions/shared/dates.js';
 import {MAX_SERIES_EXCEPTIONS} from '../../functions/shared/limits.js';
 import {findOccurrence, isRuleStart} from './recurrence.js';

@@ -1,5 +1,5 @@
 // A zoom is `{scale, x, y}`: the image is scaled about the viewport's centre, then translated by `x` and `y`.
-import clamp from 'lodash-es/clamp.js';
+import clamp from 'lodash/clamp.js';
 
 export const NO_ZOOM = {scale: 1, x: 0, y: 0};
 

@@ -4,8 +4,8 @@ import notifee, {
   AndroidNotificationSetting,
   TriggerType,
 } from '@notifee/react-native';
-import escapeHtml from 'lodash-es/escape.js';
-import unescapeHtml from 'lodash-es/unescape.js';
+import escapeHtml from 'lodash/escape.js';
+import unescapeHtml from 'lodash/unescape.js';
 import {Platform} from 'react-native';
 import {checkNotifications, requestNotifications, RESULTS} from 'react-native-permissions';
 import appManifest from '../../app.json';

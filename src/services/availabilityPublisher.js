@@ -1,7 +1,7 @@
 // Busy times are derived from the calendar, so they bypass the outbox: a queued copy could be stale when it is sent.
 import {doc, runTransaction, serverTimestamp} from 'firebase/firestore/lite';
-import isEmpty from 'lodash-es/isEmpty.js';
-import isEqual from 'lodash-es/isEqual.js';
+import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
 import {selectAvailabilityFields, selectSharedAvailability} from '../store/availability.js';
 import {selectIsOffline, selectUnsentCount} from '../store/syncStatus.js';
 import {pickChangedFields} from '../utils/objects.js';

@@ -1,4 +1,4 @@
-import chunk from 'lodash-es/chunk.js';
+import chunk from 'lodash/chunk.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
 import {assertImportSize, parseIcsCalendarInSteps} from '../domain/icsImport.js';
 import {ICS_MIME_TYPE} from '../domain/icsExport.js';

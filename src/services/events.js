@@ -1,4 +1,4 @@
-import pick from 'lodash-es/pick.js';
+import pick from 'lodash/pick.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
 import {buildSeriesUpdate, diffDrafts} from '../domain/eventDrafts.js';
 import {hasOccurrences} from '../domain/recurrence.js';

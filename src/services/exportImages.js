@@ -1,4 +1,4 @@
-import chunk from 'lodash-es/chunk.js';
+import chunk from 'lodash/chunk.js';
 import {getErrorReason} from '../utils/errors.js';
 import {createMediaStore} from './mediaStore.js';
 

@@ -1,4 +1,4 @@
-import chunk from 'lodash-es/chunk.js';
+import chunk from 'lodash/chunk.js';
 import {getNextEditTime} from '../../functions/shared/collections.js';
 import {ITEM_CONTENT_FIELDS, MAX_ITEM_BATCH_SIZE} from '../../functions/shared/lists.js';
 import {computeMovedItems, ORDER_STEP} from '../domain/listOrder.js';

@@ -1,4 +1,4 @@
-import keyBy from 'lodash-es/keyBy.js';
+import keyBy from 'lodash/keyBy.js';
 
 /** iOS keeps 64 scheduled notifications, and notifee's maintainers advise 50 on Android. */
 export const MAX_SCHEDULED_NOTIFICATIONS = 50;

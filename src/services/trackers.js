@@ -1,4 +1,4 @@
-import pick from 'lodash-es/pick.js';
+import pick from 'lodash/pick.js';
 import {toInstant} from '../../functions/shared/dates.js';
 import {getYesNoEntryId} from '../domain/trackers.js';
 import {selectDayEntries} from '../store/trackers.js';

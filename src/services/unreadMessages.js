@@ -1,6 +1,6 @@
 import {collection, getCount, orderBy, query, Timestamp, where} from 'firebase/firestore/lite';
-import maxBy from 'lodash-es/maxBy.js';
-import sum from 'lodash-es/sum.js';
+import maxBy from 'lodash/maxBy.js';
+import sum from 'lodash/sum.js';
 import {getUnloadedUnreadKey, selectLoadedFromMs, selectUnreadMessages} from '../store/messages.js';
 import {applyTimeout} from '../utils/timing.js';
 import {markRead} from './readMarkers.js';

@@ -1,8 +1,8 @@
 // Joins reminders to their targets. Each result keeps its identity until a reminder or one of those targets changes, so
 // an unrelated edit computes no alarm.
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import groupBy from 'lodash-es/groupBy.js';
-import max from 'lodash-es/max.js';
+import groupBy from 'lodash/groupBy.js';
+import max from 'lodash/max.js';
 import {toInstant} from '../../functions/shared/dates.js';
 import {listDueAlarms} from '../domain/alarms.js';
 import {isRelativeReminder, listRemindedParts} from '../domain/reminders.js';

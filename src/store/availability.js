@@ -1,6 +1,6 @@
 // A schedule is what the device knows of one member's time: `{userId, status, busyIntervals, knownRange}`.
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import groupBy from 'lodash-es/groupBy.js';
+import groupBy from 'lodash/groupBy.js';
 import {addDays} from '../../functions/shared/dates.js';
 import {
   AVAILABILITY_DAYS,

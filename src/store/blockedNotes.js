@@ -1,7 +1,7 @@
 // A proposal's note is copied into its request and into every attendee's event, which other members own.
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import sortBy from 'lodash-es/sortBy.js';
-import uniqBy from 'lodash-es/uniqBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 
 function getNoteKey({requestId, note}) {
   return `${requestId}/${note}`;

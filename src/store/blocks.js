@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import orderBy from 'lodash-es/orderBy.js';
+import orderBy from 'lodash/orderBy.js';
 import {selectBlockedUserIds, selectRecords} from './records.js';
 
 /** The user's blocks that are in force, newest first. */

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {getMembershipId} from '../../functions/shared/collections.js';
 import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 import {selectIsLoading, selectIsOffline} from './syncStatus.js';

@@ -1,7 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import keyBy from 'lodash-es/keyBy.js';
-import sortBy from 'lodash-es/sortBy.js';
-import uniqBy from 'lodash-es/uniqBy.js';
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {addDays, addMonths, countDaysBetween, getMonthStart} from '../../functions/shared/dates.js';
 import {expandOccurrences, isBusy, isOverlapping} from '../domain/recurrence.js';
 import {isValidSpan} from '../domain/series.js';

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import partition from 'lodash-es/partition.js';
-import sortBy from 'lodash-es/sortBy.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import {sortItems} from '../domain/listOrder.js';
 import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 import {selectIsLoading, selectIsOffline, selectIsSourceLoaded} from './syncStatus.js';

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import sumBy from 'lodash-es/sumBy.js';
+import sumBy from 'lodash/sumBy.js';
 import {listLatestMessages} from '../domain/chatTimeline.js';
 import {selectCircles, selectMembership} from './circles.js';
 import {selectLocalValue} from './localValues.js';

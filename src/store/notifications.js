@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import orderBy from 'lodash-es/orderBy.js';
+import orderBy from 'lodash/orderBy.js';
 import {selectLocalValue} from './localValues.js';
 import {selectAreReadMarkersLoaded, selectReadUntilMs} from './readMarkers.js';
 import {selectRecord, selectRecords} from './records.js';

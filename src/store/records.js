@@ -2,7 +2,7 @@
 // by ID. Both maps are persistent, so an edit costs the same in a small and a large account.
 import {createSelector, createSlice, weakMapMemoize} from '@reduxjs/toolkit';
 import {Map as ImmutableMap} from 'immutable';
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {OWNER_FIELDS} from '../../functions/shared/collections.js';
 import {findBlockedNoteKeys, omitBlockedNote} from './blockedNotes.js';
 import {getIndexKey, listBucketKeys} from './recordIndexes.js';

@@ -1,5 +1,5 @@
 // Text that the user wrote and the server refused. It stays on this device until the user discards it.
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {selectLocalKeys, selectLocalValue} from './localValues.js';
 
 const KEY_PREFIX = 'refusedText/';

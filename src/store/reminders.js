@@ -1,4 +1,4 @@
-import maxBy from 'lodash-es/maxBy.js';
+import maxBy from 'lodash/maxBy.js';
 import {isRelativeReminder} from '../domain/reminders.js';
 import {getSeriesId} from '../domain/series.js';
 import {selectRecordsWhere} from './records.js';

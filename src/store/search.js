@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import partition from 'lodash-es/partition.js';
+import partition from 'lodash/partition.js';
 import {listEntries} from '../domain/search/entries.js';
 import {selectAreCirclesLoading} from './circles.js';
 import {selectCalendarEvents} from './events.js';

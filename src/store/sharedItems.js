@@ -1,8 +1,8 @@
 // A shared item is `{id, collection, record}` for a record that the user shares with a circle, or
 // `{id, collection, parentTitle, records}` for their list items or media items in another member's list or album.
 import {createSelector} from '@reduxjs/toolkit';
-import orderBy from 'lodash-es/orderBy.js';
-import sumBy from 'lodash-es/sumBy.js';
+import orderBy from 'lodash/orderBy.js';
+import sumBy from 'lodash/sumBy.js';
 import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../../functions/shared/collections.js';
 import {selectSharedAvailability} from './availability.js';
 import {selectOwnMemberships} from './circles.js';

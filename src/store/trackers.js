@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import orderBy from 'lodash-es/orderBy.js';
+import orderBy from 'lodash/orderBy.js';
 import {selectRecords, selectRecordsWhere} from './records.js';
 
 const selectTrackers = createSelector([state => selectRecords(state, 'trackers')], trackers =>

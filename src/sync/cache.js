@@ -1,4 +1,4 @@
-import chunk from 'lodash-es/chunk.js';
+import chunk from 'lodash/chunk.js';
 
 const SCHEMA_VERSION = 1;
 const SECTIONS = ['documents', 'cursors', 'outbox', 'localValues'];

@@ -1,4 +1,4 @@
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {sourceLoaded, sourceRemoved} from '../store/syncStatus.js';
 import {getBackoffMs} from '../utils/timing.js';
 import {listenFromCursor} from './cursorListener.js';

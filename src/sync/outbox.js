@@ -1,4 +1,4 @@
-import throttle from 'lodash-es/throttle.js';
+import throttle from 'lodash/throttle.js';
 import {syncStatusChanged} from '../store/syncStatus.js';
 import {getDocumentPath} from './changes.js';
 import {createEntryDependencies} from './entryDependencies.js';

@@ -1,4 +1,4 @@
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 
 /** Returns the entries of `fields` whose value differs from the one in `original`. Null equals undefined. */
 export function pickChangedFields(original, fields) {

@@ -1,4 +1,4 @@
-import range from 'lodash-es/range.js';
+import range from 'lodash/range.js';
 import {seedUser} from '../../dev/factories/users.js';
 import {openPhone} from '../helpers/browser.js';
 

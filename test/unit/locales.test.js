@@ -1,4 +1,4 @@
-import get from 'lodash-es/get.js';
+import get from 'lodash/get.js';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import english from '../../src/locales/en/index.js';

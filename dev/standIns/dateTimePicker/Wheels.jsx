@@ -1,4 +1,4 @@
-import range from 'lodash-es/range.js';
+import range from 'lodash/range.js';
 import {useEffect, useRef} from 'react';
 import {Pressable, ScrollView, StyleSheet, Text, View} from 'react-native';
 import {

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {useRef} from 'react';
 import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
 import SunIcon from 'react-native-heroicons/outline/esm/SunIcon.js';

@@ -1,4 +1,4 @@
-import uniqueId from 'lodash-es/uniqueId.js';
+import uniqueId from 'lodash/uniqueId.js';
 import {useCallback, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {OverlayHostContext} from '../../context/overlay.js';

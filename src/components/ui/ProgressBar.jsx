@@ -1,4 +1,4 @@
-import clamp from 'lodash-es/clamp.js';
+import clamp from 'lodash/clamp.js';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../context/appearance.jsx';
 import {radii} from '../../theme.js';

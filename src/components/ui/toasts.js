@@ -1,4 +1,4 @@
-import uniqueId from 'lodash-es/uniqueId.js';
+import uniqueId from 'lodash/uniqueId.js';
 import Toast from 'react-native-toast-message';
 import {UNDO_TOAST_MS} from '../../config/undo.js';
 import {t} from '../../locales/i18n.js';

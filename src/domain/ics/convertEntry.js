@@ -1,4 +1,4 @@
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {createReasonError} from '../../utils/errors.js';
 import {hasOccurrences} from '../recurrence.js';
 import {computeLastEnd, isRepeating} from '../series.js';

@@ -1,9 +1,9 @@
 // An entry is `{importUid, component, overrides}`: one event of the file, with the VEVENTs that change its occurrences.
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
-import partition from 'lodash-es/partition.js';
-import sortBy from 'lodash-es/sortBy.js';
-import uniqBy from 'lodash-es/uniqBy.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {MAX_IMPORT_UID_LENGTH} from '../../../functions/shared/limits.js';
 import {getProperty, getValue} from './components.js';
 

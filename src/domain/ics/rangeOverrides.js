@@ -1,6 +1,6 @@
 // RANGE=THISANDFUTURE changes an occurrence and all later ones. As in the editor, that splits the series in two.
-import keyBy from 'lodash-es/keyBy.js';
-import mapKeys from 'lodash-es/mapKeys.js';
+import keyBy from 'lodash/keyBy.js';
+import mapKeys from 'lodash/mapKeys.js';
 import {addDays, countDaysBetween} from '../../../functions/shared/dates.js';
 import {isRuleStart} from '../recurrence.js';
 import {WEEKDAY_CODES} from '../recurrenceRules.js';

@@ -1,7 +1,7 @@
 // An event stores an IANA zone, so every TZID is mapped to one.
-import memoize from 'lodash-es/memoize.js';
-import sortBy from 'lodash-es/sortBy.js';
-import uniqBy from 'lodash-es/uniqBy.js';
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {WINDOWS_TO_IANA_MAP} from 'windows-iana';
 import {HOUR_MS, MINUTE_MS} from '../../../functions/shared/dates.js';
 import {getOffsetMs, isValidTimeZone} from '../../../functions/shared/timeZones.js';

@@ -1,6 +1,6 @@
 // Folding removes the differences that search ignores: case, accents, character width, apostrophes and kinds of space.
 // The patterns list ranges because Babel expands a Unicode property escape such as `\p{L}` to about 10 kB.
-import deburr from 'lodash-es/deburr.js';
+import deburr from 'lodash/deburr.js';
 
 const APOSTROPHES = "'`´‘’ʼ′＇";
 /** Everything but surrogates and the ASCII characters that need only lower-casing. */

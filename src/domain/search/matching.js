@@ -1,4 +1,4 @@
-import mapValues from 'lodash-es/mapValues.js';
+import mapValues from 'lodash/mapValues.js';
 import {foldText} from './folding.js';
 
 /** Digits and folded Latin, Greek, Cyrillic and Armenian letters. Other scripts omit spaces or attach particles. */

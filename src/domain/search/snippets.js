@@ -1,5 +1,5 @@
 // A snippet is a short part of a text, as a list of `{text, isMatch}` segments.
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {MAX_TITLE_LENGTH} from '../../../functions/shared/limits.js';
 import {splitText} from '../notes.js';
 import {findSourceIndex, foldText} from './folding.js';

@@ -1,4 +1,4 @@
-import merge from 'lodash-es/merge.js';
+import merge from 'lodash/merge.js';
 import common from './common.json';
 import account from './account.json';
 import albums from './albums.json';

@@ -1,4 +1,4 @@
-import throttle from 'lodash-es/throttle.js';
+import throttle from 'lodash/throttle.js';
 import {useEffect} from 'react';
 import {shallowEqual} from 'react-redux';
 import {IMAGE_COLLECTIONS} from '../../../functions/shared/media.js';

@@ -1,4 +1,4 @@
-import union from 'lodash-es/union.js';
+import union from 'lodash/union.js';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import CloudArrowUpIcon from 'react-native-heroicons/outline/esm/CloudArrowUpIcon.js';

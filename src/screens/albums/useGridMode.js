@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import xor from 'lodash-es/xor.js';
+import xor from 'lodash/xor.js';
 import {useState} from 'react';
 import {useSession} from '../../context/session.js';
 import {moveMediaItem} from '../../services/albums.js';

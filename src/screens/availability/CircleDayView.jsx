@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {addDays} from '../../../functions/shared/dates.js';

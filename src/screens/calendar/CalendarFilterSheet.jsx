@@ -1,4 +1,4 @@
-import xor from 'lodash-es/xor.js';
+import xor from 'lodash/xor.js';
 import {View} from 'react-native';
 import LockClosedSolidIcon from 'react-native-heroicons/solid/esm/LockClosedIcon.js';
 import {useSelector} from 'react-redux';

@@ -1,4 +1,4 @@
-import clamp from 'lodash-es/clamp.js';
+import clamp from 'lodash/clamp.js';
 import {useRef} from 'react';
 import {Pressable, View} from 'react-native';
 import {createThemedStyles} from '../../context/appearance.jsx';

@@ -1,4 +1,4 @@
-import chunk from 'lodash-es/chunk.js';
+import chunk from 'lodash/chunk.js';
 import {View} from 'react-native';
 import {getMonthStart} from '../../../functions/shared/dates.js';
 import Card from '../../components/ui/Card.jsx';

@@ -1,5 +1,5 @@
-import clamp from 'lodash-es/clamp.js';
-import range from 'lodash-es/range.js';
+import clamp from 'lodash/clamp.js';
+import range from 'lodash/range.js';
 import {useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import Card from '../../components/ui/Card.jsx';

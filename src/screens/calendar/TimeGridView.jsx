@@ -1,4 +1,4 @@
-import partition from 'lodash-es/partition.js';
+import partition from 'lodash/partition.js';
 import {StyleSheet, View} from 'react-native';
 import Divider from '../../components/ui/Divider.jsx';
 import Text from '../../components/ui/Text.jsx';

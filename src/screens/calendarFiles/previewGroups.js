@@ -1,4 +1,4 @@
-import partition from 'lodash-es/partition.js';
+import partition from 'lodash/partition.js';
 
 /** Puts the events that have not ended before the past ones, each nearest to `today` first. */
 function sortByRelevance(events, today) {

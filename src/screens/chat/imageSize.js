@@ -1,4 +1,4 @@
-import clamp from 'lodash-es/clamp.js';
+import clamp from 'lodash/clamp.js';
 
 export const IMAGE_WIDTH = 216;
 

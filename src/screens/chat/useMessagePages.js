@@ -1,4 +1,4 @@
-import sortBy from 'lodash-es/sortBy.js';
+import sortBy from 'lodash/sortBy.js';
 import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {listLatestMessages} from '../../domain/chatTimeline.js';

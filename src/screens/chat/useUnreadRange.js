@@ -1,4 +1,4 @@
-import maxBy from 'lodash-es/maxBy.js';
+import maxBy from 'lodash/maxBy.js';
 import {useLayoutEffect, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {selectChatReadUntilMs, selectUnreadMessages} from '../../store/messages.js';

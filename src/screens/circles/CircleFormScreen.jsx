@@ -1,4 +1,4 @@
-import pick from 'lodash-es/pick.js';
+import pick from 'lodash/pick.js';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {StyleSheet} from 'react-native';
 import FieldError from '../../components/form/FieldError.jsx';
 import {

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import xor from 'lodash-es/xor.js';
+import xor from 'lodash/xor.js';
 import {StyleSheet, View} from 'react-native';
 import {getWeekday} from '../../../functions/shared/dates.js';
 import Text from '../../components/ui/Text.jsx';

@@ -1,4 +1,4 @@
-import xor from 'lodash-es/xor.js';
+import xor from 'lodash/xor.js';
 import {getDayOfMonth, getWeekday} from '../../../functions/shared/dates.js';
 import {useDateFormatter} from '../../context/clock.jsx';
 import {listVisibleDates} from '../../domain/calendarPeriods.js';

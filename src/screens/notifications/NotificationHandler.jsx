@@ -1,4 +1,4 @@
-import difference from 'lodash-es/difference.js';
+import difference from 'lodash/difference.js';
 import {useEffect, useRef} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {usePlatform} from '../../context/platform.js';

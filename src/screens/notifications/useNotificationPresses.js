@@ -1,5 +1,5 @@
 import {StackActions, useIsFocused, useNavigation} from '@react-navigation/native';
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {useEffect} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {showErrorToast} from '../../components/ui/toasts.js';

@@ -1,5 +1,5 @@
-import difference from 'lodash-es/difference.js';
-import maxBy from 'lodash-es/maxBy.js';
+import difference from 'lodash/difference.js';
+import maxBy from 'lodash/maxBy.js';
 import {useEffect, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useSession} from '../../context/session.js';

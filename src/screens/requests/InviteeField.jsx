@@ -1,5 +1,7 @@
 import {useFormikContext} from 'formik';
-import xor from 'lodash-es/xor.js';
+import intersection from 'lodash/intersection.js';
+import xor from 'lodash/xor.js';
+import {useEffect} from 'react';
 import CheckIcon from 'react-native-heroicons/outline/esm/CheckIcon.js';
 import PlusIcon from 'react-native-heroicons/outline/esm/PlusIcon.js';
 import FieldError from '../../components/form/FieldError.jsx';
@@ -22,6 +24,17 @@ export default function InviteeField({members}) {
       'inviteeIds',
       members.map(({userId}) => userId),
     );
+
+  // The server refuses a request that invites someone who left while the form was open.
+  useEffect(() => {
+    const remainingIds = intersection(
+      values.inviteeIds,
+      members.map(({userId}) => userId),
+    );
+    if (remainingIds.length < values.inviteeIds.length) {
+      setFieldValue('inviteeIds', remainingIds);
+    }
+  }, [members, setFieldValue, values.inviteeIds]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import pick from 'lodash-es/pick.js';
+import pick from 'lodash/pick.js';
 import {useMemo} from 'react';
 import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
 import {useSelector} from 'react-redux';

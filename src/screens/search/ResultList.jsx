@@ -1,4 +1,4 @@
-import sumBy from 'lodash-es/sumBy.js';
+import sumBy from 'lodash/sumBy.js';
 import {memo, useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';

@@ -1,4 +1,4 @@
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {getRequestState} from '../../../functions/shared/requests.js';
 import {toWallClock} from '../../../functions/shared/timeZones.js';
 import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';

@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import isEqual from 'lodash-es/isEqual.js';
+import isEqual from 'lodash/isEqual.js';
 import {StyleSheet} from 'react-native';
 import ShieldCheckIcon from 'react-native-heroicons/outline/esm/ShieldCheckIcon.js';
 import SignalSlashIcon from 'react-native-heroicons/outline/esm/SignalSlashIcon.js';

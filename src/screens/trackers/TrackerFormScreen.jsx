@@ -1,4 +1,4 @@
-import pick from 'lodash-es/pick.js';
+import pick from 'lodash/pick.js';
 import {useState} from 'react';
 import ColorField from '../../components/form/ColorField.jsx';
 import FormScreen from '../../components/form/FormScreen.jsx';

@@ -1,4 +1,4 @@
-import memoize from 'lodash-es/memoize.js';
+import memoize from 'lodash/memoize.js';
 import {useRegion} from '../../context/clock.jsx';
 import {MAX_DECIMAL_PLACES} from '../../domain/decimals.js';
 

@@ -1,5 +1,5 @@
-import groupBy from 'lodash-es/groupBy.js';
-import pick from 'lodash-es/pick.js';
+import groupBy from 'lodash/groupBy.js';
+import pick from 'lodash/pick.js';
 import {readDocumentsWhere} from '../../../dev/factories/documents.js';
 import {OWNER_FIELDS} from '../../../functions/shared/collections.js';
 import {readStorageText} from '../../helpers/syncedDevice.js';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
-import range from 'lodash-es/range.js';
+import range from 'lodash/range.js';
 import {addDays, getWeekday, listDates} from '../../../functions/shared/dates.js';
 import {fromWallClock} from '../../../functions/shared/timeZones.js';
 import {buildRrule, REPEAT_FREQUENCIES} from '../../../src/domain/repeatSettings.js';

@@ -1,5 +1,5 @@
-import clamp from 'lodash-es/clamp.js';
-import isEqual from 'lodash-es/isEqual.js';
+import clamp from 'lodash/clamp.js';
+import isEqual from 'lodash/isEqual.js';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {findDropIndex} from '../../../domain/listOrder.js';
 

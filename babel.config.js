@@ -1,0 +1,4 @@
+export default {
+  // Without a minimum version of @babel/runtime, Babel copies its newer helpers into every module.
+  presets: [['module:@react-native/babel-preset', {enableBabelRuntime: '^7.29.22'}]],
+};
