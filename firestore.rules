@@ -750,11 +750,6 @@ service cloud.firestore {
     }
 
     match /reminders/{reminderId} {
-      function canUseReminderId() {
-        return isUnreservedId(reminderId)
-          || hasCallerPrefix(reminderId);
-      }
-
       function isValidReminder(reminder) {
         let fields = [
           'userId', 'targetType', 'targetId', 'fireAt', 'repeat', 'delivered', 'timeZone', 'offsetMinutes',
@@ -778,10 +773,10 @@ service cloud.firestore {
       }
 
       allow get: if canGetMissingDocument()
-        && canUseReminderId();
+        && isUnreservedId(reminderId);
       allow read: if isActiveCaller(resource.data.userId);
       allow create: if isOwnerWrite('userId')
-        && canUseReminderId()
+        && isUnreservedId(reminderId)
         && isReminderOrTombstone();
       allow update: if canUpdate('userId')
         && isReminderOrTombstone();

@@ -8,6 +8,9 @@ const ES_MODULE_PACKAGES = [
   'nanoid',
 ];
 
+const NATIVE_SETUP = '<rootDir>/test/helpers/nativeSetup.js';
+const EMULATOR_RETRIES = '<rootDir>/test/helpers/emulatorRetries.js';
+
 const sharedOptions = {
   // The React Native preset's environment selects a Firestore build that needs XMLHttpRequest.
   testEnvironment: 'node',
@@ -22,17 +25,26 @@ export default {
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
+    {...sharedOptions, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.js']},
     {
       ...sharedOptions,
-      displayName: 'node',
-      testMatch: ['<rootDir>/test/{unit,rules,functions,sync,browser}/**/*.test.js'],
+      displayName: 'platform',
+      preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: [NATIVE_SETUP],
+      testMatch: ['<rootDir>/test/platform/**/*.test.{js,jsx}'],
     },
     {
       ...sharedOptions,
-      displayName: 'native',
+      displayName: 'backend',
+      setupFilesAfterEnv: [EMULATOR_RETRIES],
+      testMatch: ['<rootDir>/test/{rules,functions,sync,browser}/**/*.test.js'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
       preset: '@react-native/jest-preset',
-      setupFilesAfterEnv: ['<rootDir>/test/helpers/nativeSetup.js'],
-      testMatch: ['<rootDir>/test/{platform,screens,acceptance}/**/*.test.{js,jsx}'],
+      setupFilesAfterEnv: [NATIVE_SETUP, EMULATOR_RETRIES],
+      testMatch: ['<rootDir>/test/{screens,acceptance}/**/*.test.{js,jsx}'],
     },
   ],
 };

@@ -1,5 +1,4 @@
 import {startPreview} from '../../dev/browser/preview.js';
-import './listenerRetries.js';
 import {addTeardown} from './teardown.js';
 
 let preview;

@@ -12,7 +12,6 @@ import {startNetworkProxy} from '../../dev/networkProxy.js';
 import {createStandIns} from '../../dev/standIns/index.js';
 import PhoneInsetsProvider from '../../dev/standIns/PhoneInsetsProvider.jsx';
 import {createClient} from './clients.js';
-import './listenerRetries.js';
 import {addTeardown} from './teardown.js';
 
 // The testing library fires events only in its latest tree, so all running apps share one.

@@ -1,7 +1,6 @@
 import {startHeadlessDevice} from '../../dev/headlessDevice.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
 import {selectIsLoading} from '../../src/store/syncStatus.js';
-import './listenerRetries.js';
 import {addTeardown} from './teardown.js';
 import {waitUntil} from './waitUntil.js';
 

@@ -1,8 +1,9 @@
 import {readDocumentsWhere} from '../../../dev/factories/documents.js';
 import {seedEvent} from '../../../dev/factories/events.js';
 import {buildProposal, createProposalId, seedRequest} from '../../../dev/factories/requests.js';
+import {endMembership} from '../../../functions/circles/endMembership.js';
 import {HOUR_MS, toInstant} from '../../../functions/shared/dates.js';
-import {fillField, openCircle, pressControl, screen} from '../../helpers/actions.js';
+import {fillField, openCircle, pressControl, screen, waitFor} from '../../helpers/actions.js';
 import {createSignedInClient} from '../../helpers/clients.js';
 import {launchApp} from '../../helpers/device.jsx';
 import {seedParticipants, waitForStoredRequest} from '../../helpers/requests.js';
@@ -190,4 +191,27 @@ test('with location denied, the place is text only', async () => {
 
   expect(await screen.findByText(/Location is off for Alcove/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Use my current location')).toBeNull();
+});
+
+test('a request leaves out an invitee who left while its form was open', async () => {
+  const {
+    creator,
+    invitees: [maya, jonas],
+    circle,
+  } = await seedParticipants();
+  await launchApp({user: creator});
+  await pressControl('New request');
+  await fillField("What's the plan?", 'Picnic');
+
+  await endMembership({circleId: circle.id, userId: jonas.id, status: 'left'});
+  await waitFor(() =>
+    expect(screen.queryByRole('checkbox', {name: 'Jonas'})).not.toBeOnTheScreen(),
+  );
+  await pressControl('Send request');
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('planRequests', 'circleId', circle.id)).toMatchObject([
+      {inviteeIds: [maya.id]},
+    ]),
+  );
 });
