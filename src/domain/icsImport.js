@@ -20,8 +20,17 @@ function* splitFileInSteps(text) {
   assertImportSize(text.length);
   const sections = [];
   let eventCount = 0;
+  let header = null;
   for (const section of splitComponents(text)) {
-    sections.push(section);
+    if (section.name === 'vcalendar') {
+      header = section;
+    }
+    if (section.name || section.isTruncated) {
+      sections.push(section);
+    } else if (header) {
+      // A property of the calendar, such as X-WR-TIMEZONE, can follow a component.
+      header.body += section.body;
+    }
     eventCount += section.name === 'vevent' ? 1 : 0;
     if (eventCount > MAX_IMPORT_EVENTS) {
       throw createReasonError('ics-too-many-events', {limit: MAX_IMPORT_EVENTS});
@@ -87,8 +96,8 @@ export function* parseIcsCalendarInSteps(text, {timeZone, defaultTitle = 'Untitl
  * Returns the `{events, skippedEntries}` of an iCalendar file. `options.timeZone` is the device's zone.
  *
  * An event has its stored fields apart from owner and sharing, plus `isConfidential` and `adjustments`, the ways in
- * which it differs from the file. A skipped entry is `{title, date, reason}`. A file that is not a calendar, or is past
- * a limit, throws an error with `details.reason`.
+ * which it differs from the file. A skipped entry is `{title, date, reason}`. Throws an error with `details.reason` if
+ * `text` has no VCALENDAR, or exceeds `MAX_IMPORT_BYTES` or `MAX_IMPORT_EVENTS`.
  */
 export function parseIcsCalendar(text, options) {
   return runSteps(parseIcsCalendarInSteps(text, options));

@@ -20,24 +20,23 @@ const USED_PROPERTIES = new Set([
 ]);
 
 /**
- * Yields `{name, body, isTruncated}` for each calendar header, entry and time zone of `text`. If the file ends before
- * END:VCALENDAR, the last item has `isTruncated`, and its `body` is what remains of the interrupted entry.
+ * Yields `{name, body, isTruncated}` for each calendar header, entry and time zone of `text`, and with a null `name` for
+ * the text between them. If the file ends before END:VCALENDAR, the last item has `isTruncated`.
  */
 export function* splitComponents(text) {
-  let openComponent = null;
-  let isCalendarOpen = false;
+  let openSection = null;
   for (const match of text.matchAll(BOUNDARY_PATTERN)) {
-    if (openComponent) {
-      yield {name: openComponent.name, body: text.slice(openComponent.index, match.index)};
+    if (openSection) {
+      yield {name: openSection.name, body: text.slice(openSection.index, match.index)};
     }
     const isBegin = match[1].toUpperCase() === 'BEGIN';
     const name = match[2].toLowerCase();
-    openComponent = isBegin ? {name, index: match.index + match[0].length} : null;
-    isCalendarOpen = isBegin || name !== 'vcalendar';
+    const isCalendarEnd = !isBegin && name === 'vcalendar';
+    const index = match.index + match[0].length;
+    openSection = isCalendarEnd ? null : {name: isBegin ? name : null, index};
   }
-  if (isCalendarOpen) {
-    const {name, index = text.length} = openComponent ?? {};
-    yield {name, body: text.slice(index), isTruncated: true};
+  if (openSection) {
+    yield {name: openSection.name, body: text.slice(openSection.index), isTruncated: true};
   }
 }
 

@@ -126,10 +126,9 @@ function toStoredFields(series) {
   return {...fields, lastEnd: isRepeating(fields) ? computeLastEnd(fields) : fields.end};
 }
 
+/** RFC 5545 requires an unrecognised CLASS to be treated as PRIVATE. */
 function isConfidential(component) {
-  return (
-    hasKeyword(component, 'class', 'PRIVATE') || hasKeyword(component, 'class', 'CONFIDENTIAL')
-  );
+  return Boolean(getProperty(component, 'class')) && !hasKeyword(component, 'class', 'PUBLIC');
 }
 
 function readEntry({importUid, component, overrides}, context) {

@@ -48,11 +48,16 @@ function addDuration(startValue, durationText, allDay) {
   }
 }
 
+/** Returns the exclusive end of an all-day event. A local time after midnight, such as 23:59, includes its day. */
+function getAllDayEnd({date, time = MIDNIGHT, isUtc}) {
+  return time === MIDNIGHT || isUtc ? date : addDays(date, 1);
+}
+
 function readEnd(component, {startValue, allDay}, context) {
   const endValue = readDateProperty(component, 'dtend', context);
   if (endValue) {
     return allDay
-      ? endValue.date
+      ? getAllDayEnd(endValue)
       : getValueInstant({time: MIDNIGHT, timeZone: startValue.timeZone, ...endValue});
   }
   const durationText = getValue(component, 'duration');

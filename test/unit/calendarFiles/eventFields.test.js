@@ -76,6 +76,11 @@ describe('ends', () => {
   test.each([
     ['an all-day event without an end', [START_LINE], '2027-03-11'],
     ['an all-day event that ends on its start', [START_LINE, 'DTEND:20270310'], '2027-03-11'],
+    [
+      'an all-day event that ends at 23:59',
+      ['DTSTART:20270310T000000', 'DTEND:20270312T235900', 'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE'],
+      '2027-03-13',
+    ],
     ['a duration in weeks', [START_LINE, 'DURATION:P1W'], '2027-03-17'],
     [
       'a day across a clock change',
@@ -111,6 +116,15 @@ describe('ends', () => {
 
     expect(event).toMatchObject({allDay: true, start: '2027-03-10', end: '2027-03-12'});
   });
+});
+
+test.each([
+  ['PUBLIC', false],
+  ['PRIVATE', true],
+  ['CONFIDENTIAL', true],
+  ['X-PERSONAL', true],
+])('with CLASS:%s, isConfidential is %s', (className, isConfidential) => {
+  expect(parseEvent(START_LINE, `CLASS:${className}`).isConfidential).toBe(isConfidential);
 });
 
 describe('text', () => {

@@ -52,6 +52,16 @@ test('reads every calendar of a file in its own default zone', () => {
   ]);
 });
 
+test('reads an X-WR-TIMEZONE that follows a VTIMEZONE', () => {
+  const {events} = parseCalendar(
+    buildComponentText('VTIMEZONE', 'TZID:Asia/Tokyo'),
+    'X-WR-TIMEZONE:Asia/Tokyo',
+    buildEventText('DTSTART:20270310T090000'),
+  );
+
+  expect(events).toMatchObject([{start: '2027-03-10T00:00:00.000Z'}]);
+});
+
 test('keeps the complete events of a truncated file, and reports the truncation', () => {
   const result = parseText(`BEGIN:VCALENDAR\r\n${DENTIST}\r\nBEGIN:VEVENT\r\nSUMMARY:Yo`);
 
