@@ -58,7 +58,7 @@ function listCandidates({date, allDay, dayPart, durationMinutes, timeZone}) {
 
 /**
  * Returns up to three time spans, on the earliest dates that have one, that overlap no busy interval of `schedules` and
- * end within the known range of each current schedule. None starts at `excludedStart`.
+ * lie within the known range of each current schedule. None starts at `excludedStart`.
  */
 export function suggestTimes(schedules, {nowMs, excludedStart, ...spanOptions}) {
   const {timeZone} = spanOptions;
@@ -71,7 +71,8 @@ export function suggestTimes(schedules, {nowMs, excludedStart, ...spanOptions}) 
       span.start !== excludedStart &&
       schedules.every(
         ({status, knownRange, busyIntervals}) =>
-          (status !== 'current' || interval.end <= knownRange.end) &&
+          (status !== 'current' ||
+            (interval.start >= knownRange.start && interval.end <= knownRange.end)) &&
           !hasOverlap(busyIntervals, interval),
       )
     );

@@ -72,6 +72,12 @@ test('suggests nothing past the range of a current schedule', () => {
   expect(suggestStarts([{...buildSchedule(), knownRange}])).toEqual([toMarchInstant('01T19:00')]);
 });
 
+test('suggests nothing before the range of a current schedule', () => {
+  const knownRange = {...KNOWN_RANGE, start: toMarchInstant('02T00:00')};
+
+  expect(suggestStarts([{...buildSchedule(), knownRange}])[0]).toBe(toMarchInstant('02T19:00'));
+});
+
 test('keeps the local time across a daylight saving change', () => {
   expect(suggestStarts([buildSchedule()], {now: '27T08:00', timeZone: 'Europe/Berlin'})).toEqual(
     ['27T18:00', '28T17:00', '29T17:00'].map(toMarchInstant),
