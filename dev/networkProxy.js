@@ -21,10 +21,10 @@ export async function startNetworkProxy() {
       return;
     }
     const upstream = connect({port, host: HOST, noDelay: true});
-    const destroyBoth = () => [client, upstream].forEach(socket => socket.destroy());
+    const destroySockets = () => [client, upstream].forEach(socket => socket.destroy());
     for (const socket of [client, upstream]) {
       sockets.add(socket);
-      socket.on('error', destroyBoth).on('close', () => sockets.delete(socket));
+      socket.on('error', destroySockets).on('close', () => sockets.delete(socket));
     }
     // The first chunk of an HTTP request names its path: a Firestore commit, or a function.
     let isWriteRequest = false;
@@ -35,7 +35,7 @@ export async function startNetworkProxy() {
     });
     upstream.on('data', bytes => {
       if (mode === 'responses-lost' && isWriteRequest) {
-        destroyBoth();
+        destroySockets();
       } else {
         responses.emit('data', bytes);
       }

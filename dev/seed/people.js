@@ -1,7 +1,7 @@
 import {seedCircle} from '../factories/circles.js';
 import {seedUser} from '../factories/users.js';
 
-export const DEMO_NAMES = ['Maya', 'Jonas', 'Priya', 'Tom'];
+const DEMO_NAMES = ['Maya', 'Jonas', 'Priya', 'Tom'];
 
 /** Seeds the demo's users and circles. `suffix` makes their IDs and addresses unique. */
 export async function seedPeople(suffix) {

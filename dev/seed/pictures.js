@@ -20,7 +20,7 @@ function createRandom(seed) {
   };
 }
 
-function drawMany(count, drawShape) {
+function drawShapes(count, drawShape) {
   return Array.from({length: count}, (_, index) => drawShape(index)).join('');
 }
 
@@ -33,7 +33,7 @@ function drawSky({sky, sun}, getRandom) {
 }
 
 function drawRidge({y, fill}, getRandom) {
-  const peaks = drawMany(9, index => {
+  const peaks = drawShapes(9, index => {
     const height = index % 2 === 0 ? getRandom(0, 50) : getRandom(80, 210);
     return `L${index * 170 - 80 + getRandom(-50, 50)} ${y - height}`;
   });
@@ -52,7 +52,7 @@ function drawMountains({land}, getRandom) {
     drawRidge({y: 660, fill: land[1]}, getRandom),
     drawHill({y: 720, fill: land[2]}, getRandom),
     drawHill({y: 830, fill: land[3]}, getRandom),
-    drawMany(7, () => {
+    drawShapes(7, () => {
       const transform = `translate(${getRandom(60, 1140)} 850) scale(${getRandom(0.6, 1.3)})`;
       return `<path d="${pine}" transform="${transform}" fill="${land[3]}"/>`;
     }),
@@ -63,7 +63,7 @@ function drawCoast({land, sky, sun}, getRandom) {
   return [
     drawHill({y: 500, fill: land[0]}, getRandom),
     `<rect y="560" width="1200" height="340" fill="${land[1]}"/>`,
-    drawMany(22, () => {
+    drawShapes(22, () => {
       const wave = `M${getRandom(0, 1150)} ${getRandom(580, 820)}h${getRandom(40, 150)}`;
       return `<path d="${wave}" stroke="${sky[1]}" stroke-width="6" stroke-linecap="round" opacity="0.4"/>`;
     }),
@@ -80,14 +80,14 @@ function drawTown({land, sun}, getRandom) {
     <rect width="170" height="520" fill="${walls[Math.floor(getRandom(0, walls.length))]}"/>
     <rect x="150" width="20" height="520" fill="${land[3]}" opacity="0.14"/>
     <path d="M-10 0 30-52H140L180 0Z" fill="#B9533C"/>
-    ${drawMany(4, index => {
+    ${drawShapes(4, index => {
       const corner = `M${30 + (index % 2) * 62} ${86 + Math.floor(index / 2) * 90}`;
       return `<path d="${corner}v-36a17 17 0 0 1 34 0v36Z" fill="${getRandom(0, 1) < 0.2 ? sun : land[2]}"/>`;
     })}</g>`;
   return [
     drawHill({y: 470, fill: land[0]}, getRandom),
-    drawMany(8, index => drawHouse(index * 168 - 70, getRandom(410, 560))),
-    drawMany(8, index => drawHouse(index * 170 - 150, getRandom(660, 770))),
+    drawShapes(8, index => drawHouse(index * 168 - 70, getRandom(410, 560))),
+    drawShapes(8, index => drawHouse(index * 170 - 150, getRandom(660, 770))),
   ];
 }
 
@@ -99,12 +99,12 @@ function drawGarden({land, sun}, getRandom) {
       `<ellipse cy="-42" rx="19" ry="32" transform="rotate(${petalIndex * 45})"/>`;
     return `<g transform="${transform}">
       <path d="M-4 0V700H4V210Q90 190 84 110Q14 120 4 190V0Z" fill="${land[3]}"/>
-      <g fill="${petals[index % petals.length]}">${drawMany(8, drawPetal)}</g>
+      <g fill="${petals[index % petals.length]}">${drawShapes(8, drawPetal)}</g>
       <circle r="22" fill="${land[2]}" stroke="${sun}" stroke-width="5"/></g>`;
   }
   return [
     ...land.slice(0, 3).map((fill, index) => drawHill({y: 480 + index * 140, fill}, getRandom)),
-    drawMany(10, drawFlower),
+    drawShapes(10, drawFlower),
   ];
 }
 

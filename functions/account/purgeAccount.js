@@ -5,7 +5,7 @@ import {auth, firestore} from '../common/admin.js';
 import {toRecord} from '../common/documents.js';
 import {deleteQueryResults, writeAllQueryResults} from '../common/pagedWrites.js';
 import {MEDIA_SECRETS, removeObjectsWithPrefix} from '../media/objectStore.js';
-import {rehomeOtherMembersImages} from '../media/rehomeImages.js';
+import {reparentOtherMembersImages} from '../media/reparentImages.js';
 import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../shared/collections.js';
 import {MINUTE_MS} from '../shared/dates.js';
 import {anonymizeRequests} from './anonymizeRequests.js';
@@ -13,13 +13,13 @@ import {writeAnonymousTombstone} from './anonymousTombstones.js';
 import {closeAccount, listCircleIds} from './closeAccount.js';
 import {deleteExportJobs} from './exportJobs.js';
 import {deleteOwnedDocuments, queryOwnedDocuments} from './ownedDocuments.js';
-import {rehomeOtherMembersItems} from './rehomeListItems.js';
+import {reparentOtherMembersItems} from './reparentListItems.js';
 
 /** Outlasts every callable and signed upload URL that was under way when the account was deleted. */
 export const PURGE_DELAY_MS = 15 * MINUTE_MS;
 
 /** The original title is the deleted user's text. */
-const REHOMED_PARENT_TITLE = 'Shared with a former member';
+const REPLACEMENT_PARENT_TITLE = 'Shared with a former member';
 
 function queryWhere(collection, field, value) {
   return firestore.collection(collection).where(field, '==', value);
@@ -32,10 +32,10 @@ function replaceWithTombstones(query, queryField) {
 }
 
 /** Returns other members' children to them, and removes the user's own from every parent. */
-async function purgeChildren(userId, {parentCollection, childCollection, rehomeChildren}) {
+async function purgeChildren(userId, {parentCollection, childCollection, reparentChildren}) {
   const {docs: parents} = await queryOwnedDocuments(parentCollection, userId).get();
   for (const parent of parents.filter(snapshot => snapshot.get('boundCircleId'))) {
-    await rehomeChildren({...toRecord(parent), title: REHOMED_PARENT_TITLE});
+    await reparentChildren({...toRecord(parent), title: REPLACEMENT_PARENT_TITLE});
   }
   const ownParentIds = new Set(parents.map(({id}) => id));
   const queryField = READER_QUERY_FIELDS[childCollection];
@@ -53,12 +53,12 @@ async function purgeOwnedDocuments(userId) {
   await purgeChildren(userId, {
     parentCollection: 'lists',
     childCollection: 'listItems',
-    rehomeChildren: rehomeOtherMembersItems,
+    reparentChildren: reparentOtherMembersItems,
   });
   await purgeChildren(userId, {
     parentCollection: 'albums',
     childCollection: 'mediaItems',
-    rehomeChildren: rehomeOtherMembersImages,
+    reparentChildren: reparentOtherMembersImages,
   });
   await replaceWithTombstones(queryOwnedDocuments('messages', userId), 'circleId');
   for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications', 'pendingUploads']) {

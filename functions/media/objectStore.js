@@ -2,7 +2,7 @@
 import {AwsV4Signer} from 'aws4fetch';
 import {defineSecret, defineString} from 'firebase-functions/params';
 
-export const SIGNED_URL_LIFETIME_SECONDS = 300;
+const SIGNED_URL_LIFETIME_SECONDS = 300;
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const LIST_PAGE_SIZE = 100;

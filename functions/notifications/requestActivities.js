@@ -20,7 +20,7 @@ function hasNewAction(before, after) {
 /** Returns the `{type, recipientIds}` of the last action on a request, or null if it notifies nobody. */
 function describeLastAction(before, after) {
   const participantIds = getParticipantIds(after);
-  const interestedIds = participantIds.filter(userId => getAnswer(after, userId) !== 'decline');
+  const nonDeclinedIds = participantIds.filter(userId => getAnswer(after, userId) !== 'decline');
   const wasPlan = Boolean(before?.confirmedProposalId);
 
   switch (after.lastAction.type) {
@@ -28,10 +28,10 @@ function describeLastAction(before, after) {
       return {type: 'requestCreated', recipientIds: after.inviteeIds};
     case 'answered': {
       const hasConfirmed = getAnswer(after, after.lastAction.userId) === 'confirm';
-      const askerIds = [after.creatorId, after.currentProposal.authorId];
+      const proposerIds = [after.creatorId, after.currentProposal.authorId];
       return {
         type: hasConfirmed ? 'answerConfirmed' : 'answerDeclined',
-        recipientIds: participantIds.filter(userId => askerIds.includes(userId)),
+        recipientIds: participantIds.filter(userId => proposerIds.includes(userId)),
       };
     }
     case 'countered':
@@ -43,11 +43,11 @@ function describeLastAction(before, after) {
     case 'declined':
       return wasPlan
         ? {type: 'planChangeDeclined', recipientIds: after.attendeeIds}
-        : {type: 'requestDeclined', recipientIds: [...interestedIds, after.creatorId]};
+        : {type: 'requestDeclined', recipientIds: [...nonDeclinedIds, after.creatorId]};
     case 'cancelled':
       return wasPlan
         ? {type: 'planCancelled', recipientIds: after.attendeeIds}
-        : {type: 'requestCancelled', recipientIds: interestedIds};
+        : {type: 'requestCancelled', recipientIds: nonDeclinedIds};
     default:
       return null;
   }

@@ -13,7 +13,7 @@ import {isValidTimeZone} from './timeZones.js';
 export const COLOR_NAMES = ['rose', 'teal', 'violet', 'amber', 'blue'];
 
 /** Trims the text. Yup's own `trim` throws a TypeError on an object. */
-export function createTextSchema(maxLength) {
+function createTextSchema(maxLength) {
   return string()
     .transform(value => (typeof value === 'string' ? value.trim() : value))
     .max(maxLength, {key: 'validation.tooLong', values: {max: maxLength}});

@@ -1,6 +1,6 @@
 export const NOTIFICATION_STYLES = ['discreet', 'detailed', 'off'];
 
-export const DISCREET_TITLE = 'New update';
+const DISCREET_TITLE = 'New update';
 
 /** Returns the `{title, body?}` that may leave the app under `style`, or null if nothing may. */
 export function applyNotificationStyle(style, {title, body}) {

@@ -5,13 +5,13 @@ import {selectIsOffline} from '../store/syncStatus.js';
 import InlineMessage from './ui/InlineMessage.jsx';
 
 /** Says that a change to `record` has not reached the server. It renders nothing otherwise. */
-export default function UnsentStatus({record, style}) {
+export default function UnsentStatus({record}) {
   const isOffline = useSelector(selectIsOffline);
   if (!record.isUnsent) {
     return null;
   }
   return (
-    <InlineMessage icon={ClockIcon} color={isOffline ? 'amber' : 'textMuted'} style={style}>
+    <InlineMessage icon={ClockIcon} color={isOffline ? 'amber' : 'textMuted'}>
       {t(isOffline ? 'sync.waiting' : 'sync.sending')}
     </InlineMessage>
   );

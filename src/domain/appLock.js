@@ -1,10 +1,10 @@
 import {MINUTE_MS} from '../../functions/shared/dates.js';
 
 export const PIN_LENGTH = 6;
-export const LOCK_TIMEOUT_MS = MINUTE_MS;
+const LOCK_TIMEOUT_MS = MINUTE_MS;
 
 /** Advancing the phone's clock skips a delay, so the number of wrong PINs is limited too. */
-export const MAX_PIN_FAILURES = 15;
+const MAX_PIN_FAILURES = 15;
 
 /** Indexed by the number of consecutive wrong PINs. The last value applies to every higher number. */
 const PIN_DELAYS_MINUTES = [0, 0, 0, 0, 0, 0.5, 1, 5, 15, 60];

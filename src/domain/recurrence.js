@@ -108,7 +108,7 @@ export function findOccurrence(event, originalStart) {
 }
 
 /** Returns the first occurrence of `event` on or after `date` in `timeZone`, or null. */
-export function findNextOccurrence(event, date, timeZone) {
+function findNextOccurrence(event, date, timeZone) {
   for (const dayCount of SEARCH_DAY_COUNTS) {
     const range = {rangeStart: date, rangeEnd: addDays(date, dayCount), timeZone};
     const [occurrence] = expandOccurrences([event], range);

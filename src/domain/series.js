@@ -10,7 +10,7 @@ import {
 import {parseRule} from './recurrenceRules.js';
 
 /** The `lastEnd` of a series without an end. */
-export const ENDLESS_LAST_END = '9999-12-31';
+const ENDLESS_LAST_END = '9999-12-31';
 
 const OVERRIDE_FIELD_TYPES = {
   title: 'string',

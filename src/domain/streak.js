@@ -1,4 +1,4 @@
-// Each function takes a `history`: `{tracker, entries, today, weekStartsOn}`. `today` is `YYYY-MM-DD`, and Sunday is 0.
+// Each function takes a `history`: `{tracker, entries, today, weekStartsOn}`. `weekStartsOn` is 0 for Sunday.
 import {addDays} from '../../functions/shared/dates.js';
 import {CHART_DAY_COUNT} from './trackers.js';
 import {

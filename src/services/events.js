@@ -30,7 +30,7 @@ const SERIES_FIELDS = [
 ];
 
 /** Creates an event and returns its ID. */
-export function createEvent(session, {circleId, ...fields}) {
+function createEvent(session, {circleId, ...fields}) {
   return session.createRecord('events', {
     ...fields,
     ...getSharingFields(circleId),

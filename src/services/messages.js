@@ -28,6 +28,6 @@ export function deleteOwnMessages(session, circleId) {
   );
 }
 
-export function loadOlderMessages(session, circleId) {
+export function loadPreviousMessagePage(session, circleId) {
   return session.loadOlderRecords('messages', 'circleId', circleId);
 }

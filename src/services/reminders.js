@@ -52,12 +52,6 @@ export function setAbsoluteReminder(session, {targetType, targetId, date, time, 
   });
 }
 
-/** Deletes every reminder of `targetIds`, and returns an undo function. */
-export function deleteRemindersOf(session, targetIds) {
-  const ids = targetIds.flatMap(targetId => listReminderIds(session, targetId));
-  return session.deleteRecords('reminders', ids, {isUndoable: true});
-}
-
 /** Dismisses `alarm` on all of the user's devices, and returns an undo function. Later alarms still fire. */
 export function dismissAlarm(session, {reminder, fireAtMs}) {
   const {id, delivered, dismissedUntil = null, snoozedUntil = null} = reminder;

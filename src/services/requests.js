@@ -2,7 +2,7 @@ import {getParticipantIdsByAnswer, getPlanEventId} from '../../functions/shared/
 import {createId} from '../utils/ids.js';
 
 /** Queues the callable `name` for `request`, and shows `expectedFields` on it until the server answers. */
-export function queueRequestCall(
+function queueRequestCall(
   session,
   request,
   {name, data, expectedFields, otherChanges = [], isUndoable},

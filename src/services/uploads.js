@@ -6,14 +6,14 @@ import {createAlbum} from './albums.js';
 import {getImageCache} from './imageCache.js';
 import {prepareUploadFiles, removeUploadFiles} from './uploadFiles.js';
 
-function changeQueue(session, getNextUploads) {
+function updateQueue(session, getNextUploads) {
   session.setLocalValue(UPLOADS_KEY, getNextUploads(selectUploads(session.store.getState())));
 }
 
 export function updateUploads(session, uploads, fields) {
   const ids = new Set(uploads.map(({id}) => id));
   if (ids.size > 0) {
-    changeQueue(session, queue =>
+    updateQueue(session, queue =>
       queue.map(upload => (ids.has(upload.id) ? {...upload, ...fields} : upload)),
     );
   }
@@ -30,7 +30,7 @@ async function queueImage(session, platform, image, {albumId = null, circleId = 
   const order =
     albumId &&
     getNextOrder([...selectAlbumItems(state, albumId), ...selectAlbumUploads(state, albumId)]);
-  changeQueue(session, queue => [
+  updateQueue(session, queue => [
     ...queue,
     {...preparedFields, albumId, circleId, order, createdAtMs: Date.now(), uploadState: 'queued'},
   ]);
@@ -75,7 +75,7 @@ export function keepUploadsPrivate(session, uploads, albumTitle) {
 /** Takes `uploads` out of the queue, which cancels one that is being sent, and removes their files. */
 export async function removeUploads(session, platform, uploads) {
   const ids = uploads.map(({id}) => id);
-  changeQueue(session, queue => queue.filter(({id}) => !ids.includes(id)));
+  updateQueue(session, queue => queue.filter(({id}) => !ids.includes(id)));
   // A stored upload without its files could never be sent.
   await session.flushCache();
   await Promise.all(ids.map(id => removeUploadFiles(session, platform, id)));

@@ -1,10 +1,10 @@
 /** Resolves to true once `predicate(state)` holds, or to false after `timeoutMs`. */
 export function waitForState(store, predicate, timeoutMs) {
   return new Promise(resolve => {
-    const timer = setTimeout(() => finishWaiting(false), timeoutMs);
+    const timer = setTimeout(() => settlePromise(false), timeoutMs);
     const unsubscribe = store.subscribe(checkState);
 
-    function finishWaiting(isSatisfied) {
+    function settlePromise(isSatisfied) {
       clearTimeout(timer);
       unsubscribe();
       resolve(isSatisfied);
@@ -12,7 +12,7 @@ export function waitForState(store, predicate, timeoutMs) {
 
     function checkState() {
       if (predicate(store.getState())) {
-        finishWaiting(true);
+        settlePromise(true);
       }
     }
 

@@ -73,7 +73,7 @@ export function advanceClock(durationMs) {
 }
 
 /** Backdates the departure, because a clock that stays ahead would expire the factories' gRPC deadlines. */
-export function leaveAndReturn({platform}, durationMs) {
+export function simulateBackgroundPeriod({platform}, durationMs) {
   const leftAtMs = Date.now() - durationMs;
   act(() => {
     const clock = jest.spyOn(Date, 'now').mockReturnValue(leftAtMs);

@@ -1,7 +1,7 @@
 // What a user does on a screen. Each action waits for its control. `view` selects one of several devices.
 import {act, fireEvent, screen} from '@testing-library/react-native/pure.js';
 
-export {screen, waitFor, within} from '@testing-library/react-native/pure.js';
+export {screen, waitFor} from '@testing-library/react-native/pure.js';
 
 /** Renders what a handler changed after its already resolved promises, such as a form's validation. */
 function flushUpdates() {

@@ -32,7 +32,7 @@ export function readMembership(circle, user) {
 }
 
 /** Returns every document of `circle` that its callables write, to compare before and after a call. */
-export async function readCircleDocuments(circle) {
+async function readCircleDocuments(circle) {
   const requests = await readDocumentsWhere('planRequests', 'circleId', circle.id);
   const collectionPaths = [
     'memberships',

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 /** Written into every kind of metadata, so that one search of a file's bytes finds any of them. */
-export const LOCATION_MARKER = 'Harbour-Street-12';
+const LOCATION_MARKER = 'Harbour-Street-12';
 
 const XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><GPSLatitude>${LOCATION_MARKER}</GPSLatitude></x:xmpmeta>`;
 

@@ -3,7 +3,7 @@ import {readDocument, seedDocuments} from '../../dev/factories/documents.js';
 import {seedMessages} from '../../dev/factories/messages.js';
 import {seedUser} from '../../dev/factories/users.js';
 import {firestore} from '../../functions/common/admin.js';
-import {deleteMessage, loadOlderMessages, sendMessage} from '../../src/services/messages.js';
+import {deleteMessage, loadPreviousMessagePage, sendMessage} from '../../src/services/messages.js';
 import {markRead} from '../../src/services/readMarkers.js';
 import {selectLoadedFromMs} from '../../src/store/messages.js';
 import {getReadMarkerId} from '../../src/store/readMarkers.js';
@@ -68,7 +68,7 @@ test('the second page skips the tombstones of a bulk delete', async () => {
     expect(selectLoadedFromMs(device.getState(), circle.id)).toBeGreaterThan(0),
   );
 
-  await loadOlderMessages(device.session, circle.id);
+  await loadPreviousMessagePage(device.session, circle.id);
 
   expect(device.listRecords('messages')).toMatchObject([{id}]);
 });

@@ -8,8 +8,10 @@ const OUTER_PUNCTUATION_PATTERN = /^["“”„«»(¿¡]+|["“”«»).,;:!?�
 /** Returns the folded words of `query`, without the sentence punctuation around them. Other symbols are literal. */
 export function parseQuery(query) {
   const words = foldText(query).text.split(' ').filter(Boolean);
-  const bareWords = words.map(word => word.replace(OUTER_PUNCTUATION_PATTERN, '')).filter(Boolean);
-  return [...new Set(bareWords.length > 0 ? bareWords : words)];
+  const strippedWords = words
+    .map(word => word.replace(OUTER_PUNCTUATION_PATTERN, ''))
+    .filter(Boolean);
+  return [...new Set(strippedWords.length > 0 ? strippedWords : words)];
 }
 
 function isInsideWord({text, apostropheIndexes}, index) {

@@ -11,7 +11,7 @@ import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {t} from '../../locales/i18n.js';
 import {sendResponseReminder} from '../../services/requests.js';
 
-/** Lets the creator of the open `request` remind those who have not answered, once a day. */
+/** Offers the creator of the open `request` one response reminder a day for its pending participants. */
 export default function ResponseReminderBanner({request}) {
   const session = useSession();
   const nowMs = useNowMs();

@@ -50,7 +50,7 @@ export default function SuggestedTimes({circleId, participantIds, excludedStart}
       suggestTimes(schedules, {allDay, dayPart, durationMinutes, excludedStart, nowMs, timeZone}),
     [allDay, dayPart, durationMinutes, excludedStart, nowMs, schedules, timeZone],
   );
-  const isEveryoneKnown = schedules.every(({status}) => status === 'current');
+  const areAllSchedulesCurrent = schedules.every(({status}) => status === 'current');
 
   function openDurationMenu() {
     showMenu({
@@ -66,7 +66,9 @@ export default function SuggestedTimes({circleId, participantIds, excludedStart}
   return (
     <>
       <SectionHeader
-        title={t(isEveryoneKnown ? 'availability.timesForEveryone' : 'availability.possibleTimes')}
+        title={t(
+          areAllSchedulesCurrent ? 'availability.timesForEveryone' : 'availability.possibleTimes',
+        )}
         detail={formatDuration(durationMinutes)}
         onDetailPress={allDay ? undefined : openDurationMenu}
       />

@@ -16,7 +16,7 @@ import {useRegion} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {spacing} from '../../theme.js';
 import FileSummary from './FileSummary.jsx';
-import {EventCard, SkippedEntryCard} from './PreviewCards.jsx';
+import {ImportedEventCard, SkippedEntryCard} from './PreviewCards.jsx';
 import {listPreviewGroups} from './previewGroups.js';
 
 function VisibilitySection({additions, circleId, onChange}) {
@@ -72,7 +72,7 @@ export default function ImportPreview({fileName, diff, onConfirm, onChooseFile})
           group.name === 'skipped' ? (
             <SkippedEntryCard entry={item} />
           ) : (
-            <EventCard event={item} chosenCircleId={circleId} />
+            <ImportedEventCard event={item} chosenCircleId={circleId} />
           )
         }
         ListHeaderComponent={

@@ -34,7 +34,7 @@ function PreviewCard({title, details, trailing, children}) {
   );
 }
 
-export function EventCard({event, chosenCircleId}) {
+export function ImportedEventCard({event, chosenCircleId}) {
   const {formatSpan} = useDateFormatter();
   return (
     <PreviewCard

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {listLatestMessages} from '../../domain/chatTimeline.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {useServerAction} from '../../hooks/useServerAction.js';
-import {loadOlderMessages} from '../../services/messages.js';
+import {loadPreviousMessagePage} from '../../services/messages.js';
 import {selectLoadedFromMs, selectMessages} from '../../store/messages.js';
 import {selectIsOffline} from '../../store/syncStatus.js';
 
@@ -27,7 +27,9 @@ export function useMessagePages(circleId, messageId) {
   const cachedMessages = useSelector(state => selectMessages(state, circleId));
   const loadedFromMs = useSelector(state => selectLoadedFromMs(state, circleId));
   const [limit, setLimit] = useState(MESSAGES_PER_PAGE);
-  const {mutate: loadPage, isError} = useServerAction(loadOlderMessages, {onError: undefined});
+  const {mutate: loadPage, isError} = useServerAction(loadPreviousMessagePage, {
+    onError: undefined,
+  });
   const targetMessage = useRecord('messages', messageId);
   const [endMs, setEndMs] = useState(() =>
     targetMessage ? findEndMs(cachedMessages, targetMessage.sentAt, 0) : Infinity,

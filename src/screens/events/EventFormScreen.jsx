@@ -114,12 +114,12 @@ function EditEventForm({eventId, scope, originalStart}) {
       initialReminderOffset={savedReminderOffset}
       isOccurrence={scope === 'occurrence'}
       onSubmit={handleSubmit}>
-      {!hasTarget && <DeletedElsewhereBanner />}
+      {!hasTarget && <RemoteDeletionBanner />}
     </EventForm>
   );
 }
 
-function DeletedElsewhereBanner() {
+function RemoteDeletionBanner() {
   // Saving "this and following" also removes the target, while the form slides away.
   const {submitCount, isValid} = useFormikContext();
   return submitCount > 0 && isValid ? null : (

@@ -19,7 +19,7 @@ import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
 export default function InviteeField({members}) {
   const styles = useStyles();
   const {values, setFieldValue} = useFormikContext();
-  const selectEveryone = () =>
+  const selectAllInvitees = () =>
     setFieldValue(
       'inviteeIds',
       members.map(({userId}) => userId),
@@ -41,7 +41,7 @@ export default function InviteeField({members}) {
       <SectionHeader
         title={t('requests.invitees')}
         detail={t('requests.everyone')}
-        onDetailPress={selectEveryone}
+        onDetailPress={selectAllInvitees}
       />
       <ChipRow style={styles.chips}>
         {members.map(({userId, displayName}) => {

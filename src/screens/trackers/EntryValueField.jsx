@@ -47,7 +47,7 @@ export default function EntryValueField({tracker}) {
   const [{value}, , {setValue}] = useField('value');
   const {decimalSeparator} = useNumberFormatter();
 
-  function stepCount(step) {
+  function adjustCount(step) {
     const [count = 0] = parseNumberCandidates(value, decimalSeparator);
     setValue(String(Math.max(0, Math.round(count) + step)));
   }
@@ -69,14 +69,14 @@ export default function EntryValueField({tracker}) {
             label={t('trackers.entries.decrease')}
             color="text"
             background="fill"
-            onPress={() => stepCount(-1)}
+            onPress={() => adjustCount(-1)}
           />
           <IconButton
             icon={PlusIcon}
             label={t('trackers.entries.increase')}
             color="text"
             background="fill"
-            onPress={() => stepCount(1)}
+            onPress={() => adjustCount(1)}
           />
         </AmountInput>
       )}

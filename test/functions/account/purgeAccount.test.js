@@ -52,7 +52,7 @@ async function findDocumentsContaining(...texts) {
     .filter(document => texts.some(text => JSON.stringify(document).includes(text)));
 }
 
-async function expectNothingLeftOf(user) {
+async function expectAccountPurged(user) {
   expect(await findDocumentsContaining(user.id, user.email, user.displayName)).toEqual([]);
   expect(await listStoredKeys(user.id)).toEqual([]);
   expect(await findAuthUser({uid: user.id})).toBeNull();
@@ -63,7 +63,7 @@ test("leaves nothing of the user's in any collection, the object store or Auth",
 
   await deleteAndPurge(user);
 
-  await expectNothingLeftOf(user);
+  await expectAccountPurged(user);
 });
 
 test("keeps every text and file of the other member's", async () => {
@@ -116,7 +116,7 @@ test('finishes on the next run after failing halfway', async () => {
 
   await purgeDeletedAccounts();
 
-  await expectNothingLeftOf(user);
+  await expectAccountPurged(user);
 });
 
 test("keeps the user's plan for its other attendees, who can still move it", async () => {

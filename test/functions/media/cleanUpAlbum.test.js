@@ -1,6 +1,6 @@
 import {readDocumentsWhere, updateDocument} from '../../../dev/factories/documents.js';
 import {listStoredKeys, seedMediaItem} from '../../../dev/factories/media.js';
-import {rehomeOtherMembersImages} from '../../../functions/media/rehomeImages.js';
+import {reparentOtherMembersImages} from '../../../functions/media/reparentImages.js';
 import {removeUnreferencedObjects} from '../../../functions/media/removeMedia.js';
 import {getSharingFields} from '../../../functions/shared/collections.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
@@ -41,7 +41,7 @@ test("deleting an album removes its owner's images and files", async () => {
 test('the files of a moved image survive the removal that its tombstone causes', async () => {
   const {member, album} = await seedSharedAlbum();
   const {storageKey, thumbnailKey} = await seedMediaItem({owner: member, album});
-  await rehomeOtherMembersImages(album);
+  await reparentOtherMembersImages(album);
 
   await removeUnreferencedObjects([storageKey, thumbnailKey]);
 
@@ -52,7 +52,7 @@ test("the album's owner keeps their images in it", async () => {
   const {owner, album} = await seedSharedAlbum();
   const item = await seedMediaItem({owner, album});
 
-  await rehomeOtherMembersImages(album);
+  await reparentOtherMembersImages(album);
 
   expect(await readLiveDocuments('mediaItems', owner)).toMatchObject([item]);
 });
@@ -60,9 +60,9 @@ test("the album's owner keeps their images in it", async () => {
 test('a repeated move creates no second album or image', async () => {
   const {member, album} = await seedSharedAlbum();
   await seedMediaItem({owner: member, album});
-  await rehomeOtherMembersImages(album);
+  await reparentOtherMembersImages(album);
 
-  await rehomeOtherMembersImages(album);
+  await reparentOtherMembersImages(album);
 
   expect(await readLiveDocuments('albums', member)).toHaveLength(1);
   expect(await readLiveDocuments('mediaItems', member)).toHaveLength(1);
@@ -73,7 +73,7 @@ test('an account that is being deleted gets no new album', async () => {
   await seedMediaItem({owner: member, album});
   await updateDocument(`users/${member.id}`, {deletionState: 'pending'});
 
-  await rehomeOtherMembersImages(album);
+  await reparentOtherMembersImages(album);
 
   expect(await readLiveDocuments('albums', member)).toEqual([]);
 });

@@ -140,7 +140,7 @@ test('stays open with mixed answers', async () => {
   expect(await readRequest(request)).toMatchObject({state: 'open'});
 });
 
-test('an answer can be changed while the request is open', async () => {
+test('accepts a changed answer to an open request', async () => {
   const {jonas, request} = await seedOpenRequest();
   await sendAnswer(jonas, request, 'decline', {reason: 'Working late'});
 

@@ -30,7 +30,7 @@ test("a message reaches another member's open chat", async () => {
   expect(sender.view.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
-test('messages written offline survive a restart and are sent once, in order', async () => {
+test('after a restart, messages queued offline arrive in order without duplicates', async () => {
   const {circle, maya, jonas} = await seedThreeMemberCircle();
   await seedMessage({circle, sender: jonas, text: 'Ready?'});
   const device = await launchChat(maya, circle);

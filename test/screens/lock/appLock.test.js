@@ -8,7 +8,7 @@ import {
   choosePin,
   confirmWithCode,
   enterPin,
-  leaveAndReturn,
+  simulateBackgroundPeriod,
   openSetting,
   requestCode,
   setSwitch,
@@ -37,7 +37,7 @@ async function launchWithLock({offerAnswer = 'Only my PIN'} = {}) {
 
 async function launchLocked() {
   const {user, device} = await launchWithLock();
-  leaveAndReturn(device, 61_000);
+  simulateBackgroundPeriod(device, 61_000);
   return {user, device};
 }
 
@@ -55,7 +55,7 @@ describe('locking', () => {
   test('stays unlocked after 50 seconds in the background', async () => {
     const {device} = await launchWithLock();
 
-    leaveAndReturn(device, 50_000);
+    simulateBackgroundPeriod(device, 50_000);
 
     expect(screen.getByText(HOME_TEXT)).toBeVisible();
   });
@@ -64,7 +64,7 @@ describe('locking', () => {
     const {device} = await launchWithLock();
     await openSetting('Appearance');
 
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
 
     expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Enter your PIN')]);
     expect(screen.getByText('Dark', {includeHiddenElements: true})).not.toBeVisible();
@@ -102,7 +102,7 @@ describe('locking', () => {
   test('a screen reader speaks no toast from behind the lock', async () => {
     const {device} = await launchWithLock();
     act(() => showToast('Before the lock'));
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
 
     act(() => showToast('Behind the lock'));
 
@@ -115,7 +115,7 @@ describe('locking', () => {
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
     addTeardown(() => [addListener, exitApp].forEach(spy => spy.mockRestore()));
     await openSetting('Appearance');
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
 
     const [, latestHandler] = addListener.mock.lastCall;
 
@@ -127,7 +127,7 @@ describe('locking', () => {
     const {device} = await launchWithLock();
     await startExport();
 
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
     await screen.findByText('Your export is ready', {includeHiddenElements: true});
 
     expect(device.platform.share.sharedItems).toEqual([]);
@@ -176,7 +176,7 @@ describe('biometrics', () => {
     const {device} = await launchWithLock({offerAnswer: 'Use Face ID'});
     const {appState, biometrics} = device.platform;
     biometrics.setNextResult({status: 'cancelled'});
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
     await waitFor(() => expect(biometrics.prompts).toHaveLength(1));
 
     await act(async () => appState.setState('inactive'));
@@ -189,7 +189,7 @@ describe('biometrics', () => {
   test('give way to the PIN once they are removed from the phone', async () => {
     const {device} = await launchWithLock({offerAnswer: 'Use Face ID'});
     device.platform.biometrics.setType(null);
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
 
     await enterPin(PIN);
 
@@ -202,13 +202,13 @@ describe('a forgotten PIN', () => {
     const {user, device} = await launchLocked();
     await pressControl('Forgot your PIN?');
     const code = await requestCode(user.email);
-    leaveAndReturn(device, 120_000);
+    simulateBackgroundPeriod(device, 120_000);
 
     await fillField('6-digit code', code);
     await choosePin(OTHER_PIN);
     await screen.findByText(HOME_TEXT);
 
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
     await enterPin(OTHER_PIN);
     expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
   });
@@ -232,7 +232,7 @@ describe('a forgotten PIN', () => {
     await confirmWithCode(user.email);
     await screen.findByText('Choose a PIN');
 
-    leaveAndReturn(device, 61_000);
+    simulateBackgroundPeriod(device, 61_000);
 
     expect(screen.getByText('Send me a code')).toBeOnTheScreen();
   });

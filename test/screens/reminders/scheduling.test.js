@@ -10,7 +10,12 @@ import {
 import {seedTracker} from '../../../dev/factories/trackers.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {addMinutes, DAY_MS, HOUR_MS, toUtcDate} from '../../../functions/shared/dates.js';
-import {choosePin, enterPin, leaveAndReturn, signOutFromHome} from '../../helpers/account.js';
+import {
+  choosePin,
+  enterPin,
+  simulateBackgroundPeriod,
+  signOutFromHome,
+} from '../../helpers/account.js';
 import {pressControl, screen} from '../../helpers/actions.js';
 import {
   launchWithNotifications,
@@ -107,7 +112,7 @@ test('a reminder that is pressed while the app is locked opens its event after u
   await choosePin('135790');
   await pressControl('Only my PIN');
   const [notification] = await waitForScheduled(device, [{fireAtMs: FIRE_AT_MS}]);
-  leaveAndReturn(device, 61_000);
+  simulateBackgroundPeriod(device, 61_000);
 
   await pressNotification(device, notification);
   expect(screen.queryByText('Dentist', {includeHiddenElements: true})).toBeNull();

@@ -38,7 +38,7 @@ async function moveToPrivateAlbum({title, kind}, ownerId, allItemRefs) {
 }
 
 /** Moves the images that others added to `album` into one new private album per owner. It can be repeated. */
-export async function rehomeOtherMembersImages(album) {
+export async function reparentOtherMembersImages(album) {
   const {docs} = await firestore
     .collection('mediaItems')
     .where('albumId', '==', album.id)

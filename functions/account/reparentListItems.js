@@ -29,7 +29,7 @@ async function moveToPrivateList(transaction, {list, authorId}) {
 }
 
 /** Moves the items that others added to `list` into one new private list per author. It can be repeated. */
-export async function rehomeOtherMembersItems(list) {
+export async function reparentOtherMembersItems(list) {
   const {docs} = await firestore
     .collection('listItems')
     .where('listId', '==', list.id)
