@@ -2,14 +2,19 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import Icon from '../components/ui/Icon.jsx';
 import {useColors} from '../context/appearance.jsx';
+import {useIsWindowShort} from '../hooks/useWindowSize.js';
+
+const SHORT_WINDOW_SCALE = 0.7;
 
 /** The picture of an empty state: `icon` in a lit alcove, beside a plant. */
 export default function ArchArtwork({icon, color}) {
   const colors = useColors();
   const mainColor = colors[color];
+  const scale = useIsWindowShort() ? SHORT_WINDOW_SCALE : 1;
+  const size = {width: 200 * scale, height: 140 * scale};
   return (
-    <View aria-hidden style={styles.artwork}>
-      <Svg width={200} height={140} viewBox="0 0 200 140" fill="none" style={styles.drawing}>
+    <View aria-hidden style={[styles.artwork, size, {paddingTop: 64 * scale}]}>
+      <Svg {...size} viewBox="0 0 200 140" fill="none" style={styles.drawing}>
         <Path
           d="M44 134V62a56 56 0 0 1 112 0v72"
           stroke={mainColor}
@@ -37,12 +42,12 @@ export default function ArchArtwork({icon, color}) {
           strokeLinecap="round"
         />
       </Svg>
-      <Icon icon={icon} size={48} color={color} strokeWidth={1.3} />
+      <Icon icon={icon} size={48 * scale} color={color} strokeWidth={1.3} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  artwork: {width: 200, height: 140, alignItems: 'center', paddingTop: 64},
+  artwork: {alignItems: 'center'},
   drawing: {position: 'absolute', top: 0, left: 0},
 });

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
 import MapPinIcon from 'react-native-heroicons/outline/esm/MapPinIcon.js';
+import {useIsWindowShort} from '../hooks/useWindowSize.js';
 import {spacing} from '../theme.js';
 import BackButton from './ui/BackButton.jsx';
 import Header from './ui/Header.jsx';
@@ -9,6 +10,13 @@ import Text from './ui/Text.jsx';
 
 const MAX_FONT_SCALE = 1.3;
 const MAX_DISPLAY_TITLE_LENGTH = 24;
+
+function getTitleVariant(title, isWindowShort) {
+  if (title.length <= MAX_DISPLAY_TITLE_LENGTH) {
+    return 'display';
+  }
+  return isWindowShort ? 'heading' : 'title';
+}
 
 function DetailLine({icon, text, ...textProps}) {
   return (
@@ -27,12 +35,13 @@ function DetailLine({icon, text, ...textProps}) {
 
 /** The tall header of a request or an event: a caption beside the back button, then its title, time and place. */
 export default function DetailHeader({caption, title, timeText, place, actions}) {
+  const isWindowShort = useIsWindowShort();
   return (
     <Header subtitle={caption} leading={<BackButton />} actions={actions}>
       <View style={styles.details}>
         <Text
           role="heading"
-          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          variant={getTitleVariant(title, isWindowShort)}
           color="onHeader"
           maxFontSizeMultiplier={1}>
           {title}

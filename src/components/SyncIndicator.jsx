@@ -33,5 +33,5 @@ export default function SyncIndicator() {
 
 const styles = StyleSheet.create({
   banner: {marginTop: spacing.sm, marginHorizontal: spacing.lg},
-  chip: {flexShrink: 0, alignSelf: 'center', marginTop: spacing.sm},
+  chip: {flexShrink: 0, alignSelf: 'center', marginTop: spacing.sm, marginBottom: spacing.xs},
 });

@@ -11,7 +11,9 @@ export default function WallClockRow({name, icon, title, dateLabel, timeLabel, v
     <View style={styles.container}>
       <View style={styles.row}>
         <View style={styles.icon}>{icon && <Icon icon={icon} />}</View>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
         <View style={styles.buttons}>
           <DateTimeButton
             mode="date"
@@ -38,6 +40,8 @@ const styles = StyleSheet.create({
   container: {paddingVertical: spacing.xs},
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
   icon: {width: 22, height: 44, justifyContent: 'center'},
+  // Equal title widths make the start row and the end row wrap at the same window width.
+  title: {minWidth: 46},
   buttons: {
     flexDirection: 'row',
     flexGrow: 1,

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../context/appearance.jsx';
-import {MIN_TOUCH_SIZE, radii} from '../../theme.js';
+import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
   label: {flexShrink: 1},

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {useIsKeyboardVisible} from '../../hooks/useBottomInset.js';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {radii, spacing} from '../../theme.js';
 import Badge from './Badge.jsx';
@@ -17,6 +18,7 @@ const MAX_TAB_WIDTH = 110;
 
 function TabButton({title, icon, selectedIcon, badgeCount, isSelected, onPress}) {
   const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   const color = isSelected ? 'onPrimary' : 'textMuted';
   return (
     <Touchable
@@ -25,10 +27,19 @@ function TabButton({title, icon, selectedIcon, badgeCount, isSelected, onPress})
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
-      style={[styles.tab, isSelected && styles.selectedTab]}
+      style={[
+        styles.tab,
+        isSelected && styles.selectedTab,
+        isSelected && isNarrow && styles.wideTab,
+      ]}
       onPress={onPress}>
       <Icon icon={isSelected ? selectedIcon : icon} color={color} />
-      <Text variant="label" color={color} numberOfLines={1} allowFontScaling={false}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}>
         {title}
       </Text>
       <Badge count={badgeCount} style={styles.badge} />
@@ -104,5 +115,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   selectedTab: {backgroundColor: colors.primary},
+  // Keeps the longest label inside the rounded ends of the selected tab.
+  wideTab: {flex: 1.3},
+  label: {letterSpacing: -0.2},
   badge: {position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs},
 }));

@@ -16,7 +16,12 @@ export default function GridModeHeader({album, grid: {mode, selectedItems, setMo
     <Header
       {...titles}
       actions={
-        <Button variant="header" label={t('common.done')} onPress={() => setMode('browse')} />
+        <Button
+          isCompact
+          variant="header"
+          label={t('common.done')}
+          onPress={() => setMode('browse')}
+        />
       }
     />
   );

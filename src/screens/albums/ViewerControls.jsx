@@ -57,7 +57,7 @@ function LoadFailure({collection, record}) {
         {t(isOffline ? 'viewer.offlineMessage' : 'viewer.failedMessage')}
       </InlineMessage>
       {!isOffline && (
-        <Button variant="accent" label={t('common.retry')} onPress={() => retryLoad()} />
+        <Button isCompact variant="accent" label={t('common.retry')} onPress={() => retryLoad()} />
       )}
     </View>
   );

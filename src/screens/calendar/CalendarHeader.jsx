@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AdjustmentsHorizontalIcon from 'react-native-heroicons/outline/esm/AdjustmentsHorizontalIcon.js';
 import ChevronLeftIcon from 'react-native-heroicons/outline/esm/ChevronLeftIcon.js';
 import ChevronRightIcon from 'react-native-heroicons/outline/esm/ChevronRightIcon.js';
@@ -12,13 +12,13 @@ import {CALENDAR_VIEWS} from '../../domain/calendarPeriods.js';
 import {useDateTimePicker} from '../../hooks/useDateTimePicker.jsx';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useWeekStartsOn} from '../../hooks/useWeekStartsOn.js';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {spacing} from '../../theme.js';
 import CalendarFilterSheet from './CalendarFilterSheet.jsx';
 import {useCalendarFilter} from './useCalendarFilter.js';
 
 const PICKER_RANGE = {minimumDate: '1900-01-01', maximumDate: '2199-12-31'};
-const MIN_WIDTH_FOR_LONG_MONTH = 350;
 
 function formatPeriodTitle({view, dates, selectedDate, isNarrow, formatDate}) {
   if (view === 'month') {
@@ -45,8 +45,7 @@ export default function CalendarHeader({
   const pickDateTime = useDateTimePicker();
   const weekStartsOn = useWeekStartsOn();
   const hiddenCount = useCalendarFilter().hiddenIds.length;
-  const {fontScale, width} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_MONTH;
+  const isNarrow = useIsWindowNarrow();
   const year = selectedDate.slice(0, 4);
 
   async function openOptions() {

@@ -10,6 +10,7 @@ import Header from '../../components/ui/Header.jsx';
 import ListContent from '../../components/ui/ListContent.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {selectAreCirclesLoading, selectCircles} from '../../store/circles.js';
 import CircleCard from './CircleCard.jsx';
@@ -17,6 +18,7 @@ import CircleCard from './CircleCard.jsx';
 export default function CirclesScreen({navigation}) {
   const circles = useSelector(selectCircles);
   const isLoading = useSelector(selectAreCirclesLoading);
+  const isNarrow = useIsWindowNarrow();
   const openCircleForm = () => navigation.navigate('CircleForm');
 
   const emptyState = (
@@ -37,14 +39,14 @@ export default function CirclesScreen({navigation}) {
           <Button
             isCompact
             variant="accent"
-            icon={PlusIcon}
+            icon={isNarrow ? undefined : PlusIcon}
             label={t('circles.create')}
             onPress={openCircleForm}
           />
           <Button
             isCompact
             variant="header"
-            icon={KeyIcon}
+            icon={isNarrow ? undefined : KeyIcon}
             label={t('circles.join')}
             onPress={() => navigation.navigate('JoinCircle')}
           />

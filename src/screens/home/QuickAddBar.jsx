@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
 import PaperAirplaneIcon from 'react-native-heroicons/outline/esm/PaperAirplaneIcon.js';
@@ -8,18 +8,17 @@ import Icon from '../../components/ui/Icon.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import {createThemedStyles} from '../../context/appearance.jsx';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
 import {useQuickLog} from '../trackers/useQuickLog.jsx';
 
-const MIN_WIDTH_FOR_ICONS = 360;
-
 function QuickAddButton({itemType, icon, onPress}) {
   const styles = useStyles();
-  const {fontScale, width} = useWindowDimensions();
+  const isNarrow = useIsWindowNarrow();
   return (
     <Touchable aria-label={t(`home.addLabel.${itemType}`)} style={styles.button} onPress={onPress}>
-      {width / fontScale >= MIN_WIDTH_FOR_ICONS && <Icon icon={icon} size={18} color="onHeader" />}
+      {!isNarrow && <Icon icon={icon} size={18} color="onHeader" />}
       <Text variant="captionStrong" color="onHeader" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t(`home.add.${itemType}`)}
       </Text>

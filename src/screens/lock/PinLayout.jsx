@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {Keyboard, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/esm/XMarkIcon.js';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import LinePattern from '../../assets/LinePattern.jsx';
@@ -7,15 +7,14 @@ import Logo from '../../assets/Logo.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Text from '../../components/ui/Text.jsx';
+import {useIsWindowShort} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '../../theme.js';
-
-const MIN_HEIGHT_FOR_LOGO = 660;
 
 /** The navy page of the PIN screens. It shows a close button if `onCancel` is given. */
 export default function PinLayout({title, onCancel, children}) {
   const insets = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
+  const isShort = useIsWindowShort();
 
   useEffect(() => {
     // A field behind the lock can have the focus, or take it later.
@@ -33,7 +32,7 @@ export default function PinLayout({title, onCancel, children}) {
           styles.content,
           {paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom},
         ]}>
-        {height >= MIN_HEIGHT_FOR_LOGO && <Logo size={56} />}
+        {!isShort && <Logo size={56} />}
         <Text
           role="heading"
           variant="title"

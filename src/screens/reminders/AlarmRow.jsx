@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import ChartBarIcon from 'react-native-heroicons/outline/esm/ChartBarIcon.js';
 import BellSnoozeIcon from 'react-native-heroicons/outline/esm/BellSnoozeIcon.js';
@@ -14,6 +14,7 @@ import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {listSnoozeOptions} from '../../domain/reminders.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {formatDuration} from '../../locales/phrases.js';
 import {dismissAlarm, snoozeAlarm} from '../../services/reminders.js';
@@ -22,14 +23,11 @@ import {getAlarmTitle, getTargetRoute} from './reminderPresentation.js';
 
 const TARGET_ICONS = {event: CalendarIcon, task: ListBulletIcon, tracker: ChartBarIcon};
 
-/** Below this window width, the title needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 /** A due alarm in a `RowGroup`, which opens its target and can be snoozed or dismissed. */
 export default function AlarmRow({alarm}) {
   const navigation = useNavigation();
   const session = useSession();
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const hasIcon = !useIsWindowNarrow();
   const {showMenu} = useOverlays();
   const {formatDateTime, formatSpan} = useDateFormatter();
   const snoozeOptions = listSnoozeOptions(alarm, {

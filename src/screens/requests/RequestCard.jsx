@@ -50,10 +50,10 @@ export default function RequestCard({request: storedRequest, showsCircle}) {
         <Avatar userId={proposal.authorId} name={getName(proposal.authorId)} />
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <Text variant="heading" numberOfLines={2} style={styles.text}>
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
               {request.title}
             </Text>
-            {showsCircle && <VisibilityChip circleId={request.circleId} style={styles.chip} />}
+            {showsCircle && <VisibilityChip circleId={request.circleId} />}
           </View>
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {[formatSpan(proposal), proposal.place].filter(Boolean).join(' · ')}
@@ -93,6 +93,12 @@ export default function RequestCard({request: storedRequest, showsCircle}) {
 const styles = StyleSheet.create({
   summary: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   text: {flex: 1},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  chip: {maxWidth: '42%'},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: 2,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import DocumentTextIcon from 'react-native-heroicons/outline/esm/DocumentTextIcon.js';
 import ListBulletIcon from 'react-native-heroicons/outline/esm/ListBulletIcon.js';
@@ -11,6 +11,7 @@ import Touchable from '../../components/ui/Touchable.jsx';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {useDateFormatter, useRegion} from '../../context/clock.jsx';
 import {getSpanDates} from '../../domain/timeSpans.js';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {selectChildren} from '../../store/sharedItems.js';
 import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
@@ -29,9 +30,6 @@ const ICONS = {
   mediaItems: PhotoIcon,
   notes: DocumentTextIcon,
 };
-
-/** In a narrower row, measured in unscaled text, the title needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 340;
 
 function useItemCaption({collection, record, parentTitle}) {
   const {timeZone} = useRegion();
@@ -70,7 +68,7 @@ function getRowActions(item, circle, {openItem, unshareItem, deleteItem, showIte
 /** `actions` is the result of `useSharedItemActions`. */
 export default function SharedItemRow({item, circle, actions, isFirst, isLast}) {
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsWindowNarrow();
   const title = getItemTitle(item);
   const caption = useItemCaption(item);
   const {label, onButtonPress, onPress} = getRowActions(item, circle, actions);
@@ -80,9 +78,7 @@ export default function SharedItemRow({item, circle, actions, isFirst, isLast}) 
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
         <Summary style={styles.summary} onPress={onPress && (() => onPress(item))}>
-          {width / fontScale >= MIN_WIDTH_FOR_ICON && (
-            <IconTile icon={ICONS[item.collection]} color={circle.color} />
-          )}
+          {!isNarrow && <IconTile icon={ICONS[item.collection]} color={circle.color} />}
           <View style={styles.text}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
