@@ -12,7 +12,7 @@ export default function ListContent({contentContainerStyle, ...listProps}) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
+      windowSize={5}
       ItemSeparatorComponent={ItemSeparator}
       contentContainerStyle={[styles.content, {paddingBottom}, contentContainerStyle]}
       {...listProps}

@@ -14,7 +14,7 @@ import {MINUTE_MS} from '../../../functions/shared/dates.js';
 import {getRefusalReason} from '../../helpers/circleCallables.js';
 import {createClient} from '../../helpers/clients.js';
 
-beforeAll(resetCallerRateLimit);
+beforeEach(resetCallerRateLimit);
 
 function requestCode(email) {
   return createClient().callFunction('requestCode', {email});
