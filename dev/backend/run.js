@@ -10,7 +10,14 @@ import {startMediaServer} from './mediaServer.js';
 import {startPushServer} from './pushServer.js';
 
 requireEmulatorPrerequisites();
-await Promise.all([startMailServer(), startMediaServer(), startPushServer()]);
+try {
+  // These servers report a port that is in use as a rejection; the SMTP server would throw it uncaught.
+  await Promise.all([startMediaServer(), startPushServer()]);
+} catch (error) {
+  console.error(`The backend cannot start (${error.message}). Is "npm run dev" already running?`);
+  process.exit(1);
+}
+await startMailServer();
 
 const command = process.argv.slice(2);
 const emulators = spawn(
