@@ -29,8 +29,9 @@ export function createCache({storage, userId, onWriteResult}) {
   async function loadSections() {
     const sections = Object.fromEntries(SECTIONS.map(section => [section, {}]));
     const unreadableSections = new Set();
-    for (const keys of chunk(await listKeys(SECTIONS), MAX_BATCH_SIZE)) {
-      for (const [key, json] of Object.entries(await storage.getMany(keys))) {
+    const keyBatches = chunk(await listKeys(SECTIONS), MAX_BATCH_SIZE);
+    for (const batch of await Promise.all(keyBatches.map(keys => storage.getMany(keys)))) {
+      for (const [key, json] of Object.entries(batch)) {
         const separatorIndex = key.indexOf('/', keyPrefix.length);
         const section = key.slice(keyPrefix.length, separatorIndex);
         const name = key.slice(separatorIndex + 1);
