@@ -30,12 +30,10 @@ function distributeOrders(items, firstIndex, lastIndex) {
   const gapCount = lastIndex - firstIndex + 2;
   const minOrder = previous ? getOrder(previous) : getOrder(next ?? {}) - gapCount;
   const maxOrder = next ? getOrder(next) : minOrder + gapCount;
-  return items
-    .slice(firstIndex, lastIndex + 1)
-    .map(({id}, index) => ({
-      id,
-      order: minOrder + ((maxOrder - minOrder) * (index + 1)) / gapCount,
-    }));
+  return items.slice(firstIndex, lastIndex + 1).map(({id}, index) => ({
+    id,
+    order: minOrder + ((maxOrder - minOrder) * (index + 1)) / gapCount,
+  }));
 }
 
 /** Returns the updates that move one of the sorted `items`. They touch only images of that item's owner. */
