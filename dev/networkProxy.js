@@ -6,7 +6,7 @@ const PROXIED_SERVICES = ['auth', 'firestore', 'functions', 'push'];
 
 /**
  * Starts loopback TCP proxies between one simulated device and the backend. `setMode` takes `online`, `offline`, or
- * `responses-lost`, in which the server applies each commit and function call, and its response is dropped.
+ * `responses-lost`, in which the server applies each commit and function call, and a successful response is dropped.
  */
 export async function startNetworkProxy() {
   const sockets = new Set();
@@ -34,7 +34,7 @@ export async function startNetworkProxy() {
       }
     });
     upstream.on('data', bytes => {
-      if (mode === 'responses-lost' && isWriteRequest) {
+      if (mode === 'responses-lost' && isWriteRequest && bytes.includes('HTTP/1.1 200')) {
         destroySockets();
       } else {
         responses.emit('data', bytes);

@@ -31,14 +31,19 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
     timers.clear();
   }
 
-  function finishEntry(entry, notice) {
+  function handleResult(entry, {notice, fallbackEntry}) {
     failureCounts.delete(entry.sequence);
     onReachabilityChange(true);
     // An entry that left the outbox during its attempt was withdrawn, or has been reported.
     if (notice && outbox.hasEntry(entry)) {
       onNotice(notice, [entry]);
     }
-    outbox.removeEntry(entry);
+    if (fallbackEntry && outbox.hasEntry(entry)) {
+      // It is stored, so that its notice survives a lost acknowledgement or a restart.
+      outbox.saveEntry(fallbackEntry);
+    } else {
+      outbox.removeEntry(entry);
+    }
     outbox.publishServerChanges();
   }
 
@@ -62,7 +67,7 @@ export function createOutboxSender({outbox, sendEntry, onNotice, onReachabilityC
     }
     attempts.delete(entry.sequence);
     if (outcome.status === 'fulfilled') {
-      finishEntry(entry, outcome.value);
+      handleResult(entry, outcome.value);
     } else if (outbox.hasEntry(entry)) {
       scheduleRetry(entry);
     }

@@ -57,25 +57,22 @@ function buildFallback(change, record) {
   return privateChange && {change: privateChange, noticeType: 'keptPrivate'};
 }
 
-async function sendChange({firebase, replica, change}) {
+async function sendChange({firebase, replica, entry}) {
+  const [change] = entry.changes;
   // An edit that races a delete is denied once, and finds the tombstone on its second attempt.
-  let result = (await tryCommit(firebase, change)) ?? (await tryCommit(firebase, change));
-  const fallback = result ? null : buildFallback(change, replica.getRecord(change));
-  if (fallback) {
-    result = await tryCommit(firebase, fallback.change);
-  }
+  const result = (await tryCommit(firebase, change)) ?? (await tryCommit(firebase, change));
   if (!result) {
-    return {type: 'refused', reason: 'write-refused'};
+    const fallback = !entry.noticeType && buildFallback(change, replica.getRecord(change));
+    return fallback
+      ? {fallbackEntry: {...entry, changes: [fallback.change], noticeType: fallback.noticeType}}
+      : {notice: {type: 'refused', reason: 'write-refused'}};
   }
-  if (result.serverDocument) {
-    replica.addDocuments(getWrittenDocumentSourceKey(result.serverDocument), [
-      result.serverDocument,
-    ]);
+  const {serverDocument, hasConflictCopy} = result;
+  if (serverDocument) {
+    replica.addDocuments(getWrittenDocumentSourceKey(serverDocument), [serverDocument]);
   }
-  if (fallback) {
-    return {type: fallback.noticeType};
-  }
-  return result.hasConflictCopy ? {type: 'conflictCopy'} : null;
+  const noticeType = entry.noticeType ?? (hasConflictCopy ? 'conflictCopy' : null);
+  return {notice: noticeType && {type: noticeType}};
 }
 
 async function sendCall({firebase, replica, entry: {call, changes}}) {
@@ -87,22 +84,20 @@ async function sendCall({firebase, replica, entry: {call, changes}}) {
     if (!reason || reason === 'sign-in-required') {
       throw error;
     }
-    return {type: 'refused', reason};
+    return {notice: {type: 'refused', reason}};
   }
   replica.addAcknowledgedChanges(
     changes.filter(
       (change, index) => replica.getDocumentVersion(change) === versionsBeforeCall[index],
     ),
   );
-  return null;
+  return {};
 }
 
 /**
- * Sends one outbox entry. It resolves when the entry is finished, accepted or refused, to a notice for the user or to
- * null. It rejects when the entry must be sent again.
+ * Sends one outbox entry. It resolves to `{notice}` when the entry is finished, accepted or refused, or to
+ * `{fallbackEntry}`, which replaces a refused entry. It rejects when the same entry must be sent again.
  */
 export function sendEntry({firebase, replica, entry}) {
-  return entry.call
-    ? sendCall({firebase, replica, entry})
-    : sendChange({firebase, replica, change: entry.changes[0]});
+  return entry.call ? sendCall({firebase, replica, entry}) : sendChange({firebase, replica, entry});
 }

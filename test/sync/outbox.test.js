@@ -248,3 +248,16 @@ describe('refused text', () => {
     expect(selectRefusedTexts(device.getState())).toMatchObject([{text: 'Dinner\nLupa\nMy treat'}]);
   });
 });
+
+test('reports a note that was kept as private when the acknowledgement of that write is lost', async () => {
+  const {device, circle, removeMember} = await startMemberDevice();
+  await removeMember();
+  device.proxy.setMode('responses-lost');
+  const id = device.session.createRecord('notes', buildNoteFields({circle}));
+  await waitUntil(async () => expect(await readDocument(`notes/${id}`)).not.toBeNull());
+
+  await device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(device.notices).toMatchObject([{type: 'keptPrivate'}]);
+});

@@ -20,6 +20,11 @@ const OPERATION_COUNT = 250;
 const OPERATION_INTERVAL_MS = 15;
 const CONVERGENCE_OPTIONS = {timeoutMs: 60_000};
 
+// A long run exists to find rare faults, which a retry would hide.
+if (process.env.SIMULATION_SEED_COUNT) {
+  jest.retryTimes(0);
+}
+
 async function startSimulation() {
   const [owner, member] = await seedUsers('Maya', 'Jonas');
   const circle = await seedCircle({owner, members: [member]});
@@ -70,8 +75,11 @@ test.each(Array.from({length: SEED_COUNT}, (_, index) => index + 1))(
     expect(listRestoredPaths(simulation, documents)).toEqual([]);
     // The server refuses a removed member's edit to what the circle reads, and their device must say so.
     const refusedPaths = devices.at(-1).notices.flatMap(notice => notice.paths);
-    expect(
-      listPathsWithLostEdits(simulation, documents).filter(path => !refusedPaths.includes(path)),
-    ).toEqual([]);
+    const unreportedLosses = listPathsWithLostEdits(simulation, documents)
+      .filter(path => !refusedPaths.includes(path))
+      .map(path =>
+        JSON.stringify([...documents, ...simulation.edits].filter(item => item.path === path)),
+      );
+    expect(unreportedLosses).toEqual([]);
   },
 );
