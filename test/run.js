@@ -6,7 +6,9 @@ const GROUPS = [
   ['test/unit', 'test/platform', 'test/rules'],
   ['test/functions'],
   ['test/sync'],
-  ['test/acceptance', 'test/browser'],
+  ['test/acceptance'],
+  // Each file builds the preview, and Vite allows one build at a time.
+  ['test/browser', '--runInBand'],
   ['test/screens', '--shard=1/2'],
   ['test/screens', '--shard=2/2'],
 ];
