@@ -772,8 +772,7 @@ service cloud.firestore {
           || isValidReminder(request.resource.data);
       }
 
-      allow get: if canGetMissingDocument()
-        && isUnreservedId(reminderId);
+      allow get: if canGetMissingDocument();
       allow read: if isActiveCaller(resource.data.userId);
       allow create: if isOwnerWrite('userId')
         && isUnreservedId(reminderId)
