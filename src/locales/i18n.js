@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
+// Hermes has no Intl.PluralRules. i18next then applies the English rule, so another language needs a polyfill.
 import {createInstance} from 'i18next';
 import english from './en/index.js';
 
