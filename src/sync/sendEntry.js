@@ -5,6 +5,7 @@ import {commitChange} from './commitChange.js';
 import {getWrittenDocumentSourceKey} from './sources.js';
 
 const PRIVATE_FALLBACK_COLLECTIONS = ['events', 'notes', 'lists', 'albums'];
+const WRITE_REFUSED_NOTICE = {type: 'refused', reason: 'write-refused'};
 
 function isRefusedWrite(error) {
   return error.code === 'permission-denied' || error.code === 'invalid-argument';
@@ -65,12 +66,14 @@ async function sendChange({firebase, replica, entry}) {
     const fallback = !entry.noticeType && buildFallback(change, replica.getRecord(change));
     return fallback
       ? {fallbackEntry: {...entry, changes: [fallback.change], noticeType: fallback.noticeType}}
-      : {notice: {type: 'refused', reason: 'write-refused'}};
+      : {notice: WRITE_REFUSED_NOTICE};
   }
   const {serverDocument, hasConflictCopy} = result;
-  if (serverDocument) {
-    replica.addDocuments(getWrittenDocumentSourceKey(serverDocument), [serverDocument]);
+  if (!serverDocument) {
+    // The change edits a document whose create was refused.
+    return {notice: WRITE_REFUSED_NOTICE};
   }
+  replica.addDocuments(getWrittenDocumentSourceKey(serverDocument), [serverDocument]);
   const noticeType = entry.noticeType ?? (hasConflictCopy ? 'conflictCopy' : null);
   return {notice: noticeType && {type: noticeType}};
 }

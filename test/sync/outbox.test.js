@@ -6,7 +6,7 @@ import {buildProposal, seedRequest} from '../../dev/factories/requests.js';
 import {seedUser, seedUsers} from '../../dev/factories/users.js';
 import {endMembership} from '../../functions/circles/endMembership.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
-import {addListItems} from '../../src/services/listItems.js';
+import {addListItems, updateListItem} from '../../src/services/listItems.js';
 import {deleteMessage, sendMessage} from '../../src/services/messages.js';
 import {answerRequest, createRequest} from '../../src/services/requests.js';
 import {selectRefusedTexts} from '../../src/store/refusedTexts.js';
@@ -226,6 +226,24 @@ describe('refused text', () => {
 
     expect(selectRefusedTexts(device.getState())).toMatchObject([
       {collection: 'listItems', text: 'Oat milk'},
+    ]);
+  });
+
+  test('keeps a later edit of an item whose create is refused', async () => {
+    const {device, owner} = await startMemberDevice();
+    const privateList = await seedList({owner});
+    await device.setOnline(false);
+    addListItems(device.session, privateList.id, [{text: 'Milk', done: false}]);
+    // After a restart, an edit is not combined with the create.
+    await device.restartApp();
+    updateListItem(device.session, device.listRecords('listItems')[0], {text: 'Oat milk'});
+
+    await device.setOnline(true);
+    await waitUntilSent(device);
+
+    expect(selectRefusedTexts(device.getState())).toMatchObject([
+      {text: 'Milk'},
+      {text: 'Oat milk'},
     ]);
   });
 
