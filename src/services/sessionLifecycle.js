@@ -5,6 +5,7 @@ import {eraseAppLock} from './appLock.js';
 import {eraseExports} from './exportFiles.js';
 import {eraseCachedImages} from './imageCache.js';
 import {eraseNotifications} from './notifications.js';
+import {deleteOrphansAfterSync} from './orphans.js';
 import {eraseUploadFiles} from './uploadFiles.js';
 
 const USER_ID_STORAGE_KEY = 'device/userId';
@@ -54,6 +55,7 @@ export function watchSession({platform, onStateChange, onNotice}) {
       onNotice,
       onAccountDenied: () => handleDeniedAccount(session, platform),
     });
+    deleteOrphansAfterSync(session);
     onStateChange({status: 'signedIn', session});
   }
 

@@ -152,6 +152,7 @@ export function createReplica({store, cache, cachedDocuments}) {
     publishRecords,
     getRecord: change => buildRecord(getDocumentPath(change), change.id),
     getDocumentVersion: change => documents.get(getDocumentPath(change))?.version ?? 0,
+    hasTombstone: change => Boolean(documents.get(getDocumentPath(change))?.data.deleted),
     listDocuments: sourceKey =>
       [...(pathsBySource.get(sourceKey) ?? [])].map(path => documents.get(path)),
     listSourceKeys: () => [...pathsBySource.keys()],

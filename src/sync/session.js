@@ -171,6 +171,8 @@ export async function openSession({
     setLocalValue,
     /** Resolves when what was saved so far has been handed to storage. */
     flushCache: cache.flushWrites,
+    /** True if the server has confirmed the document's deletion. A missing record may only be unsynced or unshared. */
+    hasTombstone: (collection, id) => replica.hasTombstone({collection, id}),
     /** True while the source's listener is connected and has delivered all of the server's documents. */
     isSourceUpToDate: (collection, field, value) =>
       listeners.isUpToDate(getSourceKey(collection, field, value)),
