@@ -49,9 +49,8 @@ export function createFileSystem({storage}) {
     await entries.setValue(path, {base64: fromByteArray(bytes), modifiedAtMs: Date.now()});
   }
 
-  /** Like react-native-fs, it keeps a byte order mark and rejects invalid UTF-8. */
   async function readText(path) {
-    return new TextDecoder('utf-8', {fatal: true, ignoreBOM: true}).decode(await readBytes(path));
+    return new TextDecoder().decode(await readBytes(path));
   }
 
   function writeText(path, text) {
@@ -86,7 +85,7 @@ export function createFileSystem({storage}) {
     removePath,
     readBytes,
     writeBytes,
-    readText,
+    readByteString: async path => atob(await readBase64(path)),
     writeText,
     copyFile,
 

@@ -1,3 +1,4 @@
+import utf8 from 'utf8';
 import {MAX_IMPORT_BYTES, MAX_IMPORT_EVENTS} from '../../functions/shared/limits.js';
 import {createReasonError} from '../utils/errors.js';
 import {runSteps} from '../utils/steps.js';
@@ -9,9 +10,21 @@ import {createZoneResolver} from './ics/zoneResolver.js';
 /** The part of the progress that parsing takes. Converting takes the rest. */
 const PARSING_FRACTION = 0.5;
 
+/** Some programs fold a line after 75 bytes, even before a UTF-8 continuation byte (RFC 5545, section 3.1). */
+const FOLD_IN_CHARACTER_PATTERN = /\r?\n[ \t](?=[\x80-\xBF])/g;
+
 export function assertImportSize(byteCount) {
   if (byteCount > MAX_IMPORT_BYTES) {
     throw createReasonError('ics-too-large', {megabytes: MAX_IMPORT_BYTES / 1024 ** 2});
+  }
+}
+
+/** Returns the text of `byteString`, which has one character per byte of the file. */
+export function decodeIcsFile(byteString) {
+  try {
+    return utf8.decode(byteString.replace(FOLD_IN_CHARACTER_PATTERN, ''));
+  } catch (cause) {
+    throw createReasonError('ics-not-text', {cause});
   }
 }
 

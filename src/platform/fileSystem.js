@@ -57,8 +57,8 @@ export const fileSystem = {
     await RNFS.copyFile(sourcePath, destinationPath);
   },
 
-  readText(path) {
-    return RNFS.readFile(path, 'utf8');
+  async readByteString(path) {
+    return atob(await RNFS.readFile(path, 'base64'));
   },
 
   async writeText(path, text) {

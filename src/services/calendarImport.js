@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
-import {assertImportSize, parseIcsCalendarInSteps} from '../domain/icsImport.js';
+import {assertImportSize, decodeIcsFile, parseIcsCalendarInSteps} from '../domain/icsImport.js';
 import {ICS_MIME_TYPE} from '../domain/icsExport.js';
 import {diffImportInSteps, getImportedCircleId} from '../domain/importDiff.js';
 import {selectCircles} from '../store/circles.js';
@@ -32,10 +32,7 @@ export async function pickCalendarFile({documentPicker, fileSystem}) {
   }
   try {
     assertImportSize(file.byteCount);
-    const text = await fileSystem.readText(file.path).catch(cause => {
-      throw createReasonError('ics-not-text', {cause});
-    });
-    return {name: file.name, text};
+    return {name: file.name, text: decodeIcsFile(await fileSystem.readByteString(file.path))};
   } finally {
     await fileSystem.removePath(file.path);
   }

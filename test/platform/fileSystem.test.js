@@ -1,3 +1,4 @@
+import {strFromU8} from 'fflate';
 import RNFS from 'react-native-fs';
 import {createFileSystem} from '../../dev/standIns/fileSystem.js';
 import {fileSystem as nativeFileSystem} from '../../src/platform/fileSystem.js';
@@ -21,7 +22,13 @@ describe.each([
     await fileSystem.appendText(`${directory}/a`, 'café ');
     await fileSystem.appendText(`${directory}/a`, '🎂');
 
-    expect(await fileSystem.readText(`${directory}/a`)).toBe('café 🎂');
+    expect(strFromU8(await fileSystem.readBytes(`${directory}/a`))).toBe('café 🎂');
+  });
+
+  test('reads a byte string with one character per byte', async () => {
+    await fileSystem.writeText(`${directory}/a`, 'é');
+
+    expect(await fileSystem.readByteString(`${directory}/a`)).toBe('\xC3\xA9');
   });
 
   test.each([
@@ -58,7 +65,7 @@ describe.each([
 
     await fileSystem[method](`${directory}/a`, `${directory}/b`);
 
-    expect(await fileSystem.readText(`${directory}/b`)).toBe('new');
+    expect(await fileSystem.readByteString(`${directory}/b`)).toBe('new');
     expect(await fileSystem.pathExists(`${directory}/a`)).toBe(isSourceKept);
   });
 
@@ -68,7 +75,7 @@ describe.each([
     const move = fileSystem.moveFile(`${directory}/${sourceName}`, `${directory}/b`);
 
     await expect(move).rejects.toThrow(`${directory}/${sourceName}`);
-    expect(await fileSystem.readText(`${directory}/b`)).toBe('old');
+    expect(await fileSystem.readByteString(`${directory}/b`)).toBe('old');
   });
 
   test('removes a directory with its contents, but not a sibling with the same prefix', async () => {
@@ -86,7 +93,9 @@ describe.each([
   });
 
   test('rejects reading a missing file', async () => {
-    await expect(fileSystem.readText(`${directory}/a`)).rejects.toMatchObject({code: 'ENOENT'});
+    await expect(fileSystem.readByteString(`${directory}/a`)).rejects.toMatchObject({
+      code: 'ENOENT',
+    });
   });
 });
 

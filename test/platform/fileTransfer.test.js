@@ -21,7 +21,7 @@ describe('downloadFile', () => {
     mockDownload(() => ({statusCode: 200}));
 
     expect(await downloadFile({url, path})).toEqual({status: 'success'});
-    expect(await fileSystem.readText(path)).toBe('image');
+    expect(await fileSystem.readByteString(path)).toBe('image');
   });
 
   test('rejects an HTTP error, on which the library resolves', async () => {

@@ -27,7 +27,7 @@ test('returns a readable path and the size of each image', async () => {
   const {images} = await imagePicker.pickImages({limit: 5});
 
   expect(images).toMatchObject([{width: 2560, height: 1920, byteCount: 7}]);
-  expect(await fileSystem.readText(images[0].path)).toBe('resized');
+  expect(await fileSystem.readByteString(images[0].path)).toBe('resized');
 });
 
 test('requests re-encoded images of at most 2560 pixels', async () => {

@@ -23,7 +23,7 @@ test('keeps keychain items, files and scheduled notifications across a restart',
   const {secureStore, fileSystem, localNotifications} = createStandIns({storage});
 
   expect(await secureStore.getItem('pin')).toBe('hash');
-  expect(await fileSystem.readText('/durable/a')).toBe('text');
+  expect(await fileSystem.readByteString('/durable/a')).toBe('text');
   expect(await localNotifications.listScheduledNotifications()).toEqual([REMINDER]);
 });
 
@@ -110,7 +110,7 @@ describe('file transfers', () => {
     await fileSystem.uploadFile({url, path: '/durable/a', contentType: 'image/jpeg'});
     await fileSystem.downloadFile({url, path: '/cache/b'});
 
-    expect(await fileSystem.readText('/cache/b')).toBe('image');
+    expect(await fileSystem.readByteString('/cache/b')).toBe('image');
   });
 
   test('rejects an HTTP error', async () => {
