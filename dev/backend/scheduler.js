@@ -3,6 +3,7 @@ import {deleteExpiredExports} from '../../functions/account/exportJobs.js';
 import {purgeDeletedAccounts} from '../../functions/account/purgeAccount.js';
 import {purgeSignInData} from '../../functions/auth/purgeSignInData.js';
 import {deleteEmptyCircles} from '../../functions/circles/deleteCircle.js';
+import {resumeDepartures} from '../../functions/circles/departures.js';
 import {expireInvites} from '../../functions/invites/expireInvites.js';
 import {removeOrphanedUploads} from '../../functions/media/pendingUploads.js';
 import {expireRequests} from '../../functions/requests/expireRequests.js';
@@ -16,6 +17,7 @@ const SCHEDULED_HANDLERS = [
   purgeDeletedAccounts,
   purgeSignInData,
   removeOrphanedUploads,
+  resumeDepartures,
 ];
 
 /** Calls the scheduled functions' handlers each minute, because the emulator does not. */

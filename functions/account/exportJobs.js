@@ -1,6 +1,7 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import {onSchedule} from 'firebase-functions/v2/scheduler';
 import {firestore} from '../common/admin.js';
+import {processQueryResults} from '../common/processQueryResults.js';
 import {HOUR_MS} from '../shared/dates.js';
 
 // A UTF-16 code unit takes at most three bytes, and a document holds 1 MiB.
@@ -36,12 +37,12 @@ export async function writePages({jobRef, userId, name}, texts) {
 }
 
 /** Deletes each job after its pages, so that a later run finds what an interrupted one left. */
-export async function deleteExportJobs(query) {
-  for (const {ref} of (await query.select().get()).docs) {
+export function deleteExportJobs(query) {
+  return processQueryResults(query.select(), async ({ref}) => {
     const pageRefs = await ref.collection('pages').listDocuments();
     await Promise.all(pageRefs.map(pageRef => pageRef.delete()));
     await ref.delete();
-  }
+  });
 }
 
 export function deleteExpiredExports() {

@@ -4,6 +4,7 @@ import {findAuthUser} from '../auth/accounts.js';
 import {auth, firestore} from '../common/admin.js';
 import {toRecord} from '../common/documents.js';
 import {deleteQueryResults, writeAllQueryResults} from '../common/pagedWrites.js';
+import {processQueryResults} from '../common/processQueryResults.js';
 import {MEDIA_SECRETS, removeObjectsWithPrefix} from '../media/objectStore.js';
 import {reparentOtherMembersImages} from '../media/reparentImages.js';
 import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../shared/collections.js';
@@ -103,23 +104,10 @@ export async function purgeAccount(userId) {
   await userRef.delete();
 }
 
-/** One account's failure does not hold up the others. */
-export async function purgeDeletedAccounts() {
+export function purgeDeletedAccounts() {
   const cutoff = Timestamp.fromMillis(Date.now() - PURGE_DELAY_MS);
-  const {docs} = await firestore
-    .collection('users')
-    .where('deletionRequestedAt', '<=', cutoff)
-    .select()
-    .get();
-  const errors = [];
-  for (const {id} of docs) {
-    await purgeAccount(id).catch(cause =>
-      errors.push(new Error(`cannot purge userId "${id}"`, {cause})),
-    );
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${docs.length} purges failed`);
-  }
+  const deletedUsers = firestore.collection('users').where('deletionRequestedAt', '<=', cutoff);
+  return processQueryResults(deletedUsers.select(), ({id}) => purgeAccount(id));
 }
 
 export const purgeDeletedAccountsOnSchedule = onSchedule(

@@ -2,6 +2,7 @@ import {onSchedule} from 'firebase-functions/v2/scheduler';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, writeTombstone} from '../common/documents.js';
 import {deleteQueryResults, writeQueryResults} from '../common/pagedWrites.js';
+import {processQueryResults} from '../common/processQueryResults.js';
 import {unshareDocument} from '../common/unshareDocument.js';
 import {SHAREABLE_COLLECTIONS} from '../shared/collections.js';
 
@@ -44,11 +45,9 @@ export async function deleteCircle(circleId) {
   await firestore.doc(`circles/${circleId}`).delete();
 }
 
-export async function deleteEmptyCircles() {
-  const {docs} = await firestore.collection('circles').where('memberCount', '==', 0).select().get();
-  for (const {id} of docs) {
-    await deleteCircle(id);
-  }
+export function deleteEmptyCircles() {
+  const emptyCircles = firestore.collection('circles').where('memberCount', '==', 0).select();
+  return processQueryResults(emptyCircles, ({id}) => deleteCircle(id));
 }
 
 export const deleteEmptyCirclesOnSchedule = onSchedule(

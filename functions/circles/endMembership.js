@@ -1,12 +1,11 @@
 import {getMembershipRef, listActiveMemberships} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, buildFieldUpdate, toRecord} from '../common/documents.js';
-import {writeQueryResults} from '../common/pagedWrites.js';
 import {unshareDocument} from '../common/unshareDocument.js';
 import {revokePendingInvites} from '../invites/pendingInvites.js';
-import {removeMemberFromRequests} from '../requests/removeMemberFromRequests.js';
 import {getMembershipId} from '../shared/collections.js';
 import {deleteCircle} from './deleteCircle.js';
+import {completeDeparture, getPendingDepartureRef} from './departures.js';
 
 function transferOwnership(transaction, circleRef, remainingMemberships) {
   const [earliestMembership] = remainingMemberships.toSorted(
@@ -42,6 +41,7 @@ async function deactivateMembership(transaction, {circleId, userId, status}) {
     getMembershipRef(circleId, userId),
     addUpdatedAt({status, role: 'member', circleName: circleSnapshot.get('name')}),
   );
+  transaction.set(getPendingDepartureRef(circleId, userId), {circleId, userId});
   if (userSnapshot.get('defaultCircleId') === circleId) {
     const defaults = {defaultVisibility: 'private', defaultCircleId: null};
     transaction.update(userSnapshot.ref, buildFieldUpdate(userSnapshot, defaults));
@@ -52,33 +52,16 @@ async function deactivateMembership(transaction, {circleId, userId, status}) {
   return memberCount;
 }
 
-async function unassignListItems(circleId, userId) {
-  const lists = await firestore
-    .collection('lists')
-    .where('boundCircleId', '==', circleId)
-    .select()
-    .get();
-  const listIds = new Set(lists.docs.map(list => list.id));
-  const assignedItems = firestore.collection('listItems').where('assigneeId', '==', userId);
-  await writeQueryResults(assignedItems, (transaction, snapshot) => {
-    if (listIds.has(snapshot.get('listId'))) {
-      transaction.update(snapshot.ref, buildFieldUpdate(snapshot, {assigneeId: null}));
-    }
-  });
-}
-
 /**
- * Ends a membership with `status`, which is `left` or `removed`. Access ends in the first transaction. Calling it again
- * for an ended membership resumes the clean-up that follows, and changes nothing once that is complete.
+ * Ends a membership with `status`, which is `left` or `removed`. Access ends in the first transaction. A schedule or a
+ * repeated call resumes the steps that follow it.
  */
 export async function endMembership({circleId, userId, status}) {
   const memberCount = await firestore.runTransaction(transaction =>
     deactivateMembership(transaction, {circleId, userId, status}),
   );
-  await unassignListItems(circleId, userId);
+  await completeDeparture({circleId, userId});
   if (memberCount === 0) {
     await deleteCircle(circleId);
-  } else {
-    await removeMemberFromRequests(circleId, userId);
   }
 }

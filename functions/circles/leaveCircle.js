@@ -10,7 +10,7 @@ const schema = object({circleId: idSchema});
 export const leaveCircle = defineCallable(
   {schema, timeoutSeconds: CIRCLE_DELETION_TIMEOUT_SECONDS},
   async ({input: {circleId}, user}) => {
-    // An ended membership passes, so that a retry resumes the clean-up.
+    // An ended membership passes, so that a repeated call succeeds.
     if (!(await getMembershipRef(circleId, user.id).get()).exists) {
       throw createRefusal('permission-denied', 'not-member');
     }

@@ -12,7 +12,7 @@ export const removeMember = defineCallable({schema}, async ({input: {circleId, u
   if (userId === user.id) {
     throw createRefusal('failed-precondition', 'cannot-remove-self');
   }
-  // An ended membership passes, so that a retry resumes the clean-up.
+  // An ended membership passes, so that a repeated call succeeds.
   if (!(await getMembershipRef(circleId, userId).get()).exists) {
     throw createRefusal('not-found', 'member-not-found');
   }

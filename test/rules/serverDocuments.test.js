@@ -28,14 +28,17 @@ describe('exportJobs', () => {
   testAccess('list', [], caller => listAs(caller, 'exportJobs', {userId: OWNER}));
 });
 
-describe.each(['pendingUploads', 'signInCodes', 'rateLimits', 'unknownCollection'])(
-  '%s',
-  collection => {
-    const path = `${collection}/${OWNER}`;
-    const document = {userId: OWNER, count: 5};
+describe.each([
+  'pendingDepartures',
+  'pendingUploads',
+  'signInCodes',
+  'rateLimits',
+  'unknownCollection',
+])('%s', collection => {
+  const path = `${collection}/${OWNER}`;
+  const document = {userId: OWNER, count: 5};
 
-    testAccess('get', [], caller => getStoredAs(caller, path, document));
-    testAccess('list', [], caller => listAs(caller, collection, {userId: OWNER}));
-    testServerOnlyWrites(path, document, {count: 0});
-  },
-);
+  testAccess('get', [], caller => getStoredAs(caller, path, document));
+  testAccess('list', [], caller => listAs(caller, collection, {userId: OWNER}));
+  testServerOnlyWrites(path, document, {count: 0});
+});
