@@ -1,7 +1,6 @@
 const ES_MODULE_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
-  '@shopify/flash-list',
   '@noble',
   '@notifee',
   '@invertase',

@@ -1,8 +1,10 @@
-// Builds the release bundles, compiles them to Hermes bytecode, and checks that they contain no development code.
+// Builds the release bundles, compiles them to Hermes bytecode, and checks their size and that they contain no
+// development code.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {relative} from 'node:path';
 
+const MAX_BYTECODE_BYTES = 5_500_000;
 const HERMESC_DIRECTORIES = {linux: 'linux64-bin', darwin: 'osx-bin'};
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
@@ -45,7 +47,11 @@ function buildBundle(platform) {
     ['-w', '-O', '-emit-binary', '-output-source-map', '-out', bytecodePath, bundlePath],
     {stdio: 'inherit'},
   );
-  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
+  const byteCount = statSync(bytecodePath).size;
+  console.log(`${bytecodePath}: ${(byteCount / 1e6).toFixed(2)} MB`);
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} has ${byteCount} bytes, more than ${MAX_BYTECODE_BYTES}`);
+  }
 }
 
 buildBundle('ios');

@@ -1,5 +1,4 @@
 // A draft is what the event form edits: an event's content and time span, with `repeat` settings and `circleId`.
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import {pickChangedFields} from '../utils/objects.js';
 import {buildRrule, isCustomRepeat, readRepeatSettings} from './repeatSettings.js';
@@ -41,12 +40,12 @@ export function diffDrafts(initialDraft, draft) {
 /** Returns the fields to store on `event` for the edits from `initialDraft` to `draft`, with `circleId` as edited. */
 export function buildSeriesUpdate(event, initialDraft, draft) {
   const changes = diffDrafts(initialDraft, draft);
-  const content = omit(changes, [...SPAN_FIELDS, 'timeZone', 'repeat']);
+  const {start, end, allDay, timeZone, repeat: editedRepeat, ...content} = changes;
   if (!('start' in changes || 'repeat' in changes)) {
     return content;
   }
   // Unedited settings come from `event`, where another device may have changed them since the form opened.
-  const repeat = 'repeat' in changes ? draft.repeat : readRepeatSettings(event);
+  const repeat = 'repeat' in changes ? editedRepeat : readRepeatSettings(event);
   const repeatFields = isCustomRepeat(repeat)
     ? {rrule: event.rrule ?? null, rdates: event.rdates ?? null}
     : {rrule: buildRrule(repeat, draft), rdates: null};
