@@ -2,12 +2,14 @@ import {object} from 'yup';
 import {getMembershipRef} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {createRefusal, defineCallable} from '../common/callable.js';
+import {CHILD_COLLECTIONS} from '../common/reparentChildren.js';
 import {READER_QUERY_FIELDS} from '../shared/collections.js';
 import {idSchema} from '../shared/fieldSchemas.js';
 import {queryOwnedDocuments} from './ownedDocuments.js';
 
 /** Returns the IDs of the circle's lists or albums that hold a child of `userId`, and so tells nothing of the others. */
-async function findParentIds({circleId, userId}, parentCollection, childCollection) {
+async function findParentIds({circleId, userId}, parentCollection) {
+  const childCollection = CHILD_COLLECTIONS[parentCollection];
   const parents = await firestore
     .collection(parentCollection)
     .where('circleId', '==', circleId)
@@ -37,8 +39,8 @@ export const findSharedParents = defineCallable(
       throw createRefusal('permission-denied', 'not-member');
     }
     const [listIds, albumIds] = await Promise.all([
-      findParentIds(membership.data(), 'lists', 'listItems'),
-      findParentIds(membership.data(), 'albums', 'mediaItems'),
+      findParentIds(membership.data(), 'lists'),
+      findParentIds(membership.data(), 'albums'),
     ]);
     return {isCircleDeleted: !circle.exists, listIds, albumIds};
   },

@@ -5,8 +5,8 @@ import {auth, firestore} from '../common/admin.js';
 import {toRecord} from '../common/documents.js';
 import {deleteQueryResults, writeAllQueryResults} from '../common/pagedWrites.js';
 import {processQueryResults} from '../common/processQueryResults.js';
+import {CHILD_COLLECTIONS, reparentOtherMembersChildren} from '../common/reparentChildren.js';
 import {MEDIA_SECRETS, removeObjectsWithPrefix} from '../media/objectStore.js';
-import {reparentOtherMembersImages} from '../media/reparentImages.js';
 import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../shared/collections.js';
 import {MINUTE_MS} from '../shared/dates.js';
 import {anonymizeRequests} from './anonymizeRequests.js';
@@ -14,9 +14,8 @@ import {writeAnonymousTombstone} from './anonymousTombstones.js';
 import {closeAccount, listCircleIds} from './closeAccount.js';
 import {deleteExportJobs} from './exportJobs.js';
 import {deleteOwnedDocuments, queryOwnedDocuments} from './ownedDocuments.js';
-import {reparentOtherMembersItems} from './reparentListItems.js';
 
-/** Outlasts every callable and signed upload URL that was under way when the account was deleted. */
+/** Outlasts every callable that was running when the account was deleted. */
 export const PURGE_DELAY_MS = 15 * MINUTE_MS;
 
 /** The original title is the deleted user's text. */
@@ -33,10 +32,14 @@ function replaceWithTombstones(query, queryField) {
 }
 
 /** Returns other members' children to them, and removes the user's own from every parent. */
-async function purgeChildren(userId, {parentCollection, childCollection, reparentChildren}) {
+async function purgeChildren(userId, parentCollection) {
+  const childCollection = CHILD_COLLECTIONS[parentCollection];
   const {docs: parents} = await queryOwnedDocuments(parentCollection, userId).get();
   for (const parent of parents.filter(snapshot => snapshot.get('boundCircleId'))) {
-    await reparentChildren({...toRecord(parent), title: REPLACEMENT_PARENT_TITLE});
+    await reparentOtherMembersChildren(parentCollection, {
+      ...toRecord(parent),
+      title: REPLACEMENT_PARENT_TITLE,
+    });
   }
   const ownParentIds = new Set(parents.map(({id}) => id));
   const queryField = READER_QUERY_FIELDS[childCollection];
@@ -51,18 +54,10 @@ async function purgeChildren(userId, {parentCollection, childCollection, reparen
 }
 
 async function purgeOwnedDocuments(userId) {
-  await purgeChildren(userId, {
-    parentCollection: 'lists',
-    childCollection: 'listItems',
-    reparentChildren: reparentOtherMembersItems,
-  });
-  await purgeChildren(userId, {
-    parentCollection: 'albums',
-    childCollection: 'mediaItems',
-    reparentChildren: reparentOtherMembersImages,
-  });
+  await purgeChildren(userId, 'lists');
+  await purgeChildren(userId, 'albums');
   await replaceWithTombstones(queryOwnedDocuments('messages', userId), 'circleId');
-  for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications', 'pendingUploads']) {
+  for (const collection of [...Object.keys(OWNER_FIELDS), 'notifications']) {
     await deleteOwnedDocuments(collection, userId);
   }
   await deleteExportJobs(queryOwnedDocuments('exportJobs', userId));
@@ -87,12 +82,17 @@ async function purgeReferences(userId) {
   await deleteQueryResults(queryWhere('rateLimits', 'subjectId', userId));
 }
 
-/** Every step can be repeated, and the profile is deleted last, so the next run resumes an interrupted one. */
+/**
+ * Every step can be repeated, and the profile is deleted last, so the next run resumes an interrupted one. A PUT can
+ * outlast its URL, so the purge also repeats while an upload is pending, with a profile that holds no personal data.
+ */
 export async function purgeAccount(userId) {
   const userRef = firestore.doc(`users/${userId}`);
-  if ((await userRef.get()).get('deletionState') !== 'pending') {
+  const {deletionState, deletionRequestedAt} = (await userRef.get()).data() ?? {};
+  if (deletionState !== 'pending') {
     return;
   }
+  const pendingUploads = await queryOwnedDocuments('pendingUploads', userId).limit(1).get();
   await closeAccount(userId);
   await purgeReferences(userId);
   await purgeOwnedDocuments(userId);
@@ -101,7 +101,11 @@ export async function purgeAccount(userId) {
   if (await findAuthUser({uid: userId})) {
     await auth.deleteUser(userId);
   }
-  await userRef.delete();
+  if (pendingUploads.empty) {
+    await userRef.delete();
+  } else {
+    await userRef.set({deletionState, deletionRequestedAt});
+  }
 }
 
 export function purgeDeletedAccounts() {

@@ -1,7 +1,11 @@
 import {onSchedule} from 'firebase-functions/v2/scheduler';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, writeTombstone} from '../common/documents.js';
-import {deleteQueryResults, writeQueryResults} from '../common/pagedWrites.js';
+import {
+  deleteQueryResults,
+  LARGE_DOCUMENT_PAGE_SIZE,
+  writeQueryResults,
+} from '../common/pagedWrites.js';
 import {processQueryResults} from '../common/processQueryResults.js';
 import {unshareDocument} from '../common/unshareDocument.js';
 import {SHAREABLE_COLLECTIONS} from '../shared/collections.js';
@@ -32,7 +36,9 @@ async function deleteRequests(circleId) {
  */
 export async function deleteCircle(circleId) {
   for (const collection of SHAREABLE_COLLECTIONS) {
-    await writeQueryResults(queryByCircle(collection, circleId), unshareDocument);
+    await writeQueryResults(queryByCircle(collection, circleId), unshareDocument, {
+      pageSize: LARGE_DOCUMENT_PAGE_SIZE,
+    });
   }
   await writeQueryResults(queryByCircle('messages', circleId), writeTombstone);
   await writeQueryResults(

@@ -2,7 +2,7 @@ import {onDocumentUpdated} from 'firebase-functions/v2/firestore';
 import {firestore} from '../common/admin.js';
 import {toRecord, writeTombstone} from '../common/documents.js';
 import {writeQueryResults} from '../common/pagedWrites.js';
-import {reparentOtherMembersImages} from './reparentImages.js';
+import {reparentOtherMembersChildren} from '../common/reparentChildren.js';
 
 function deleteOwnersImages(album) {
   const query = firestore
@@ -23,7 +23,7 @@ export const cleanUpAlbumOnAlbumUpdated = onDocumentUpdated(
     const isUnshared = album.visibility === 'circle' && after.get('visibility') !== 'circle';
     // An event can arrive late, when the album is already shared again.
     if (isUnshared && (await after.ref.get()).get('visibility') !== 'circle') {
-      await reparentOtherMembersImages(album);
+      await reparentOtherMembersChildren('albums', album);
     }
     if (after.get('deleted')) {
       await deleteOwnersImages(album);

@@ -3,12 +3,13 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import {onSchedule} from 'firebase-functions/v2/scheduler';
 import {firestore} from '../common/admin.js';
+import {processQueryResults} from '../common/processQueryResults.js';
 import {DAY_MS} from '../shared/dates.js';
+import {removeUnreferencedObjects} from './objectReferences.js';
 import {MEDIA_SECRETS} from './objectStore.js';
-import {removeUnreferencedObjects} from './removeMedia.js';
 
 const PENDING_UPLOAD_LIFETIME_MS = DAY_MS;
-const PAGE_SIZE = 50;
+const REMOVAL_CONCURRENCY = 50;
 
 export function getPendingUploadRef(key) {
   return firestore.doc(`pendingUploads/${key.replaceAll('/', '~')}`);
@@ -22,7 +23,7 @@ export async function recordPendingUploads(userId, keys) {
 }
 
 /** The transaction's lock makes a new signature for the same key wait until the removal has finished. */
-function resolvePendingUpload(ref) {
+function resolvePendingUpload({ref}) {
   return firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(ref);
     if (snapshot.exists && snapshot.get('expiresAt').toMillis() <= Date.now()) {
@@ -32,16 +33,14 @@ function resolvePendingUpload(ref) {
   });
 }
 
-export async function removeOrphanedUploads() {
-  const query = firestore
+export function removeOrphanedUploads() {
+  const expiredUploads = firestore
     .collection('pendingUploads')
     .where('expiresAt', '<=', Timestamp.now())
-    .limit(PAGE_SIZE);
-  let page;
-  do {
-    page = await query.get();
-    await Promise.all(page.docs.map(({ref}) => resolvePendingUpload(ref)));
-  } while (page.size === PAGE_SIZE);
+    .select();
+  return processQueryResults(expiredUploads, resolvePendingUpload, {
+    concurrency: REMOVAL_CONCURRENCY,
+  });
 }
 
 export const removeOrphanedUploadsOnSchedule = onSchedule(

@@ -21,7 +21,10 @@ export function createMediaStore(session, {fileSystem}) {
     /** Resolves to `{status}`, which is `cancelled` if `signal` aborts. */
     async upload({path, contentType, byteCount}, {key, onProgress, signal}) {
       const url = await signUpload({key, contentType, byteCount});
-      return fileSystem.uploadFile({url, path, contentType, onProgress, signal});
+      // There is no URL if an earlier attempt has stored both the file and its document.
+      return url
+        ? fileSystem.uploadFile({url, path, contentType, onProgress, signal})
+        : {status: 'success'};
     },
 
     /** `collection` and `id` name a document that holds `key`. The URL lasts five minutes, so use it at once. */

@@ -9,7 +9,6 @@ import {seedNote} from '../../../dev/factories/notes.js';
 import {seedRequest} from '../../../dev/factories/requests.js';
 import {seedTracker, seedTrackerEntries} from '../../../dev/factories/trackers.js';
 import {seedUsers} from '../../../dev/factories/users.js';
-import {recordPendingUploads} from '../../../functions/media/pendingUploads.js';
 
 /** Seeds a document of `owner` in every collection. Each text is its author's unique name. */
 async function seedContent({owner, otherUser, circle}) {
@@ -38,7 +37,6 @@ async function seedContent({owner, otherUser, circle}) {
     seedMessage({circle, sender: owner, text}),
     seedMessage({circle, sender: owner, text: null, mediaKey: storageKey, ...chatImage}),
     seedDocument('messages', {senderId: owner.id, circleId: circle.id, deleted: true}),
-    recordPendingUploads(owner.id, [storageKey]),
     seedTrackerEntries(tracker, [{note: text}]),
     seedReadMarker({user: owner, scope: circle.id, readUntilMs: 1}),
     seedBlock({blocker: owner, blocked: otherUser}),

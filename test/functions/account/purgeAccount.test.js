@@ -1,12 +1,16 @@
+import {WriteBatch} from 'firebase-admin/firestore';
 import {seedBlock, seedCircle} from '../../../dev/factories/circles.js';
 import {
+  createDocumentId,
   readDocument,
   readDocumentsWhere,
+  seedDocuments,
   updateDocument,
 } from '../../../dev/factories/documents.js';
 import {seedList} from '../../../dev/factories/lists.js';
 import {listStoredKeys} from '../../../dev/factories/media.js';
 import {seedMessage} from '../../../dev/factories/messages.js';
+import {buildNote} from '../../../dev/factories/notes.js';
 import {seedEventReminder} from '../../../dev/factories/reminders.js';
 import {
   buildProposal,
@@ -22,10 +26,13 @@ import {
 } from '../../../functions/account/purgeAccount.js';
 import {findAuthUser} from '../../../functions/auth/accounts.js';
 import {firestore} from '../../../functions/common/admin.js';
+import {removeOrphanedUploads} from '../../../functions/media/pendingUploads.js';
 import {createSignedInClient} from '../../helpers/clients.js';
 import {readStorageText, startSyncedDevice, waitForRecord} from '../../helpers/syncedDevice.js';
 import {crashAfterTransactions} from '../../helpers/transactionFailures.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
+import {expirePendingUpload} from '../media/fixtures.js';
+import {MAX_NOTES_PER_COMMIT} from '../productionLimits.js';
 import {seedLinkedAccounts} from './fixtures.js';
 
 const SUBCOLLECTIONS = ['proposals', 'responses', 'pages'];
@@ -187,6 +194,62 @@ test('waits for work that was under way at the deletion', async () => {
   await purgeDeletedAccounts();
 
   expect(await readDocument(`users/${user.id}`)).toMatchObject({deletionState: 'pending'});
+});
+
+describe('with an upload in flight', () => {
+  async function purgeDuringUpload() {
+    const {user, callFunction} = await createSignedInClient(
+      await seedUser({displayName: createDocumentId()}),
+    );
+    const file = {key: `${user.id}/late/full.jpg`, contentType: 'image/jpeg', byteCount: 4};
+    const {urls} = await callFunction('signMediaUploads', {files: [file]});
+    await deleteAndPurge(user);
+    await fetch(urls[0], {
+      method: 'PUT',
+      headers: {'content-type': file.contentType},
+      body: 'late',
+    });
+    return {user, key: file.key};
+  }
+
+  test('the next run removes a file that arrived after the first', async () => {
+    const {user, key} = await purgeDuringUpload();
+    expect(await listStoredKeys(user.id)).toEqual([key]);
+
+    await purgeDeletedAccounts();
+
+    expect(await listStoredKeys(user.id)).toEqual([]);
+  });
+
+  test('the first run erases the name and frees the address', async () => {
+    const {user} = await purgeDuringUpload();
+
+    expect(await findDocumentsContaining(user.email, user.displayName)).toEqual([]);
+    expect(await findAuthUser({email: user.email})).toBeNull();
+  });
+
+  test('the purge ends once the upload has expired', async () => {
+    const {user, key} = await purgeDuringUpload();
+    await expirePendingUpload(key);
+    await removeOrphanedUploads();
+
+    await purgeDeletedAccounts();
+
+    await expectAccountPurged(user);
+  });
+});
+
+test('deletes more notes than one commit can hold in production', async () => {
+  const owner = await seedUser();
+  await seedDocuments('notes', Array(MAX_NOTES_PER_COMMIT + 1).fill(buildNote({owner})));
+  await requestDeletion(owner);
+  const commit = jest.spyOn(WriteBatch.prototype, 'commit');
+
+  await purgeAccount(owner.id);
+
+  const commitResults = await Promise.all(commit.mock.results.map(({value}) => value));
+  expect(commitResults.filter(writes => writes.length > MAX_NOTES_PER_COMMIT)).toEqual([]);
+  expect(await readDocumentsWhere('notes', 'userId', owner.id)).toEqual([]);
 });
 
 test('never purges an active account', async () => {

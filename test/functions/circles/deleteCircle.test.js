@@ -6,6 +6,7 @@ import {
   seedDocuments,
 } from '../../../dev/factories/documents.js';
 import {seedInvite} from '../../../dev/factories/invites.js';
+import {buildNote} from '../../../dev/factories/notes.js';
 import {seedConfirmedPlan} from '../../../dev/factories/requests.js';
 import {seedUsers} from '../../../dev/factories/users.js';
 import {deleteEmptyCircles} from '../../../functions/circles/deleteCircle.js';
@@ -14,6 +15,7 @@ import {WRITE_PAGE_SIZE} from '../../../functions/common/pagedWrites.js';
 import {getSharingFields, OWNER_FIELDS} from '../../../functions/shared/collections.js';
 import {getPlanEventId} from '../../../functions/shared/requests.js';
 import {callAs, expectIdempotentCall} from '../../helpers/circleCallables.js';
+import {MAX_NOTES_PER_COMMIT} from '../productionLimits.js';
 
 async function seedSingleMemberCircle() {
   const [lastMember, formerMember] = await seedUsers('Maya', 'Jonas');
@@ -77,6 +79,18 @@ test.each(['events', 'notes', 'lists', 'albums'])(
     });
   },
 );
+
+test('splits more notes than one commit can hold in production across commits', async () => {
+  const {circle, lastMember, leaveCircle} = await seedSingleMemberCircle();
+  const note = buildNote({owner: lastMember, circle});
+  await seedDocuments('notes', Array(MAX_NOTES_PER_COMMIT + 1).fill(note));
+
+  await leaveCircle();
+
+  const notes = await readDocumentsWhere('notes', 'userId', lastMember.id);
+  expect(notes.filter(({visibility}) => visibility !== 'private')).toEqual([]);
+  expect(new Set(notes.map(({updatedAt}) => updatedAt.valueOf())).size).toBeGreaterThan(1);
+});
 
 test('tombstones a chat that is longer than one page', async () => {
   const {circle, lastMember, leaveCircle} = await seedSingleMemberCircle();

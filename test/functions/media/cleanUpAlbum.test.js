@@ -1,7 +1,11 @@
-import {readDocumentsWhere, updateDocument} from '../../../dev/factories/documents.js';
+import {
+  readDocument,
+  readDocumentsWhere,
+  updateDocument,
+} from '../../../dev/factories/documents.js';
 import {listStoredKeys, seedMediaItem} from '../../../dev/factories/media.js';
-import {reparentOtherMembersImages} from '../../../functions/media/reparentImages.js';
-import {removeUnreferencedObjects} from '../../../functions/media/removeMedia.js';
+import {reparentOtherMembersChildren} from '../../../functions/common/reparentChildren.js';
+import {removeUnreferencedObjects} from '../../../functions/media/objectReferences.js';
 import {getSharingFields} from '../../../functions/shared/collections.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 import {seedSharedAlbum, seedTombstone} from './fixtures.js';
@@ -9,6 +13,10 @@ import {seedSharedAlbum, seedTombstone} from './fixtures.js';
 async function readLiveDocuments(collection, owner) {
   const documents = await readDocumentsWhere(collection, 'ownerId', owner.id);
   return documents.filter(({deleted}) => !deleted);
+}
+
+async function reparentImages({id}) {
+  await reparentOtherMembersChildren('albums', await readDocument(`albums/${id}`));
 }
 
 test.each([
@@ -41,7 +49,7 @@ test("deleting an album removes its owner's images and files", async () => {
 test('the files of a moved image survive the removal that its tombstone causes', async () => {
   const {member, album} = await seedSharedAlbum();
   const {storageKey, thumbnailKey} = await seedMediaItem({owner: member, album});
-  await reparentOtherMembersImages(album);
+  await reparentImages(album);
 
   await removeUnreferencedObjects([storageKey, thumbnailKey]);
 
@@ -52,7 +60,7 @@ test("the album's owner keeps their images in it", async () => {
   const {owner, album} = await seedSharedAlbum();
   const item = await seedMediaItem({owner, album});
 
-  await reparentOtherMembersImages(album);
+  await reparentImages(album);
 
   expect(await readLiveDocuments('mediaItems', owner)).toMatchObject([item]);
 });
@@ -60,9 +68,9 @@ test("the album's owner keeps their images in it", async () => {
 test('a repeated move creates no second album or image', async () => {
   const {member, album} = await seedSharedAlbum();
   await seedMediaItem({owner: member, album});
-  await reparentOtherMembersImages(album);
+  await reparentImages(album);
 
-  await reparentOtherMembersImages(album);
+  await reparentImages(album);
 
   expect(await readLiveDocuments('albums', member)).toHaveLength(1);
   expect(await readLiveDocuments('mediaItems', member)).toHaveLength(1);
@@ -73,7 +81,7 @@ test('an account that is being deleted gets no new album', async () => {
   await seedMediaItem({owner: member, album});
   await updateDocument(`users/${member.id}`, {deletionState: 'pending'});
 
-  await reparentOtherMembersImages(album);
+  await reparentImages(album);
 
   expect(await readLiveDocuments('albums', member)).toEqual([]);
 });

@@ -1,13 +1,13 @@
 import {listStoredKeys, seedMediaItem, seedStoredImage} from '../../../dev/factories/media.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {
-  getPendingUploadRef,
   recordPendingUploads,
   removeOrphanedUploads,
 } from '../../../functions/media/pendingUploads.js';
+import {removeFilesOnMediaItemUpdated} from '../../../functions/media/removeMedia.js';
 import {createSignedInClient} from '../../helpers/clients.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
-import {seedImageMessage, seedSharedAlbum, seedTombstone} from './fixtures.js';
+import {expirePendingUpload, seedImageMessage, seedSharedAlbum, seedTombstone} from './fixtures.js';
 
 test.each([
   ['mediaItems', ({owner, album}) => seedMediaItem({owner, album})],
@@ -53,7 +53,7 @@ describe('removeMedia', () => {
 describe('removeOrphanedUploads', () => {
   async function seedExpiredUpload(owner, key) {
     await recordPendingUploads(owner.id, [key]);
-    await getPendingUploadRef(key).update({expiresAt: new Date(Date.now() - 1000)});
+    await expirePendingUpload(key);
   }
 
   test('removes an expired upload without a document, and keeps a recent one', async () => {
@@ -65,6 +65,22 @@ describe('removeOrphanedUploads', () => {
     await removeOrphanedUploads();
 
     expect(await listStoredKeys(owner.id)).toEqual([recentKey]);
+  });
+
+  test('removes the files of an image that was deleted while the object store was down', async () => {
+    const owner = await seedUser();
+    const item = {ownerId: owner.id, ...(await seedStoredImage({owner}))};
+    const event = {data: {before: {data: () => item}, after: new Map([['deleted', true]])}};
+    const fetchSpy = jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValue(new Response('', {status: 503}));
+    await expect(removeFilesOnMediaItemUpdated.run(event)).rejects.toThrow('status 503');
+    fetchSpy.mockRestore();
+    await Promise.all([item.storageKey, item.thumbnailKey].map(expirePendingUpload));
+
+    await removeOrphanedUploads();
+
+    expect(await listStoredKeys(owner.id)).toEqual([]);
   });
 
   test('keeps an expired upload that has a document', async () => {

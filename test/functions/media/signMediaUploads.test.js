@@ -1,6 +1,7 @@
 import {listStoredKeys} from '../../../dev/factories/media.js';
 import {MAX_IMAGE_BYTES} from '../../../functions/shared/limits.js';
 import {createSignedInClient} from '../../helpers/clients.js';
+import {seedImageMessage, seedSharedAlbum} from './fixtures.js';
 
 async function requestUrl(client, fields) {
   const file = {
@@ -22,6 +23,13 @@ test("signs an upload under the caller's ID", async () => {
   });
 
   expect(await listStoredKeys(client.user.id)).toEqual([`${client.user.id}/a/full.jpg`]);
+});
+
+test('signs no URL that would replace the image of a sent message', async () => {
+  const {owner, circle} = await seedSharedAlbum();
+  const {mediaKey} = await seedImageMessage({owner, circle});
+
+  expect(await requestUrl(await createSignedInClient(owner), {key: mediaKey})).toBeNull();
 });
 
 test("refuses a key under a user ID that only starts with the caller's", async () => {
