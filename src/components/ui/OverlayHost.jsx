@@ -48,7 +48,7 @@ export default function OverlayHost({children}) {
           {overlay.content}
         </OverlayLayer>
       ))}
-      <ToastHost />
+      <ToastHost isAtTop={Boolean(topmostOverlay)} />
     </OverlayHostContext>
   );
 }

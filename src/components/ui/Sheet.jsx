@@ -4,17 +4,21 @@ import XMarkIcon from 'react-native-heroicons/outline/esm/XMarkIcon.js';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {OverlayContext} from '../../context/overlay.js';
-import {useBottomInset} from '../../hooks/useBottomInset.js';
+import {useBottomInset, useIsKeyboardVisible} from '../../hooks/useBottomInset.js';
 import {t} from '../../locales/i18n.js';
 import {radii, spacing} from '../../theme.js';
 import IconButton from './IconButton.jsx';
 import Text from './Text.jsx';
 
+/** The gap above the tallest sheet, where a toast appears. With the keyboard open, the content needs that space. */
+const TOAST_CLEARANCE = 64;
+
 /** A bottom sheet, for the content of `showOverlay`. `children` scroll, and `footer` stays in view. */
 export default function Sheet({title, subtitle, footer, children}) {
   const styles = useStyles();
   const {close, progress} = useContext(OverlayContext);
-  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const paddingTop =
+    useSafeAreaInsets().top + (useIsKeyboardVisible() ? spacing.sm : TOAST_CLEARANCE);
   const paddingBottom = Math.max(useBottomInset(), spacing.lg);
   const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [120, 0]});
 

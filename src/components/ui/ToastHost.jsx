@@ -1,5 +1,7 @@
+import {useState} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import ExclamationCircleSolidIcon from 'react-native-heroicons/solid/esm/ExclamationCircleIcon.js';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {createThemedStyles} from '../../context/appearance.jsx';
 import {useFooterHeight} from '../../context/footerHeight.jsx';
@@ -10,10 +12,10 @@ import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// Clears the tab bar and the button of a sheet.
+// Clears the tab bar.
 const MIN_BOTTOM_OFFSET = 84;
 
-function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, toastId}}) {
+function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, toastId}, onLayout}) {
   const styles = useStyles();
   useAnnouncement(isVisible && text1, toastId);
   // The library leaves a hidden toast mounted off screen, where a screen reader would still find it.
@@ -21,7 +23,7 @@ function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, to
     return null;
   }
   return (
-    <View style={styles.toast}>
+    <View style={styles.toast} onLayout={onLayout}>
       {type === 'error' && <Icon icon={ExclamationCircleSolidIcon} color="accent" />}
       <Text color="onHeader" style={styles.message}>
         {text1}
@@ -37,18 +39,35 @@ function ToastContent({type, text1, isVisible, props: {actionLabel, onAction, to
   );
 }
 
-const renderToast = toastProps => <ToastContent {...toastProps} />;
-const TOAST_CONFIG = {success: renderToast, error: renderToast};
-
-/** Shows toasts above the keyboard and the screen's footer. The library avoids the keyboard only on iOS. */
-export default function ToastHost() {
+/**
+ * Shows toasts above the keyboard and the screen's footer, or with `isAtTop` below the status bar. A toast sits on the
+ * lower edge of a resized area, because the library cannot move a visible toast and avoids the keyboard only on iOS.
+ */
+export default function ToastHost({isAtTop}) {
   const styles = useStyles();
   const [footerHeight] = useFooterHeight();
-  const marginBottom = Math.max(useBottomInset() + MIN_BOTTOM_OFFSET, footerHeight + spacing.sm);
+  const [toastHeight, setToastHeight] = useState(0);
+  const topAreaStyle = {height: useSafeAreaInsets().top + spacing.sm + toastHeight};
+  const bottomAreaStyle = {
+    flex: 1,
+    marginBottom: Math.max(useBottomInset() + MIN_BOTTOM_OFFSET, footerHeight + spacing.sm),
+  };
+  const renderToast = toastProps => (
+    <ToastContent
+      {...toastProps}
+      onLayout={({nativeEvent}) => setToastHeight(nativeEvent.layout.height)}
+    />
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" testID="toast-layer" style={styles.layer}>
-      <View testID="toast-area" style={[styles.area, {marginBottom}]}>
-        <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />
+      <View testID="toast-area" style={[styles.area, isAtTop ? topAreaStyle : bottomAreaStyle]}>
+        <Toast
+          config={{success: renderToast, error: renderToast}}
+          position="bottom"
+          bottomOffset={0}
+          avoidKeyboard={false}
+        />
       </View>
     </KeyboardAvoidingView>
   );
@@ -56,7 +75,7 @@ export default function ToastHost() {
 
 const useStyles = createThemedStyles(colors => ({
   layer: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
-  area: {flex: 1, pointerEvents: 'box-none'},
+  area: {pointerEvents: 'box-none'},
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -64,11 +83,13 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
+    borderWidth: 1,
     borderRadius: radii.control,
+    borderColor: colors.headerControl,
     backgroundColor: colors.toast,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  message: {flex: 1, paddingVertical: 14},
+  message: {flex: 1, paddingVertical: 13},
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -1,10 +1,13 @@
 import {act, fireEvent} from '@testing-library/react-native/pure.js';
 import {DeviceEventEmitter, ScrollView, TextInput} from 'react-native';
 import {seedUser} from '../../../dev/factories/users.js';
+import {showToast} from '../../../src/components/ui/toasts.js';
+import {spacing} from '../../../src/theme.js';
 import {pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
 
 const WINDOW_HEIGHT = 844;
+const TOP_INSET = 47;
 
 function fireLayout(element, height) {
   const nativeEvent = {layout: {x: 0, y: 0, width: 390, height}};
@@ -76,4 +79,14 @@ test('toasts ignore the footer of a closed screen', async () => {
   await pressControl('Close');
 
   expect(screen.getByTestId('toast-area')).toHaveStyle(initialStyle);
+});
+
+test('a visible toast moves to the top while a sheet is open', async () => {
+  await openEventForm();
+  act(() => showToast('Saved'));
+  await fireLayout(screen.getByText('Saved'), 48);
+
+  await pressControl('Repeat');
+
+  expect(screen.getByTestId('toast-area')).toHaveStyle({height: TOP_INSET + spacing.sm + 48});
 });
