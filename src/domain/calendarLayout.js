@@ -6,6 +6,8 @@ import {toWallClock} from '../../functions/shared/timeZones.js';
 
 /** A shorter entry is drawn this long, so that its title fits. */
 const MIN_BLOCK_MINUTES = 30;
+/** With more lanes in a week's column, a line holds only one letter. */
+const MAX_CASCADE_LANES = 2;
 
 export function filterEntriesOnDate(entries, date) {
   return entries.filter(({firstDate, lastDate}) => firstDate <= date && lastDate >= date);
@@ -70,12 +72,9 @@ export function getMinuteOfDay(instant, date, timeZone) {
   return hour * 60 + minute;
 }
 
-/**
- * Lays the timed `entries` of `date` out as blocks, each `{entry, startMinute, endMinute, laneIndex, laneCount}`.
- * Blocks that overlap, directly or through others, share the day's width in `laneCount` lanes.
- */
-export function layOutBlocks(entries, date, timeZone) {
-  const extents = filterEntriesOnDate(entries, date).map(entry => {
+/** Returns `{entry, startMinute, endMinute}` for the timed `entries` of `date`, by start and then longest first. */
+function listBlocks(entries, date, timeZone) {
+  const blocks = filterEntriesOnDate(entries, date).map(entry => {
     const startMinute = Math.min(
       getMinuteOfDay(entry.start, date, timeZone),
       DAY_MINUTES - MIN_BLOCK_MINUTES,
@@ -86,19 +85,86 @@ export function layOutBlocks(entries, date, timeZone) {
     );
     return {entry, startMinute, endMinute};
   });
+  return sortBy(blocks, ['startMinute', ({endMinute}) => -endMinute]);
+}
 
+/**
+ * Splits the sorted `blocks` into clusters that overlap, directly or through others, and adds `laneIndex` and
+ * `laneCount` to each block. A block occupies its lane until the minute `getLaneEnd(block)`.
+ */
+function clusterBlocks(blocks, getLaneEnd) {
   const clusters = [];
-  for (const extent of sortBy(extents, ['startMinute', ({endMinute}) => -endMinute])) {
-    if (!clusters.at(-1)?.laneEnds.some(laneEnd => laneEnd > extent.startMinute)) {
-      clusters.push({laneEnds: [], blocks: []});
+  for (const block of blocks) {
+    if (!clusters.at(-1)?.laneEnds.some(laneEnd => laneEnd > block.startMinute)) {
+      clusters.push({laneEnds: [], members: []});
     }
-    const {laneEnds, blocks} = clusters.at(-1);
-    blocks.push({
-      ...extent,
-      laneIndex: allocateLane(laneEnds, extent.startMinute, extent.endMinute),
+    const {laneEnds, members} = clusters.at(-1);
+    members.push({
+      ...block,
+      laneIndex: allocateLane(laneEnds, block.startMinute, getLaneEnd(block)),
     });
   }
-  return clusters.flatMap(({laneEnds, blocks}) =>
-    blocks.map(block => ({...block, laneCount: laneEnds.length})),
+  return clusters.map(({laneEnds, members}) =>
+    members.map(block => ({...block, laneCount: laneEnds.length})),
   );
+}
+
+/**
+ * Lays the timed `entries` of `date` out as blocks, each `{entry, startMinute, endMinute, laneIndex, laneCount}`.
+ * Blocks that overlap share the day's width in `laneCount` lanes.
+ */
+export function layOutBlocks(entries, date, timeZone) {
+  return clusterBlocks(listBlocks(entries, date, timeZone), block => block.endMinute).flat();
+}
+
+function getTitleEndMinute(block) {
+  return block.startMinute + MIN_BLOCK_MINUTES;
+}
+
+function getLastEndMinute(blocks) {
+  return Math.max(...blocks.map(block => block.endMinute));
+}
+
+/** If `cluster` exceeds MAX_CASCADE_LANES, replaces the blocks from the last lane on with one that counts them. */
+function collapseExtraLanes(cluster) {
+  if (cluster[0].laneCount <= MAX_CASCADE_LANES) {
+    return cluster;
+  }
+  const laneIndex = MAX_CASCADE_LANES - 1;
+  const [blocks, hiddenBlocks] = partition(cluster, block => block.laneIndex < laneIndex);
+  const overflowBlock = {
+    hiddenCount: hiddenBlocks.length,
+    startMinute: hiddenBlocks[0].startMinute,
+    endMinute: getLastEndMinute(hiddenBlocks),
+    laneIndex,
+  };
+  return [...blocks, overflowBlock].map(block => ({...block, laneCount: MAX_CASCADE_LANES}));
+}
+
+/**
+ * `layOutBlocks` for a narrow column, in drawing order. Blocks share the width only if their titles would overlap.
+ * Otherwise a later block lies over the earlier ones, and its `depth` is the number of layers beneath it. A block's text
+ * is uncovered until `textEndMinute`. A block with `hiddenCount` instead of `entry` stands for those that do not fit.
+ */
+export function cascadeBlocks(entries, date, timeZone) {
+  const blocks = listBlocks(entries, date, timeZone);
+
+  function getTextEndMinute(block) {
+    const nextBlock = blocks.find(({startMinute}) => startMinute >= getTitleEndMinute(block));
+    return Math.min(block.endMinute, nextBlock?.startMinute ?? DAY_MINUTES);
+  }
+
+  const layerEnds = [];
+  return clusterBlocks(blocks, getTitleEndMinute).flatMap(cluster => {
+    while (layerEnds.at(-1) <= cluster[0].startMinute) {
+      layerEnds.pop();
+    }
+    const depth = layerEnds.length;
+    layerEnds.push(getLastEndMinute(cluster));
+    return collapseExtraLanes(cluster).map(block => ({
+      ...block,
+      depth,
+      textEndMinute: getTextEndMinute(block),
+    }));
+  });
 }

@@ -52,6 +52,8 @@ export async function captureCrowdedDay({openPhone}) {
     {title, owner: jonas, circle: couple, ...createSpan(0, '17:00', 180)},
     {title: 'Call the bank', ...createSpan(0, '17:30', 15)},
     {title: 'Pick up parcel', ...createSpan(0, '17:45', 60)},
+    {title: 'Vet', ...createSpan(0, '17:45', 30)},
+    {title: 'Supper', ...createSpan(0, '19:00', 90)},
     {title: 'Night train', ...createSpan(0, '22:00', 480)},
   ];
   await seedDocuments(

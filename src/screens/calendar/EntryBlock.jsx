@@ -5,13 +5,21 @@ import {useDateFormatter} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography} from '../../theme.js';
 import EntryButton from './EntryButton.jsx';
-import {getSurfaceStyle} from './entryStyles.js';
+import {getColumnStyle, getSurfaceStyle} from './entryStyles.js';
 import EntryTitle from './EntryTitle.jsx';
 import OwnerInitial from './OwnerInitial.jsx';
+import {MINUTE_HEIGHT} from './TimeGrid.jsx';
 
 const VERTICAL_INSET = 7;
-/** With more lanes in a week's column, a line holds only a letter or two. */
-const MAX_READABLE_LANES = 2;
+
+/** Returns the style that positions a block in its day's column. */
+export function getBlockFrame({startMinute, endMinute, laneIndex, laneCount}) {
+  return {
+    ...getColumnStyle({index: laneIndex, columnCount: laneCount}),
+    top: startMinute * MINUTE_HEIGHT,
+    height: (endMinute - startMinute) * MINUTE_HEIGHT,
+  };
+}
 
 function WideContent({entry, lineCount}) {
   const {formatTimeRange} = useDateFormatter();
@@ -34,23 +42,26 @@ function WideContent({entry, lineCount}) {
   );
 }
 
-/** A timed entry in the time grid. It shows as many lines as fit in `height`. */
-export default function EntryBlock({entry, height, isWide, laneCount, style}) {
+/** A timed entry in the time grid. It shows as many lines as fit in the uncovered part of `block`. */
+export default function EntryBlock({block, isWide}) {
   const colors = useColors();
+  const {entry, startMinute, endMinute, textEndMinute = endMinute} = block;
+  const frame = getBlockFrame(block);
+  const textHeight = (textEndMinute - startMinute) * MINUTE_HEIGHT - VERTICAL_INSET;
   const {lineHeight} = typography[isWide ? 'caption' : 'label'];
-  const lineCount = Math.max(1, Math.floor((height - VERTICAL_INSET) / lineHeight));
-  const slop = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
+  const lineCount = Math.max(1, Math.floor(textHeight / lineHeight));
+  const slop = Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2);
   return (
     <EntryButton
       entry={entry}
       hitSlop={{top: slop, bottom: slop}}
-      style={[styles.frame, {height, backgroundColor: colors.card}, style]}
+      style={[styles.frame, frame, {backgroundColor: colors.card}]}
       surfaceStyle={[styles.block, getSurfaceStyle(entry, colors)]}>
       {!entry.requestId && <View style={[styles.edge, {backgroundColor: colors[entry.color]}]} />}
       {isWide ? (
         <WideContent entry={entry} lineCount={lineCount} />
       ) : (
-        <EntryTitle entry={entry} lineCount={laneCount > MAX_READABLE_LANES ? 1 : lineCount} />
+        <EntryTitle entry={entry} lineCount={lineCount} />
       )}
     </EntryButton>
   );

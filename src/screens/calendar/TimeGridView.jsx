@@ -60,7 +60,13 @@ export default function TimeGridView({dates, entries, onDayOpen, onAgendaOpen}) 
   return (
     <TimeGrid header={header} includesToday={dates.includes(today)}>
       {dates.map(date => (
-        <DayColumn key={date} date={date} entries={timedEntries} isWide={isSingleDay} />
+        <DayColumn
+          key={date}
+          date={date}
+          entries={timedEntries}
+          isWide={isSingleDay}
+          onOverflowPress={onDayOpen}
+        />
       ))}
     </TimeGrid>
   );

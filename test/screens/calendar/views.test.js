@@ -35,6 +35,21 @@ test('an all-day event created in Tokyo stays on its date in every view in New Y
   expect(screen.queryByLabelText(/^Holiday,/)).toBeNull();
 });
 
+test('the count of simultaneous events in the week view opens their day', async () => {
+  const user = await seedUser();
+  const date = toUtcDate(Date.now() + 30 * DAY_MS);
+  for (const title of ['Call 1', 'Call 2', 'Call 3']) {
+    await seedEvent({owner: user, title, start: `${date}T12:00:00.000Z`});
+  }
+  await launchApp({user});
+  await openCalendarDate(date);
+  await pressControl('Week', {role: 'tab'});
+
+  await pressControl('Show 2 more');
+
+  expect(screen.getAllByLabelText(/^Call \d,/)).toHaveLength(3);
+});
+
 test('Home shows times in the phone’s new zone', async () => {
   const user = await seedUser();
   await seedEvent({owner: user, start: `${toUtcDate(Date.now() + 3 * DAY_MS)}T12:00:00.000Z`});

@@ -1,5 +1,5 @@
 import {listDates} from '../../../functions/shared/dates.js';
-import {layOutBars, layOutBlocks} from '../../../src/domain/calendarLayout.js';
+import {cascadeBlocks, layOutBars, layOutBlocks} from '../../../src/domain/calendarLayout.js';
 import {listVisibleDates} from '../../../src/domain/calendarPeriods.js';
 import {createTimedSpan, getSpanDates} from '../../../src/domain/timeSpans.js';
 
@@ -53,6 +53,46 @@ test('overlapping blocks share the width, and an adjacent one does not', () => {
     {laneIndex: 0, laneCount: 2},
     {laneIndex: 1, laneCount: 2},
     {laneIndex: 0, laneCount: 1},
+  ]);
+});
+
+test('cascaded blocks that start 30 minutes apart keep the full width', () => {
+  const entries = ['09:00', '09:30', '10:00'].map(time => buildTimed(time, 120));
+
+  expect(cascadeBlocks(entries, '2027-01-04', 'UTC')).toMatchObject([
+    {depth: 0, laneCount: 1},
+    {depth: 1, laneCount: 1},
+    {depth: 2, laneCount: 1},
+  ]);
+});
+
+test('the depth of a cascaded block excludes blocks that have ended', () => {
+  const entries = [buildTimed('09:00', 480), buildTimed('10:00', 60), buildTimed('11:00', 60)];
+
+  expect(cascadeBlocks(entries, '2027-01-04', 'UTC').map(block => block.depth)).toEqual([0, 1, 1]);
+});
+
+test('the text of a cascaded block ends where a later block covers it', () => {
+  const entries = [buildTimed('09:00', 480), buildTimed('10:00', 60)];
+
+  expect(cascadeBlocks(entries, '2027-01-04', 'UTC')[0].textEndMinute).toBe(600);
+});
+
+test('two cascaded blocks that start together share the width', () => {
+  const entries = [buildTimed('09:00', 60), buildTimed('09:15', 60)];
+
+  expect(cascadeBlocks(entries, '2027-01-04', 'UTC')).toMatchObject([
+    {entry: entries[0], laneIndex: 0, laneCount: 2},
+    {entry: entries[1], laneIndex: 1, laneCount: 2},
+  ]);
+});
+
+test('of three cascaded blocks that start together, two become a count that spans both', () => {
+  const entries = [buildTimed('09:00', 60), buildTimed('09:00', 30), buildTimed('09:15', 105)];
+
+  expect(cascadeBlocks(entries, '2027-01-04', 'UTC')).toMatchObject([
+    {entry: entries[0], laneCount: 2},
+    {hiddenCount: 2, startMinute: 540, endMinute: 660},
   ]);
 });
 
