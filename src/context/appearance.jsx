@@ -1,5 +1,5 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
-import {StyleSheet, useColorScheme} from 'react-native';
+import {Appearance, StyleSheet, useColorScheme} from 'react-native';
 import {COLORS_BY_SCHEME} from '../theme.js';
 import {usePlatform} from './platform.js';
 
@@ -17,6 +17,11 @@ export function AppearanceProvider({children}) {
       .getItem(APPEARANCE_STORAGE_KEY)
       .then(storedValue => setAppearance(storedValue ?? 'system'));
   }, [storage]);
+
+  // Native views, such as Android's date and time dialogs, otherwise keep the system's colour scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   const value = useMemo(
     () => ({

@@ -1,3 +1,4 @@
+import {Appearance} from 'react-native';
 import {seedCircle} from '../../../dev/factories/circles.js';
 import {seedUsers} from '../../../dev/factories/users.js';
 import {COLORS_BY_SCHEME} from '../../../src/theme.js';
@@ -57,6 +58,21 @@ test('the dark appearance lasts through a restart', async () => {
 
   await openSetting('Who can see what');
   expect(await screen.findByText('Only you')).toHaveStyle({color: COLORS_BY_SCHEME.dark.text});
+});
+
+test.each([
+  ['Light', 'light'],
+  ['Automatic', 'unspecified'],
+])('the appearance %s sets the native colour scheme to %s', async (label, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await launchMember();
+  await pressControl('Appearance');
+  await pressControl('Dark', {role: 'radio'});
+
+  await pressControl('Appearance');
+  await pressControl(label, {role: 'radio'});
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 test('a circle can be left', async () => {
