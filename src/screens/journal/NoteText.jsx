@@ -59,7 +59,8 @@ export default function NoteText({editor: {note, isDraft, setText}, isEditable})
 
 const styles = StyleSheet.create({
   title: {paddingHorizontal: 20, paddingTop: spacing.sm, paddingBottom: spacing.sm},
-  titleInput: {maxHeight: 130, flexShrink: 0},
+  // Pasted text can exceed the title's length limit, and must leave space for the body.
+  titleInput: {maxHeight: '40%', flexShrink: 0},
   body: {paddingHorizontal: 20, fontSize: 17, lineHeight: 26},
   bodyInput: {flex: 1, textAlignVertical: 'top'},
 });
