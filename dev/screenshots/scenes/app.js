@@ -40,6 +40,10 @@ export async function captureLoading({openPhone}) {
   await phone.captureScreen('loading-home');
   await phone.pressControl('Updates');
   await phone.captureScreen('loading-updates');
+  await phone.pressControl('Back');
+  await phone.pressControl('Search');
+  await phone.fillField('Search for', 'cabin');
+  await phone.captureScreen('loading-search');
 }
 
 export async function captureStorageFailure({openPhone}) {
