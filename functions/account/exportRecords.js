@@ -1,6 +1,7 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin.js';
 import {toRecord} from '../common/documents.js';
+import {hasBlockedNote, readBlockedUserIds} from '../requests/blockedNotes.js';
 import {OWNER_FIELDS} from '../shared/collections.js';
 import {getStorageKey, IMAGE_COLLECTIONS} from '../shared/media.js';
 import {CHAT_DIRECTORY_NAME, getAlbumDirectoryName, getImagePath} from './imagePaths.js';
@@ -70,6 +71,11 @@ async function loadAlbumDirectories(userId) {
  */
 export async function* generateDataJson(user, onImage) {
   const getAlbumDirectory = await loadAlbumDirectories(user.id);
+  const blockedUserIds = await readBlockedUserIds(user.id);
+
+  async function omitBlockedNote(record) {
+    return (await hasBlockedNote(record, blockedUserIds)) ? {...record, note: null} : record;
+  }
 
   function addImageFile(collection, record) {
     const storageKey =
@@ -93,7 +99,8 @@ export async function* generateDataJson(user, onImage) {
     yield `,\n  "${collection}": [`;
     let separator = '';
     for await (const record of readRecords(query)) {
-      yield `${separator}\n    ${JSON.stringify(addImageFile(collection, record))}`;
+      const exportedRecord = addImageFile(collection, await omitBlockedNote(record));
+      yield `${separator}\n    ${JSON.stringify(exportedRecord)}`;
       separator = ',';
     }
     yield '\n  ]';

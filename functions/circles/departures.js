@@ -5,6 +5,7 @@ import {firestore} from '../common/admin.js';
 import {buildFieldUpdate} from '../common/documents.js';
 import {writeQueryResults} from '../common/pagedWrites.js';
 import {processQueryResults} from '../common/processQueryResults.js';
+import {removeBlockedNotes} from '../requests/blockedNotes.js';
 import {removeMemberFromRequests} from '../requests/removeMemberFromRequests.js';
 import {getMembershipId} from '../shared/collections.js';
 
@@ -31,6 +32,7 @@ async function unassignListItems(circleId, userId) {
 export async function completeDeparture({circleId, userId}) {
   await unassignListItems(circleId, userId);
   await removeMemberFromRequests(circleId, userId);
+  await removeBlockedNotes({circleId, userId});
   await getPendingDepartureRef(circleId, userId).delete();
 }
 

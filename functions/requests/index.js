@@ -1,3 +1,4 @@
+export {removeNotesOnBlockWritten} from './blockedNotes.js';
 export {cancelRequest} from './cancelRequest.js';
 export {confirmPartialRequest} from './confirmPartialRequest.js';
 export {createRequest} from './createRequest.js';

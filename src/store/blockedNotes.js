@@ -1,27 +1,16 @@
-// A proposal's note is copied into its request and into every attendee's event, which other members own.
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
-import uniqBy from 'lodash/uniqBy.js';
+import {getBlockedNoteKeys, getNoteKey} from '../../functions/shared/blockedNotes.js';
 
-function getNoteKey({requestId, note}) {
-  return `${requestId}/${note}`;
-}
-
-/** Returns the keys of the notes that a blocked member wrote first. A later proposal can repeat anyone's note. */
 export function findBlockedNoteKeys(proposals, requests, blockedUserIds) {
   // A request can reach the device before the document of its current proposal.
   const currentProposals = requests.map(({id, currentProposal}) => ({
     ...currentProposal,
     requestId: id,
   }));
-  const firstProposals = uniqBy(
+  return getBlockedNoteKeys(
     [...sortBy(proposals, 'createdAt'), ...currentProposals],
-    getNoteKey,
-  );
-  return new Set(
-    firstProposals
-      .filter(({note, authorId}) => note && blockedUserIds.has(authorId))
-      .map(getNoteKey),
+    blockedUserIds,
   );
 }
 

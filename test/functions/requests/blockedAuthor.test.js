@@ -1,5 +1,7 @@
 import {seedBlock} from '../../../dev/factories/circles.js';
 import {DAY_MS, toInstant} from '../../../functions/shared/dates.js';
+import {leaveCircle} from '../../helpers/circleCallables.js';
+import {waitUntil} from '../../helpers/waitUntil.js';
 import {
   buildNewProposal,
   proposeNewTime,
@@ -51,6 +53,38 @@ describe('moving a plan', () => {
     const moved = await movePlan(plan, {author: priya, others: [jonas, maya], note: 'Call me'});
 
     await movePlan(moved, {author: maya, others: [jonas, priya], note: 'Upstairs'});
+
+    expect(await readPlanEvent(plan, jonas)).toMatchObject({note: 'Upstairs'});
+  });
+});
+
+describe("a former member's event", () => {
+  test('loses the note of a member whom they blocked before leaving', async () => {
+    const {circle, maya, jonas, plan} = await seedPlan({proposal: {note: 'Call me'}});
+    await seedBlock({blocker: jonas, blocked: maya});
+
+    await leaveCircle(jonas, circle);
+
+    expect(await readPlanEvent(plan, jonas)).toMatchObject({note: null});
+  });
+
+  test('loses the note of a member whom they block afterwards', async () => {
+    const {circle, maya, jonas, plan} = await seedPlan({proposal: {note: 'Call me'}});
+    await leaveCircle(jonas, circle);
+
+    await seedBlock({blocker: jonas, blocked: maya});
+
+    await waitUntil(async () =>
+      expect(await readPlanEvent(plan, jonas)).toMatchObject({note: null}),
+    );
+  });
+
+  test('keeps a note that the blocked member only repeated', async () => {
+    const {circle, jonas, priya, plan} = await seedPlan({proposal: {note: 'Upstairs'}});
+    await proposeNewTime(priya, plan, buildNewProposal(plan, {note: 'Upstairs'}));
+    await seedBlock({blocker: jonas, blocked: priya});
+
+    await leaveCircle(jonas, circle);
 
     expect(await readPlanEvent(plan, jonas)).toMatchObject({note: 'Upstairs'});
   });
