@@ -2,49 +2,47 @@
 import {addDays} from '../../functions/shared/dates.js';
 import {CHART_DAY_COUNT} from './trackers.js';
 import {
-  getPeriodStart,
-  getPeriodTotal,
-  getPreviousPeriodStart,
+  createPeriodIndexer,
   isTargetMet,
   listLoggedDates,
+  sumEntriesByPeriod,
 } from './trackerTotals.js';
 
-function isPeriodMet(history, periodStart) {
-  return isTargetMet(history.tracker, getPeriodTotal(history, periodStart));
+/** Returns the set of the met periods' indexes, up to the current period, whose index is 0. */
+function findMetIndexes(history) {
+  const metIndexes = new Set();
+  sumEntriesByPeriod(history).forEach((total, periodIndex) => {
+    if (periodIndex <= 0 && isTargetMet(history.tracker, total)) {
+      metIndexes.add(periodIndex);
+    }
+  });
+  return metIndexes;
 }
 
 /** The current period is still in progress, so it counts only once it is met. */
-function getLastCountedPeriodStart(history) {
-  const periodStart = getPeriodStart(history, history.today);
-  return isPeriodMet(history, periodStart)
-    ? periodStart
-    : getPreviousPeriodStart(history, periodStart);
+function getLastCountedIndex(metIndexes) {
+  return metIndexes.has(0) ? 0 : -1;
 }
 
-/** Returns the number of consecutive met periods that end with the current or the previous period. */
-export function computeStreak(history) {
+function countStreak(metIndexes, lastIndex) {
   let streak = 0;
-  let periodStart = getLastCountedPeriodStart(history);
-  while (isPeriodMet(history, periodStart)) {
+  while (metIndexes.has(lastIndex - streak)) {
     streak += 1;
-    periodStart = getPreviousPeriodStart(history, periodStart);
   }
   return streak;
 }
 
+/** Returns the number of consecutive met periods that end with the current or the previous period. */
+export function computeStreak(history) {
+  const metIndexes = findMetIndexes(history);
+  return countStreak(metIndexes, getLastCountedIndex(metIndexes));
+}
+
 /** Returns the longest streak up to the current period. */
 export function computeBestStreak(history) {
-  const periodStarts = new Set(
-    listLoggedDates(history.entries).map(date => getPeriodStart(history, date)),
-  );
-  const streaksByPeriodStart = new Map();
-  for (const periodStart of periodStarts) {
-    if (periodStart <= history.today && isPeriodMet(history, periodStart)) {
-      const previousStreak = streaksByPeriodStart.get(getPreviousPeriodStart(history, periodStart));
-      streaksByPeriodStart.set(periodStart, (previousStreak ?? 0) + 1);
-    }
-  }
-  return Math.max(0, ...streaksByPeriodStart.values());
+  const metIndexes = findMetIndexes(history);
+  const lastIndexes = [...metIndexes].filter(periodIndex => !metIndexes.has(periodIndex + 1));
+  return Math.max(0, ...lastIndexes.map(lastIndex => countStreak(metIndexes, lastIndex)));
 }
 
 /** Returns the fraction of the chart's periods that were met. Periods before the first entry are left out. */
@@ -52,13 +50,11 @@ export function computeCompletionRate(history) {
   const chartStartDate = addDays(history.today, 1 - CHART_DAY_COUNT);
   const [firstLoggedDate = history.today] = listLoggedDates(history.entries);
   const startDate = firstLoggedDate > chartStartDate ? firstLoggedDate : chartStartDate;
-  const firstPeriodStart = getPeriodStart(history, startDate);
+  const getPeriodIndex = createPeriodIndexer(history);
+  const firstIndex = getPeriodIndex(startDate);
 
-  const results = [];
-  let periodStart = getLastCountedPeriodStart(history);
-  while (periodStart >= firstPeriodStart) {
-    results.push(isPeriodMet(history, periodStart));
-    periodStart = getPreviousPeriodStart(history, periodStart);
-  }
-  return results.length > 0 ? results.filter(Boolean).length / results.length : 0;
+  const metIndexes = findMetIndexes(history);
+  const metCount = [...metIndexes].filter(periodIndex => periodIndex >= firstIndex).length;
+  const periodCount = getLastCountedIndex(metIndexes) - firstIndex + 1;
+  return periodCount > 0 ? metCount / periodCount : 0;
 }

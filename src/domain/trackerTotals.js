@@ -1,13 +1,9 @@
 // A `history` is `{tracker, entries, today, weekStartsOn}`. A total is null where nothing was logged.
+// A period index is 0 for the current period, -1 for the one before it, and so on.
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {addDays, countDaysBetween, getWeekStart, listDates} from '../../functions/shared/dates.js';
 import {addDecimals} from './decimals.js';
 import {PERIOD_DAY_COUNTS} from './trackers.js';
-
-// A streak visits the same dates after every edit, and date arithmetic is slow on Hermes.
-const addDaysCached = weakMapMemoize(addDays);
-const getWeekStartCached = weakMapMemoize(getWeekStart);
-const listDatesCached = weakMapMemoize(listDates);
 
 /** Returns a map from each date in `entries` to the sum of its values. `entries` must not be mutated afterwards. */
 export const sumEntriesByDate = weakMapMemoize(entries => {
@@ -25,22 +21,36 @@ export const listLoggedDates = weakMapMemoize(entries =>
 
 function sumDays(entries, startDate, dayCount) {
   const totalsByDate = sumEntriesByDate(entries);
-  const totals = listDatesCached(startDate, dayCount)
+  const totals = listDates(startDate, dayCount)
     .filter(date => totalsByDate.has(date))
     .map(date => totalsByDate.get(date));
   return totals.length > 0 ? totals.reduce(addDecimals) : null;
 }
 
-export function getPeriodStart({tracker, weekStartsOn}, date) {
-  return tracker.period === 'week' ? getWeekStartCached(date, weekStartsOn) : date;
+function getPeriodStart({tracker, weekStartsOn}, date) {
+  return tracker.period === 'week' ? getWeekStart(date, weekStartsOn) : date;
 }
 
-export function getPreviousPeriodStart({tracker}, periodStart) {
-  return addDaysCached(periodStart, -PERIOD_DAY_COUNTS[tracker.period]);
+/** Returns `date => periodIndex`. */
+export function createPeriodIndexer(history) {
+  const currentPeriodStart = getPeriodStart(history, history.today);
+  const dayCount = PERIOD_DAY_COUNTS[history.tracker.period];
+  return date => Math.floor(countDaysBetween(currentPeriodStart, date) / dayCount);
 }
 
-export function getPeriodTotal({tracker, entries}, periodStart) {
-  return sumDays(entries, periodStart, PERIOD_DAY_COUNTS[tracker.period]);
+/** Returns a map from the index of each period that has an entry to its total. */
+export const sumEntriesByPeriod = weakMapMemoize(history => {
+  const getPeriodIndex = createPeriodIndexer(history);
+  const totals = new Map();
+  sumEntriesByDate(history.entries).forEach((dayTotal, date) => {
+    const periodIndex = getPeriodIndex(date);
+    totals.set(periodIndex, addDecimals(totals.get(periodIndex) ?? 0, dayTotal));
+  });
+  return totals;
+});
+
+export function getCurrentPeriodTotal(history) {
+  return sumEntriesByPeriod(history).get(0) ?? null;
 }
 
 /** Without a target, any entry meets the period. */

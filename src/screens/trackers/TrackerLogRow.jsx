@@ -9,7 +9,7 @@ import IconButton from '../../components/ui/IconButton.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import {computeStreak} from '../../domain/streak.js';
-import {getPeriodStart, getPeriodTotal, isTargetMet} from '../../domain/trackerTotals.js';
+import {getCurrentPeriodTotal, isTargetMet} from '../../domain/trackerTotals.js';
 import {t} from '../../locales/i18n.js';
 import {selectDayEntries} from '../../store/trackers.js';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme.js';
@@ -52,7 +52,7 @@ export default function TrackerLogRow({tracker, onPress, onOpenForm, onLogged}) 
   const {incrementCount, setChecked, setRating} = useLogActions(tracker, onLogged);
   const lastValue = useSelector(state => selectDayEntries(state, id, today).at(-1)?.value);
   const streak = useMemo(() => computeStreak(history), [history]);
-  const periodTotal = getPeriodTotal(history, getPeriodStart(history, today));
+  const periodTotal = getCurrentPeriodTotal(history);
   const isMet = isTargetMet(tracker, periodTotal);
   const isChecked = lastValue === 1;
 
