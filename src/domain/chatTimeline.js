@@ -1,27 +1,26 @@
-import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
-import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import {MINUTE_MS} from '../../functions/shared/dates.js';
 import {toWallClock} from '../../functions/shared/timeZones.js';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
-/**
- * Returns the newest `limit` sent messages, oldest first, and then every unsent one. It does not sort `messages`, which
- * can be a cached history of years.
- */
+// In the next two functions, `messages` is a result of `selectMessages`, and the returned array is in display order.
+
+/** Returns the newest `limit` sent messages, and every unsent one. */
 export function listLatestMessages(messages, limit) {
-  const [unsentMessages, sentMessages] = partition(messages, message => message.isUnsent);
-  const latestMessages = [];
-  for (const message of sentMessages) {
-    if (latestMessages.length < limit || message.sentAt > latestMessages[0].sentAt) {
-      latestMessages.splice(sortedIndexBy(latestMessages, message, 'sentAt'), 0, message);
-    }
-    if (latestMessages.length > limit) {
-      latestMessages.shift();
-    }
-  }
-  return [...latestMessages, ...sortBy(unsentMessages, 'sentAt')];
+  const unsentCount = messages.takeWhile(({isUnsent}) => isUnsent).count();
+  return messages
+    .take(unsentCount + limit)
+    .toArray()
+    .reverse();
+}
+
+export function listMessagesAfter(messages, afterMs) {
+  return messages
+    .takeWhile(({isUnsent, sentAt}) => isUnsent || sentAt > afterMs)
+    .filter(({sentAt}) => sentAt > afterMs)
+    .toArray()
+    .reverse();
 }
 
 function createMessageRow(message) {

@@ -1,5 +1,6 @@
 import {MESSAGE_DELETION_TIMEOUT_SECONDS} from '../../functions/shared/messages.js';
-import {selectLastMessage, selectMessages} from '../store/messages.js';
+import {selectLastMessage} from '../store/messages.js';
+import {selectMessages} from '../store/records.js';
 
 export function sendMessage(session, circleId, text) {
   // The server replaces `sentAt`. Until then it orders the unsent messages, also if the clock is set back.
@@ -18,8 +19,9 @@ export function deleteMessage(session, messageId) {
 /** Deletes all of the user's messages in a present or former circle. It resolves when the server has finished. */
 export function deleteOwnMessages(session, circleId) {
   const unsentIds = selectMessages(session.store.getState(), circleId)
-    .filter(message => message.isUnsent)
-    .map(message => message.id);
+    .takeWhile(message => message.isUnsent)
+    .map(message => message.id)
+    .toArray();
   session.deleteRecords('messages', unsentIds);
   return session.callFunction(
     'deleteOwnMessages',

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy.js';
 import {sortAlbumItems} from '../domain/albumOrder.js';
 import {selectMembership} from './circles.js';
-import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
+import {selectMessages, selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 import {selectIsLoading, selectIsOffline, selectIsSourceLoaded} from './syncStatus.js';
 
 /** The albums and collections of `circleId`, or without it all that the user can see. The last changed is first. */
@@ -47,13 +47,11 @@ export function selectAreAlbumItemsLoading(state, album) {
 
 const NO_IMAGES = [];
 
-const selectImageMessages = createSelector(
-  [(state, circleId) => selectRecordsWhere(state, 'messages', 'circleId', circleId)],
-  messages =>
-    orderBy(
-      messages.filter(({mediaKey}) => mediaKey),
-      ['sentAt', 'id'],
-    ),
+const selectImageMessages = createSelector([selectMessages], messages =>
+  messages
+    .filter(({mediaKey}) => mediaKey)
+    .toArray()
+    .reverse(),
 );
 
 /** Every image in the album or chat of the record `id`, in display order. It is empty if that record is gone. */

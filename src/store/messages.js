@@ -1,10 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 import sumBy from 'lodash/sumBy.js';
-import {listLatestMessages} from '../domain/chatTimeline.js';
+import {listMessagesAfter} from '../domain/chatTimeline.js';
 import {selectCircles, selectMembership} from './circles.js';
 import {selectLocalValue} from './localValues.js';
 import {selectAreReadMarkersLoaded, selectReadUntilMs} from './readMarkers.js';
-import {selectRecordsWhere} from './records.js';
+import {selectMessages} from './records.js';
 import {selectPartialRange} from './syncStatus.js';
 import {selectUserId} from './users.js';
 
@@ -12,15 +12,9 @@ export function getUnloadedUnreadKey(circleId) {
   return `unloadedUnread/${circleId}`;
 }
 
-/** The messages of `circleId` that are on this device, unordered. */
-export function selectMessages(state, circleId) {
-  return selectRecordsWhere(state, 'messages', 'circleId', circleId);
+export function selectLastMessage(state, circleId) {
+  return selectMessages(state, circleId).first(null);
 }
-
-export const selectLastMessage = createSelector(
-  [selectMessages],
-  messages => listLatestMessages(messages, 1).at(-1) ?? null,
-);
 
 /** The time from which this device has every message of `circleId`. It is 0 once the first message is loaded. */
 export function selectLoadedFromMs(state, circleId) {
@@ -42,7 +36,7 @@ export const selectUnreadMessages = createSelector(
   (messages, readUntilMs, userId) =>
     readUntilMs === null
       ? []
-      : messages.filter(({sentAt, senderId}) => sentAt > readUntilMs && senderId !== userId),
+      : listMessagesAfter(messages, readUntilMs).filter(({senderId}) => senderId !== userId),
 );
 
 /** Adds the server's count of unread messages that are older than those on this device. */

@@ -16,7 +16,6 @@ const INDEXED_FIELDS = {
   lists: ['circleId'],
   mediaItems: ['albumId'],
   memberships: ['circleId', 'userId'],
-  messages: ['circleId'],
   notes: ['circleId'],
   planRequests: ['circleId', 'state'],
   proposals: ['requestId'],

@@ -4,7 +4,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectIsAlbumWritable} from './albums.js';
 import {selectCircle} from './circles.js';
 import {selectLocalValue} from './localValues.js';
-import {selectRecord, selectRecordsWhere} from './records.js';
+import {selectRecord, selectRecordGetter} from './records.js';
 import {selectIsOffline} from './syncStatus.js';
 
 export const UPLOADS_KEY = 'uploads';
@@ -29,14 +29,10 @@ export function selectUploadFraction(state, upload) {
 /** A record arrives just before its upload leaves the queue, and the image must not show twice meanwhile. */
 function createDestinationSelector(collection, field) {
   return createSelector(
-    [
-      selectUploads,
-      (state, id) => selectRecordsWhere(state, collection, field, id),
-      (state, id) => id,
-    ],
-    (uploads, records, destinationId) => {
+    [selectUploads, state => selectRecordGetter(state, collection), (state, id) => id],
+    (uploads, getRecord, destinationId) => {
       const matchingUploads = uploads.filter(
-        upload => upload[field] === destinationId && !records.some(({id}) => id === upload.id),
+        upload => upload[field] === destinationId && !getRecord(upload.id),
       );
       return matchingUploads.length > 0 ? matchingUploads : NO_UPLOADS;
     },

@@ -8,19 +8,19 @@ import {useSession} from '../../context/session.js';
 import {t} from '../../locales/i18n.js';
 import {getImageCache} from '../../services/imageCache.js';
 import {startUploadSender} from '../../services/uploadSender.js';
-import {selectRecords} from '../../store/records.js';
+import {selectRecordGetter} from '../../store/records.js';
 
 const PRUNE_INTERVAL_MS = 1_000;
 
 /** Prunes `imageCache` now and after each change to a record that can hold an image. Returns a function that stops. */
 function startPruning(store, imageCache) {
   const schedulePruning = throttle(imageCache.pruneImages, PRUNE_INTERVAL_MS, {leading: false});
-  let lastRecordLists = null;
+  let lastRecordGetters = null;
 
   function handleStateChange() {
-    const recordLists = IMAGE_COLLECTIONS.map(name => selectRecords(store.getState(), name));
-    if (!shallowEqual(recordLists, lastRecordLists)) {
-      lastRecordLists = recordLists;
+    const recordGetters = IMAGE_COLLECTIONS.map(name => selectRecordGetter(store.getState(), name));
+    if (!shallowEqual(recordGetters, lastRecordGetters)) {
+      lastRecordGetters = recordGetters;
       schedulePruning();
     }
   }

@@ -1,11 +1,12 @@
 import sortBy from 'lodash/sortBy.js';
 import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {listLatestMessages} from '../../domain/chatTimeline.js';
+import {listLatestMessages, listMessagesAfter} from '../../domain/chatTimeline.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {useServerAction} from '../../hooks/useServerAction.js';
 import {loadPreviousMessagePage} from '../../services/messages.js';
-import {selectLoadedFromMs, selectMessages} from '../../store/messages.js';
+import {selectLoadedFromMs} from '../../store/messages.js';
+import {selectMessages} from '../../store/records.js';
 import {selectIsOffline} from '../../store/syncStatus.js';
 
 // Below the size of a server page, so that opening a chat needs no second one.
@@ -13,8 +14,7 @@ const MESSAGES_PER_PAGE = 25;
 
 /** Returns the exclusive end of the first `count` of `messages` after `afterMs`, or Infinity if no more follow. */
 function findEndMs(messages, afterMs, count) {
-  const laterMessages = messages.filter(({sentAt}) => sentAt > afterMs);
-  return sortBy(laterMessages, 'sentAt')[count]?.sentAt ?? Infinity;
+  return sortBy(listMessagesAfter(messages, afterMs), 'sentAt')[count]?.sentAt ?? Infinity;
 }
 
 /**
@@ -35,16 +35,16 @@ export function useMessagePages(circleId, messageId) {
     targetMessage ? findEndMs(cachedMessages, targetMessage.sentAt, 0) : Infinity,
   );
 
-  const messagesBeforeEnd = useMemo(
-    () => cachedMessages.filter(({sentAt}) => sentAt < endMs),
-    [cachedMessages, endMs],
-  );
-  const messages = useMemo(
-    () => listLatestMessages(messagesBeforeEnd, limit),
-    [limit, messagesBeforeEnd],
-  );
-  const startMs = messages.length < messagesBeforeEnd.length ? messages[0].sentAt : loadedFromMs;
-  const needsServerPage = messagesBeforeEnd.length < limit && loadedFromMs > 0;
+  const {messages, hasOlderInCache} = useMemo(() => {
+    const messagesBeforeEnd = cachedMessages.filter(({sentAt}) => sentAt < endMs);
+    const latestMessages = listLatestMessages(messagesBeforeEnd, limit);
+    return {
+      messages: latestMessages,
+      hasOlderInCache: !messagesBeforeEnd.skip(latestMessages.length).isEmpty(),
+    };
+  }, [cachedMessages, endMs, limit]);
+  const startMs = hasOlderInCache ? messages[0].sentAt : loadedFromMs;
+  const needsServerPage = messages.length < limit && loadedFromMs > 0;
 
   // It runs again for each new `loadedFromMs`, since a page can hold nothing but a blocked member's messages.
   useEffect(() => {
