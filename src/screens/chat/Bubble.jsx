@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import LinkedText from '../../components/LinkedText.jsx';
 import StoredImage from '../../components/media/StoredImage.jsx';
 import {getUserColor} from '../../components/ui/Avatar.jsx';
 import Text from '../../components/ui/Text.jsx';
@@ -8,7 +9,6 @@ import {useDateFormatter} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {radii, spacing} from '../../theme.js';
 import {getBubbleImageSize, IMAGE_WIDTH} from './imageSize.js';
-import LinkedText from './LinkedText.jsx';
 
 const SENDER_SIDE_RADIUS = 6;
 

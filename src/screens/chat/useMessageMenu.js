@@ -10,10 +10,10 @@ import {usePlatform} from '../../context/platform.js';
 import {useSession} from '../../context/session.js';
 import {splitTextByLinks} from '../../domain/textLinks.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {useOpenLink} from '../../hooks/useOpenLink.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {useDeleteMessage} from './useDeleteMessage.js';
-import {useOpenLink} from './useOpenLink.js';
 
 /** Returns `showMessageMenu(message)`. The menu repeats the links, which a screen reader cannot reach in a bubble. */
 export function useMessageMenu(circleId) {

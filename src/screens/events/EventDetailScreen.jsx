@@ -6,6 +6,7 @@ import PencilIcon from 'react-native-heroicons/outline/esm/PencilIcon.js';
 import TrashIcon from 'react-native-heroicons/outline/esm/TrashIcon.js';
 import {useSelector} from 'react-redux';
 import DetailHeader from '../../components/DetailHeader.jsx';
+import LinkedText from '../../components/LinkedText.jsx';
 import MapLinkRow, {hasLocation} from '../../components/MapLinkRow.jsx';
 import Avatar from '../../components/ui/Avatar.jsx';
 import Banner from '../../components/ui/Banner.jsx';
@@ -108,7 +109,7 @@ function EventDetail({event, occurrence}) {
             <Text variant="caption" color="textMuted">
               {t('form.note')}
             </Text>
-            <Text selectable>{occurrence.note}</Text>
+            <LinkedText selectable text={occurrence.note} linkColor="blue" />
           </Card>
         )}
         {isActivePlan && (

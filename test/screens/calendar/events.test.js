@@ -257,3 +257,11 @@ test('another member’s event names its owner and cannot be changed', async () 
   expect(await screen.findByText("Jonas's event")).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^(Edit|Delete event|Who can see this)$/})).toBeNull();
 });
+
+test('a link in an event’s note opens', async () => {
+  const {device} = await openOwnEvent({note: 'Join at https://example.com/call.'});
+
+  await pressControl('https://example.com/call', {role: 'link'});
+
+  expect(device.platform.links.openedUrls).toEqual(['https://example.com/call']);
+});

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
-import {showErrorToast} from '../../components/ui/toasts.js';
-import {usePlatform} from '../../context/platform.js';
-import {t} from '../../locales/i18n.js';
+import {showErrorToast} from '../components/ui/toasts.js';
+import {usePlatform} from '../context/platform.js';
+import {t} from '../locales/i18n.js';
 
 export function useOpenLink() {
   const {links} = usePlatform();
@@ -9,7 +9,7 @@ export function useOpenLink() {
     async url => {
       const {status} = await links.openUrl(url);
       if (status !== 'success') {
-        showErrorToast(t('chat.linkUnavailable'));
+        showErrorToast(t('common.linkUnavailable'));
       }
     },
     [links],

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
-import Text from '../../components/ui/Text.jsx';
-import {splitTextByLinks} from '../../domain/textLinks.js';
-import {useOpenLink} from './useOpenLink.js';
+import {splitTextByLinks} from '../domain/textLinks.js';
+import {useOpenLink} from '../hooks/useOpenLink.js';
+import Text from './ui/Text.jsx';
 
 /** Text whose web and mail addresses open on a tap. Nothing is fetched from them. */
-export default function LinkedText({text, color, linkColor, style, onLinkLongPress}) {
+export default function LinkedText({text, linkColor, onLinkLongPress, ...textProps}) {
   const openLink = useOpenLink();
   return (
-    <Text color={color} style={style}>
+    <Text {...textProps}>
       {splitTextByLinks(text).map((segment, index) =>
         segment.url ? (
           <Text
