@@ -10,6 +10,7 @@ import {fromWallClock, getDayStartInstant, toWallClock} from '../../functions/sh
 
 export const DEFAULT_START_TIME = '09:00';
 const DEFAULT_END_TIME = '10:00';
+const MAX_SHORT_SPAN_MINUTES = 12 * 60;
 
 export function pickTimeSpan({start, end, allDay, timeZone}) {
   return {start, end, allDay, timeZone};
@@ -75,11 +76,27 @@ export function setSpanStart(span, wallClock, timeZone) {
   return span.end > span.start ? movedSpan : {...movedSpan, end: span.end};
 }
 
+function isShortSpan({start, end}) {
+  return countMinutesBetween(start, end) <= MAX_SHORT_SPAN_MINUTES;
+}
+
+/** Returns the first instant after `instant` at which the clock shows `time`. */
+function findNextInstantAt(time, instant, timeZone) {
+  const wallClock = toWallClock(instant, timeZone);
+  const date = time > wallClock.time ? wallClock.date : addDays(wallClock.date, 1);
+  return fromWallClock({date, time}, timeZone);
+}
+
+/** Sets the end of `span`. A new time alone moves the end across midnight if that keeps a short span short. */
 export function setSpanEnd(span, wallClock, timeZone) {
-  return {
-    ...span,
-    end: span.allDay ? addDays(wallClock.date, 1) : fromWallClock(wallClock, timeZone),
-  };
+  if (span.allDay) {
+    return {...span, end: addDays(wallClock.date, 1)};
+  }
+  const isDateUnchanged = wallClock.date === toWallClock(span.end, timeZone).date;
+  const shortestSpan = {...span, end: findNextInstantAt(wallClock.time, span.start, timeZone)};
+  return isDateUnchanged && isShortSpan(span) && isShortSpan(shortestSpan)
+    ? shortestSpan
+    : {...span, end: fromWallClock(wallClock, timeZone)};
 }
 
 /** Converts `span` between timed and all-day, on the same dates. */
