@@ -24,7 +24,7 @@ import EventForm from './EventForm.jsx';
 
 const DEFAULT_DURATION_MINUTES = 60;
 
-function NewEventForm({date, time, draft, initialReminderOffset}) {
+function NewEventForm({date, time, title, note, draft, initialReminderOffset}) {
   const navigation = useNavigation();
   const session = useSession();
   const {timeZone, today} = useRegion();
@@ -45,7 +45,7 @@ function NewEventForm({date, time, draft, initialReminderOffset}) {
   return (
     <EventForm
       title={t('events.newTitle')}
-      initialDraft={draft ?? createDraft({...span, circleId})}
+      initialDraft={draft ?? createDraft({...span, circleId, title, note})}
       initialReminderOffset={initialReminderOffset}
       onSubmit={handleSubmit}
     />
@@ -128,8 +128,8 @@ function RemoteDeletionBanner() {
 }
 
 /**
- * A new event's route can give its `date` and `time`, or a whole `draft` and `initialReminderOffset`. Event Detail
- * opens an edit with `eventId`, `scope` and `originalStart`.
+ * A new event's route can give its `date`, `time`, `title` and `note`, or a whole `draft` and `initialReminderOffset`.
+ * Event Detail opens an edit with `eventId`, `scope` and `originalStart`.
  */
 export default function EventFormScreen({route: {params}}) {
   return params?.eventId ? <EditEventForm {...params} /> : <NewEventForm {...params} />;

@@ -213,3 +213,20 @@ test('an idea opens a plan request with its title and text', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('To the coast');
   expect(screen.getByDisplayValue('Night train')).toBeOnTheScreen();
 });
+
+test('the idea of a user without circles becomes a private event', async () => {
+  const user = await seedUser();
+  await openNote(
+    user,
+    await seedNote({owner: user, type: 'idea', title: 'Night train', body: 'To the coast'}),
+  );
+
+  await pressControl('Add to my calendar');
+  await pressControl('Save event');
+
+  await waitUntil(async () =>
+    expect(await readDocumentsWhere('events', 'ownerId', user.id)).toMatchObject([
+      {title: 'Night train', note: 'To the coast', visibility: 'private'},
+    ]),
+  );
+});
