@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import {CIRCLE_ICON_NAMES, circleFields} from '../../../functions/shared/circles.js';
-import {COLOR_NAMES} from '../../../functions/shared/fieldSchemas.js';
 import CircleIcon, {CIRCLE_ICONS} from '../../components/CircleIcon.jsx';
 import ColorField from '../../components/form/ColorField.jsx';
 import FormScreen from '../../components/form/FormScreen.jsx';
@@ -11,6 +10,7 @@ import IconField from '../../components/form/IconField.jsx';
 import TitleField from '../../components/form/TitleField.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import {useSession} from '../../context/session.js';
+import {findLeastUsedColor} from '../../domain/colors.js';
 import {useEditorForm} from '../../hooks/useForm.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
@@ -20,12 +20,6 @@ import {spacing} from '../../theme.js';
 import {pickChangedFields} from '../../utils/objects.js';
 
 const circleSchema = object(circleFields);
-
-function findUnusedColor(circles) {
-  return (
-    COLOR_NAMES.find(color => !circles.some(circle => circle.color === color)) ?? COLOR_NAMES[0]
-  );
-}
 
 /** Creates a circle, or edits the one that the route's `circleId` names. */
 export default function CircleFormScreen({navigation, route}) {
@@ -38,7 +32,7 @@ export default function CircleFormScreen({navigation, route}) {
     schema: circleSchema,
     initialValues: circle
       ? pick(circle, Object.keys(circleFields))
-      : {name: '', color: findUnusedColor(circles), icon: CIRCLE_ICON_NAMES[0]},
+      : {name: '', color: findLeastUsedColor(circles), icon: CIRCLE_ICON_NAMES[0]},
     onSubmit(values) {
       if (circleId) {
         updateCircle(session, circleId, pickChangedFields(form.initialValues, values));

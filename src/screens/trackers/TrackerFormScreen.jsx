@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import ColorField from '../../components/form/ColorField.jsx';
 import FormScreen from '../../components/form/FormScreen.jsx';
 import IconField from '../../components/form/IconField.jsx';
@@ -8,10 +9,12 @@ import ChipRow from '../../components/ui/ChipRow.jsx';
 import ChoiceChip from '../../components/ui/ChoiceChip.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import {useSession} from '../../context/session.js';
+import {findLeastUsedColor} from '../../domain/colors.js';
 import {useEditorForm} from '../../hooks/useForm.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {createTracker, updateTracker} from '../../services/trackers.js';
+import {selectActiveTrackers} from '../../store/trackers.js';
 import {pickChangedFields} from '../../utils/objects.js';
 import {createTrackerSchema} from './formSchemas.js';
 import MeasurementFields from './MeasurementFields.jsx';
@@ -26,7 +29,7 @@ const ICON_OPTIONS = Object.entries(TRACKER_ICONS).map(([name, icon]) => ({
   label: t(`trackers.icons.${name}`),
 }));
 
-function TrackerForm({navigation, tracker, template = BLANK_TRACKER}) {
+function TrackerForm({navigation, tracker, template}) {
   const session = useSession();
   const numberFormatter = useNumberFormatter();
   const [original] = useState(() => pick(tracker ?? template, Object.keys(BLANK_TRACKER)));
@@ -86,7 +89,8 @@ function TrackerForm({navigation, tracker, template = BLANK_TRACKER}) {
 
 /** Edits the route's `trackerId`, or creates a tracker, optionally from the route's `template`. */
 export default function TrackerFormScreen({navigation, route}) {
-  const {trackerId, template} = route.params ?? {};
+  const color = findLeastUsedColor(useSelector(selectActiveTrackers));
+  const {trackerId, template = {...BLANK_TRACKER, color}} = route.params ?? {};
   const tracker = useRecord('trackers', trackerId);
   if (trackerId && !tracker) {
     return <MissingTrackerScreen />;

@@ -139,3 +139,16 @@ test('deleting a tracker deletes its entries', async () => {
     ]),
   );
 });
+
+test.each([
+  ['teal', 'Rose'],
+  ['rose', 'Teal'],
+])('after a %s tracker, the default colour is %s', async (color, expectedLabel) => {
+  await launchWithTracker({color});
+  await screen.findByText('Water');
+  await openTab('Trackers');
+
+  await pressControl('New tracker');
+
+  expect(screen.getByRole('radio', {name: expectedLabel})).toBeChecked();
+});
