@@ -61,6 +61,21 @@ const selectTrackerSearchEntries = createSelector(
     listEntries('trackers', activeTrackers.concat(archivedTrackers)),
 );
 
+const selectAlbumEntries = createSelector(
+  [
+    state => selectCollectionEntries(state, 'albums'),
+    state => selectRecords(state, 'mediaItems'),
+    state => selectRecordGetter(state, 'albums'),
+  ],
+  (entries, items, getAlbum) =>
+    entries.concat(
+      listNewestEntries(
+        'mediaItems',
+        items.filter(item => item.caption && getAlbum(item.albumId)),
+      ),
+    ),
+);
+
 const selectMessageEntries = createSelector([state => selectRecords(state, 'messages')], messages =>
   listNewestEntries(
     'messages',
@@ -79,7 +94,7 @@ export function selectSearchIndex(state, today) {
     notes: selectCollectionEntries(state, 'notes'),
     lists: selectListEntries(state),
     trackers: selectTrackerSearchEntries(state),
-    albums: selectCollectionEntries(state, 'albums'),
+    albums: selectAlbumEntries(state),
     messages: selectMessageEntries(state),
   };
 }

@@ -34,6 +34,8 @@ function listTexts(collection, record) {
       return [record.text];
     case 'trackers':
       return [record.name];
+    case 'mediaItems':
+      return [record.caption];
     default:
       throw new Error(`collection "${collection}" is not searchable`);
   }

@@ -7,6 +7,7 @@ import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {t} from '../../locales/i18n.js';
+import {selectCircles} from '../../store/circles.js';
 import {selectIsSearchIncomplete} from '../../store/search.js';
 import {spacing} from '../../theme.js';
 import NoResults from './NoResults.jsx';
@@ -30,21 +31,22 @@ function getRowKey({group, collection, record}) {
   return group ?? `${collection}/${record.id}`;
 }
 
-function getFooterText(selectedGroup, isIncomplete) {
+function getFooterText({selectedGroup, isIncomplete, hasCircles}) {
   if (isIncomplete) {
     return t('search.incomplete');
   }
-  return PARTLY_CACHED_GROUPS.includes(selectedGroup) ? t('search.coverage') : null;
+  return hasCircles && PARTLY_CACHED_GROUPS.includes(selectedGroup) ? t('search.coverage') : null;
 }
 
 function ResultList({results, terms, selectedGroup, onSelectGroup}) {
   const isIncomplete = useSelector(selectIsSearchIncomplete);
+  const hasCircles = useSelector(selectCircles).length > 0;
   const shownResults = results.filter(
     ({group}) => selectedGroup === 'all' || group === selectedGroup,
   );
   const rows = listRows(shownResults);
   const resultCount = countEntries(shownResults);
-  const footerText = getFooterText(selectedGroup, isIncomplete);
+  const footerText = getFooterText({selectedGroup, isIncomplete, hasCircles});
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(t('search.resultCount', {count: resultCount}));

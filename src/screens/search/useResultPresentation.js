@@ -72,7 +72,7 @@ function presentListItem(item, {state}) {
   const list = selectRecord(state, 'lists', item.listId);
   return {
     icon: GROUP_ICONS.lists,
-    captions: [list && t('search.inList', {title: list.title}), item.done && t('search.done')],
+    captions: [list && t('search.inParent', {title: list.title}), item.done && t('search.done')],
     circleId: list?.circleId,
     route: {name: 'ListDetail', params: {listId: item.listId, itemId: item.id}},
   };
@@ -92,6 +92,16 @@ function presentAlbum(album) {
     icon: GROUP_ICONS.albums,
     captions: [t(`albums.${album.kind}.name`)],
     route: {name: 'AlbumDetail', params: {albumId: album.id}},
+  };
+}
+
+function presentMediaItem(item, {state}) {
+  const album = selectRecord(state, 'albums', item.albumId);
+  return {
+    icon: GROUP_ICONS.albums,
+    captions: [album && t('search.inParent', {title: album.title})],
+    circleId: album?.circleId,
+    route: {name: 'ImageViewer', params: {collection: 'mediaItems', id: item.id}},
   };
 }
 
@@ -127,6 +137,8 @@ function presentEntry(entry, context) {
       return presentTracker(entry.record);
     case 'albums':
       return presentAlbum(entry.record);
+    case 'mediaItems':
+      return presentMediaItem(entry.record, context);
     case 'messages':
       return presentMessage(entry.record, context);
     default:

@@ -1,6 +1,6 @@
 import {seedEvent} from '../../../dev/factories/events.js';
 import {seedList} from '../../../dev/factories/lists.js';
-import {seedAlbum} from '../../../dev/factories/media.js';
+import {seedAlbum, seedMediaItem} from '../../../dev/factories/media.js';
 import {seedMessage, seedMessages} from '../../../dev/factories/messages.js';
 import {seedNote} from '../../../dev/factories/notes.js';
 import {seedRequest} from '../../../dev/factories/requests.js';
@@ -48,6 +48,25 @@ test.each([
   await pressControl(/Café Noir/);
 
   expect(await screen.findByRole('heading', {name: 'Café Noir'})).toBeOnTheScreen();
+});
+
+test('a caption’s result opens its image', async () => {
+  const owner = await seedUser();
+  const album = await seedAlbum({owner, kind: 'collection'});
+  await seedMediaItem({owner, album, caption: 'Ferns in the shade'});
+  await launchSearch(owner, 'ferns');
+
+  await pressControl(/Ferns in the shade/);
+
+  expect(await screen.findByLabelText('Edit caption')).toBeOnTheScreen();
+});
+
+test('a user without circles sees no note about older messages', async () => {
+  await launchSearch(await seedUser(), 'ferns');
+
+  await screen.findByText('Nothing matches');
+
+  expect(screen.queryByText(/^Older messages/)).toBeNull();
 });
 
 test.each([/^Show later messages/, /^Latest messages/])(
