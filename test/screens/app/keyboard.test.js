@@ -3,7 +3,7 @@ import {DeviceEventEmitter, ScrollView, TextInput} from 'react-native';
 import {seedUser} from '../../../dev/factories/users.js';
 import {showToast} from '../../../src/components/ui/toasts.js';
 import {spacing} from '../../../src/theme.js';
-import {pressControl, screen} from '../../helpers/actions.js';
+import {openTab, pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
 
 const WINDOW_HEIGHT = 844;
@@ -89,4 +89,14 @@ test('a visible toast moves to the top while a sheet is open', async () => {
   await pressControl('Repeat');
 
   expect(screen.getByTestId('toast-area')).toHaveStyle({height: TOP_INSET + spacing.sm + 48});
+});
+
+test('toasts stay above the calendar’s Today button', async () => {
+  await launchApp({user: await seedUser()});
+  await openTab('Calendar');
+  await pressControl('Next month');
+
+  await fireLayout(screen.getByRole('button', {name: 'Today'}), 200);
+
+  expect(screen.getByTestId('toast-area')).toHaveStyle({marginBottom: 208});
 });
