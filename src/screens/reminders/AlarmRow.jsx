@@ -66,7 +66,9 @@ export default function AlarmRow({alarm}) {
             {title}
           </Text>
           <Text variant="caption" color="textMuted">
-            {occurrence ? formatSpan(occurrence) : formatDateTime(fireAtMs)}
+            {occurrence
+              ? formatSpan(occurrence)
+              : t('reminders.firedAt', {time: formatDateTime(fireAtMs)})}
           </Text>
         </View>
       </Touchable>

@@ -50,6 +50,12 @@ test('a reminder that is dismissed offline leaves Home at once and syncs later',
   );
 });
 
+test('the time of a reminder is labelled, so that it is not read as the time of its target', async () => {
+  await launchWithDueTask();
+
+  expect(screen.getByText(/^Reminder · .+ \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
 test('Undo restores a dismissed reminder', async () => {
   await launchWithDueTask();
   await pressControl(DISMISS_LABEL);
