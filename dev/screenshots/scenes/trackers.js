@@ -92,6 +92,9 @@ export async function captureExtremeValues({openPhone}) {
     [18250.75, -9000, 4000].map((value, index) => ({date: addDays(today, -index), value})),
   );
   const phone = await openPhone({user: maya});
+  await phone.pressControl('Trackers', 'tab');
+  await phone.waitForText(/^Money left/);
+  await phone.captureScreen('long-name');
   await phone.pressControl(/^Money left/);
   await phone.captureScreen('detail-negative');
   await updateDocument(`trackers/${tracker.id}`, {deleted: true});

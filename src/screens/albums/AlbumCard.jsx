@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
+    marginTop: 'auto',
   },
   stackedDetails: {flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start'},
   kindBadge: {

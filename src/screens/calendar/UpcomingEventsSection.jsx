@@ -10,6 +10,7 @@ import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import ShowMoreButton from '../../components/ui/ShowMoreButton.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import {useDateFormatter, useRegion} from '../../context/clock.jsx';
+import {isDayLong} from '../../domain/calendarLayout.js';
 import {useRecord} from '../../hooks/useRecord.js';
 import {useShownItems} from '../../hooks/useShownItems.js';
 import {t} from '../../locales/i18n.js';
@@ -42,12 +43,15 @@ function EmptyWeekPrompt() {
 /** `date` is set on the first row of each day. */
 function UpcomingRow({entry, date}) {
   const {formatSpan, formatTime} = useDateFormatter();
+  const {today} = useRegion();
   const request = useRecord('planRequests', entry.sourceRequestId);
   const startText = entry.allDay ? t('dates.allDay') : formatTime(entry.start);
+  const hasSpanText =
+    entry.firstDate !== entry.lastDate && (isDayLong(entry) || entry.firstDate < today);
   return (
     <EntryRow
       entry={entry}
-      timeText={entry.firstDate === entry.lastDate ? startText : formatSpan(entry)}
+      timeText={hasSpanText ? formatSpan(entry) : startText}
       leading={<DateBlock date={date} />}
       trailing={
         request && <MemberAvatars circleId={request.circleId} userIds={request.attendeeIds} />

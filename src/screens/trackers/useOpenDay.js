@@ -38,12 +38,12 @@ export function useOpenDay(tracker) {
       title: formatRelativeDate(date),
       subtitle: tracker.name,
       options: [
-        ...entryOptions,
         !tracker.archived && {
           icon: PlusIcon,
           label: t('trackers.entries.add'),
           onPress: () => openForm({date}),
         },
+        ...entryOptions,
       ],
     });
   };
