@@ -7,7 +7,7 @@ import {t} from '../../locales/i18n.js';
 import {isAwaitingAnswer, selectGroupedRequests} from '../../store/requests.js';
 import {selectUserId} from '../../store/users.js';
 
-/** Summarises a circle's plans: those that await the user's answer, or else the next confirmed one. */
+/** Summarises a circle's plans: those that await the user's answer, or else the next confirmed one, or else open ones. */
 export default function CirclePlanChip({circle}) {
   const nowMs = useNowMs();
   const userId = useSelector(selectUserId);
@@ -24,16 +24,21 @@ export default function CirclePlanChip({circle}) {
       />
     );
   }
-  if (upcoming.length === 0) {
-    return <Chip icon={CalendarSolidIcon} label={t('circles.noPlans')} />;
+  if (upcoming.length > 0) {
+    const {allDay, start} = upcoming[0].currentProposal;
+    const startText = allDay ? formatRelativeDate(start) : formatDateTime(start);
+    return (
+      <Chip
+        icon={CalendarSolidIcon}
+        color={circle.color}
+        label={`${upcoming[0].title} · ${startText}`}
+      />
+    );
   }
-  const {allDay, start} = upcoming[0].currentProposal;
-  const startText = allDay ? formatRelativeDate(start) : formatDateTime(start);
-  return (
-    <Chip
-      icon={CalendarSolidIcon}
-      color={circle.color}
-      label={`${upcoming[0].title} · ${startText}`}
-    />
-  );
+  if (open.length > 0) {
+    return (
+      <Chip icon={PaperAirplaneSolidIcon} label={t('circles.openPlans', {count: open.length})} />
+    );
+  }
+  return <Chip icon={CalendarSolidIcon} label={t('circles.noPlans')} />;
 }
