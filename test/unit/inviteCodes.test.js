@@ -13,6 +13,9 @@ test.each([
   ['a hyphen', 'K7M2Q-9XR4T'],
   ['typographic dashes', 'K7M\u20132Q9\u2014XR4T'],
   ['invisible characters', '\u202aK7M2Q\u200b9XR4T\u202c'],
+  ['a full stop', 'k7m2q 9xr4t.'],
+  ['quotes', '“K7M2Q9XR4T”'],
+  ['a sentence around it', 'Sweet dream: enter K7M2Q 9XR4T. It works once.'],
   ['a link', 'alcove://invite/K7M2Q9XR4T'],
   ['a whole message', 'Join me on Alcove with K7M2Q 9XR4T.\nalcove://invite/K7M2Q9XR4T.'],
 ])('reads a code entered with %s', (_, text) => {
