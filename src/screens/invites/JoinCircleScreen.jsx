@@ -9,6 +9,12 @@ import {useSession} from '../../context/session.js';
 import {useForm} from '../../hooks/useForm.js';
 import {t} from '../../locales/i18n.js';
 import {redeemInvite} from '../../services/invites.js';
+import {getErrorReason} from '../../utils/errors.js';
+
+const REFUSAL_HINT_KEYS = {
+  'invite-invalid': 'invites.invalidHint',
+  'circle-full': 'invites.fullHint',
+};
 
 const joinSchema = object({
   code: string().test(
@@ -33,14 +39,12 @@ export default function JoinCircleScreen({navigation, route}) {
       }
     },
   });
+  const introKey = linkCode ? 'invites.linkMessage' : 'invites.joinMessage';
+  const refusalHintKey = form.status && REFUSAL_HINT_KEYS[getErrorReason(form.status)];
 
   return (
     <FormScreen form={form} title={t('invites.joinTitle')} submitLabel={t('invites.joinSubmit')}>
-      <IntroBlock
-        icon={KeyIcon}
-        color="teal"
-        message={t(linkCode ? 'invites.linkMessage' : 'invites.joinMessage')}
-      />
+      <IntroBlock icon={KeyIcon} color="teal" message={t(refusalHintKey ?? introKey)} />
       <Card>
         <TextField
           name="code"

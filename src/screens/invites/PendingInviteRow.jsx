@@ -19,10 +19,10 @@ function formatRemainingTime(remainingMs) {
 
 export default function PendingInviteRow({invite, onSelect}) {
   const nowMs = useNowMs();
-  const revocation = useServerAction(revokeInvite, {
-    onSuccess: () => showToast(t('invites.revoked')),
-  });
   const code = formatInviteCode(invite.code);
+  const revocation = useServerAction(revokeInvite, {
+    onSuccess: () => showToast(t('invites.revoked', {code})),
+  });
 
   return (
     <View style={styles.row}>

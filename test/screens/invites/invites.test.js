@@ -6,7 +6,15 @@ import {readDocument} from '../../../dev/factories/documents.js';
 import {seedInvite} from '../../../dev/factories/invites.js';
 import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {buildInviteLink, formatInviteCode} from '../../../functions/shared/invites.js';
-import {fillField, openCircle, openTab, pressControl, screen} from '../../helpers/actions.js';
+import {
+  fillField,
+  openCircle,
+  openTab,
+  pressControl,
+  screen,
+  waitFor,
+} from '../../helpers/actions.js';
+import {callAs} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
 
 async function seedCircleWithInvite() {
@@ -45,6 +53,16 @@ test('revokes a pending invite', async () => {
   expect(await readDocument(`invites/${invite.id}`)).toMatchObject({state: 'revoked'});
 });
 
+test('tells the owner who joined while the invite was on screen', async () => {
+  const {owner, circle, invite} = await seedCircleWithInvite();
+  await openMembers(owner, circle);
+  await pressControl('Invite someone');
+
+  await callAs(await seedUser({displayName: 'Jonas'}), 'redeemInvite', {code: invite.code});
+
+  await waitFor(() => expect(screen.getByText('Jonas joined')).toBeOnTheScreen());
+});
+
 test('tells a member that an invite is pending, without its code', async () => {
   const {member, circle, invite} = await seedCircleWithInvite();
 
@@ -62,6 +80,16 @@ test('explains a malformed code beside the field', async () => {
   await pressControl('Join circle');
 
   expect(await screen.findByText(/A code has 10 letters and digits/)).toBeOnTheScreen();
+});
+
+test('says what to do about an invite that is no longer valid', async () => {
+  await launchApp({user: await seedUser()});
+
+  await pressControl(/Join with code/);
+  await fillField('Invite code', 'K7M2Q 9XR4T');
+  await pressControl('Join circle');
+
+  expect(await screen.findByText(/ask the circle's owner for a new one/)).toBeOnTheScreen();
 });
 
 test('keeps an invite link through a restart and sign-in, and does not redeem it unasked', async () => {
