@@ -5,6 +5,8 @@ import {formatNameList} from '../locales/phrases.js';
 import {selectRecordsWhere} from '../store/records.js';
 import {selectUserId} from '../store/users.js';
 
+const MAX_SUMMARY_NAME_COUNT = 4;
+
 /** Returns functions that name the present and former members of `circleId`. */
 export function useMemberNames(circleId) {
   const ownUserId = useSelector(selectUserId);
@@ -33,6 +35,13 @@ export function useMemberNames(circleId) {
       );
     }
 
-    return {getName, getLabel, formatLabels};
+    /** As `formatLabels`, but a count, such as "7 members", for a long list. */
+    function summarizeLabels(userIds) {
+      return userIds.length > MAX_SUMMARY_NAME_COUNT
+        ? t('circles.memberTotal', {count: userIds.length})
+        : formatLabels(userIds);
+    }
+
+    return {getName, getLabel, formatLabels, summarizeLabels};
   }, [memberships, ownUserId]);
 }

@@ -65,7 +65,7 @@ export default function Header({
             <Text
               variant="caption"
               color="onHeaderMuted"
-              numberOfLines={1}
+              numberOfLines={title ? 1 : 2}
               maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {subtitle}
             </Text>

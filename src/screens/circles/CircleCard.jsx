@@ -6,6 +6,7 @@ import AvatarStack from '../../components/ui/AvatarStack.jsx';
 import Badge from '../../components/ui/Badge.jsx';
 import Card from '../../components/ui/Card.jsx';
 import Text from '../../components/ui/Text.jsx';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {selectMembers} from '../../store/circles.js';
 import {selectUnreadCount} from '../../store/messages.js';
@@ -16,6 +17,7 @@ import {useMemberSummary} from './useMemberSummary.js';
 
 export default function CircleCard({circle}) {
   const navigation = useNavigation();
+  const isWindowNarrow = useIsWindowNarrow();
   const members = useSelector(state => selectMembers(state, circle.id));
   const memberSummary = useMemberSummary(circle.id);
   const lastMessageSummary = useLastMessageSummary(circle.id);
@@ -48,7 +50,7 @@ export default function CircleCard({circle}) {
       </View>
       <View style={styles.row}>
         <CirclePlanChip circle={circle} />
-        <AvatarStack members={members} />
+        {!isWindowNarrow && <AvatarStack members={members} />}
       </View>
     </Card>
   );

@@ -7,13 +7,14 @@ import {t} from '../../locales/i18n.js';
 import {isAwaitingAnswer, selectGroupedRequests} from '../../store/requests.js';
 import {selectUserId} from '../../store/users.js';
 
-/** Summarises a circle's plans: those that await the user's answer, or else the next confirmed one, or else open ones. */
+/** Summarises a circle's plans: those that await the user's answer, or else their next one, or else open ones. */
 export default function CirclePlanChip({circle}) {
   const nowMs = useNowMs();
   const userId = useSelector(selectUserId);
   const {formatDateTime, formatRelativeDate} = useDateFormatter();
   const {open, upcoming} = useSelector(state => selectGroupedRequests(state, circle.id, nowMs));
   const unansweredCount = open.filter(request => isAwaitingAnswer(request, userId, nowMs)).length;
+  const nextPlan = upcoming.find(({attendeeIds}) => attendeeIds.includes(userId));
 
   if (unansweredCount > 0) {
     return (
@@ -24,14 +25,14 @@ export default function CirclePlanChip({circle}) {
       />
     );
   }
-  if (upcoming.length > 0) {
-    const {allDay, start} = upcoming[0].currentProposal;
+  if (nextPlan) {
+    const {allDay, start} = nextPlan.currentProposal;
     const startText = allDay ? formatRelativeDate(start) : formatDateTime(start);
     return (
       <Chip
         icon={CalendarSolidIcon}
         color={circle.color}
-        label={`${upcoming[0].title} · ${startText}`}
+        label={`${nextPlan.title} · ${startText}`}
       />
     );
   }
@@ -40,5 +41,10 @@ export default function CirclePlanChip({circle}) {
       <Chip icon={PaperAirplaneSolidIcon} label={t('circles.openPlans', {count: open.length})} />
     );
   }
-  return <Chip icon={CalendarSolidIcon} label={t('circles.noPlans')} />;
+  return (
+    <Chip
+      icon={CalendarSolidIcon}
+      label={t(upcoming.length > 0 ? 'circles.noOwnPlans' : 'circles.noPlans')}
+    />
+  );
 }

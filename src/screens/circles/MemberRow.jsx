@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import EllipsisHorizontalIcon from 'react-native-heroicons/outline/esm/EllipsisHorizontalIcon.js';
 import NoSymbolIcon from 'react-native-heroicons/outline/esm/NoSymbolIcon.js';
 import UserMinusIcon from 'react-native-heroicons/outline/esm/UserMinusIcon.js';
@@ -15,6 +16,7 @@ import {useServerAction} from '../../hooks/useServerAction.js';
 import {t} from '../../locales/i18n.js';
 import {removeMember} from '../../services/circles.js';
 import {selectIsBlocked} from '../../store/blocks.js';
+import {spacing} from '../../theme.js';
 import {useBlockActions} from '../blocks/useBlockActions.js';
 
 export default function MemberRow({member, canRemove}) {
@@ -70,7 +72,7 @@ export default function MemberRow({member, canRemove}) {
       color={isBlocked ? 'textMuted' : 'text'}
       trailing={
         <>
-          {member.role === 'owner' && <Chip label={t('circles.owner')} />}
+          {member.role === 'owner' && <Chip label={t('circles.owner')} style={styles.chip} />}
           {!isCurrentUser && (
             <IconButton
               icon={EllipsisHorizontalIcon}
@@ -78,6 +80,7 @@ export default function MemberRow({member, canRemove}) {
               color="textMuted"
               background="transparent"
               disabled={removal.isPending}
+              style={styles.optionsButton}
               onPress={handleOptions}
             />
           )}
@@ -86,3 +89,8 @@ export default function MemberRow({member, canRemove}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  chip: {flexShrink: 0},
+  optionsButton: {marginHorizontal: -spacing.md},
+});

@@ -6,8 +6,8 @@ import {selectMembers} from '../../store/circles.js';
 /** Returns the members of `circleId` as one phrase, such as "You, Jonas and Priya". */
 export function useMemberSummary(circleId) {
   const members = useSelector(state => selectMembers(state, circleId));
-  const {formatLabels} = useMemberNames(circleId);
+  const {summarizeLabels} = useMemberNames(circleId);
   return members.length > 1
-    ? formatLabels(members.map(({userId}) => userId))
+    ? summarizeLabels(members.map(({userId}) => userId))
     : t('circles.onlyYou');
 }

@@ -8,6 +8,8 @@ import {t} from '../../locales/i18n.js';
 import {formatNameList} from '../../locales/phrases.js';
 import {selectOtherMembers} from '../../store/circles.js';
 
+const MAX_TITLE_NAME_COUNT = 3;
+
 /** Says who can see the user's items in `circle`. A former member can no longer read the members' names. */
 export default function AudienceCard({circle}) {
   const members = useSelector(state => selectOtherMembers(state, circle.id));
@@ -24,11 +26,19 @@ export default function AudienceCard({circle}) {
       </RowGroup>
     );
   }
+  const names = formatNameList(members.map(member => member.displayName));
+  if (members.length > MAX_TITLE_NAME_COUNT) {
+    return (
+      <RowGroup>
+        <Row title={t('sharedItems.largeAudience', {count: members.length})} subtitle={names} />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup>
       <Row
         leading={<AvatarStack members={members} />}
-        title={formatNameList(members.map(member => member.displayName))}
+        title={names}
         subtitle={t('sharedItems.audience')}
       />
     </RowGroup>
