@@ -4,7 +4,7 @@ import Icon from './Icon.jsx';
 import Row from './Row.jsx';
 import Sheet from './Sheet.jsx';
 
-/** `options` is a list of `{label, subtitle, icon, isDestructive, isSelected}`. */
+/** `options` is a list of `{label, subtitle, icon, leading, isDestructive, isSelected}`. */
 export default function MenuSheet({title, subtitle, options, onSelect}) {
   return (
     <Sheet title={title} subtitle={subtitle}>
@@ -15,6 +15,7 @@ export default function MenuSheet({title, subtitle, options, onSelect}) {
             role={option.isSelected === undefined ? 'button' : 'radio'}
             aria-checked={option.isSelected}
             icon={option.icon}
+            leading={option.leading}
             title={option.label}
             subtitle={option.subtitle}
             color={option.isDestructive ? 'danger' : 'text'}

@@ -31,6 +31,7 @@ import {useGridMode} from './useGridMode.js';
 
 function AlbumDetail({album}) {
   const session = useSession();
+  const circle = useRecord('circles', album.circleId);
   const addImages = useAddImages();
   const items = useSelector(state => selectAlbumItems(state, album.id));
   const uploads = useSelector(state => selectAlbumUploads(state, album.id));
@@ -73,7 +74,7 @@ function AlbumDetail({album}) {
   const emptyState = (
     <EmptyState
       icon={KIND_ICONS[album.kind]}
-      color="blue"
+      color={circle?.color ?? 'blue'}
       title={t('albums.noPhotos')}
       message={t(isWritable ? `albums.${album.kind}.emptyMessage` : 'visibility.formerCircleHint')}
       actionLabel={t('albums.addPhotos')}

@@ -22,7 +22,7 @@ import {t} from '../../locales/i18n.js';
 import {formatValidationMessage} from '../../locales/phrases.js';
 import {addListItems} from '../../services/listItems.js';
 import {radii, spacing} from '../../theme.js';
-import {useTaskPickers} from './useTaskPickers.js';
+import {useTaskPickers} from './useTaskPickers.jsx';
 
 /** Adds items to `list` and keeps the keyboard open. The input is multiline, so that a paste keeps its line breaks. */
 export default function ItemComposer({list, onAdd}) {

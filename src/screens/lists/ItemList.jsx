@@ -8,6 +8,7 @@ import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import {showToast} from '../../components/ui/toasts.js';
 import {useSession} from '../../context/session.js';
+import {useRecord} from '../../hooks/useRecord.js';
 import {t} from '../../locales/i18n.js';
 import {moveListItem} from '../../services/listItems.js';
 import {selectAreItemsLoading, selectItemSections} from '../../store/lists.js';
@@ -23,6 +24,7 @@ const DONE_HEADER_ROW = {id: 'section/done'};
 /** The open items of `list`, then the done ones. `ref` has `revealNewItems()`, to call while adding items. */
 export default function ItemList({ref, list, isReadOnly}) {
   const session = useSession();
+  const circle = useRecord('circles', list.circleId);
   const flatListRef = useRef(null);
   const pendingScrollIndexRef = useRef(null);
   const isDoneHiddenKey = `isDoneHidden/${list.id}`;
@@ -98,7 +100,7 @@ export default function ItemList({ref, list, isReadOnly}) {
   const emptyState = (
     <EmptyState
       icon={LIST_ICONS[list.type]}
-      color="teal"
+      color={circle?.color ?? 'teal'}
       title={t('lists.noItemsTitle')}
       message={t(isReadOnly ? 'lists.noItemsReadOnlyMessage' : 'lists.noItemsMessage')}
     />

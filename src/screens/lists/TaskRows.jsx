@@ -6,7 +6,7 @@ import {useSession} from '../../context/session.js';
 import {t} from '../../locales/i18n.js';
 import {updateListItem} from '../../services/listItems.js';
 import ReminderRow from '../reminders/ReminderRow.jsx';
-import {useTaskPickers} from './useTaskPickers.js';
+import {useTaskPickers} from './useTaskPickers.jsx';
 
 /** A task's assignee and due date, which its author edits, and the viewer's own reminder. Each saves at once. */
 export default function TaskRows({list, task, isEditable}) {

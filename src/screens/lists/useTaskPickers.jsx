@@ -1,5 +1,6 @@
 import {useSelector} from 'react-redux';
 import {addDays} from '../../../functions/shared/dates.js';
+import Avatar from '../../components/ui/Avatar.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {useDateTimePicker} from '../../hooks/useDateTimePicker.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
@@ -15,14 +16,15 @@ export function useTaskPickers({task, circleId, onChange}) {
   const weekStartsOn = useWeekStartsOn();
   const pickDateTime = useDateTimePicker();
   const members = useSelector(state => selectMembers(state, circleId));
-  const {getLabel} = useMemberNames(circleId);
+  const {getLabel, getName} = useMemberNames(circleId);
   const formatAssignee = userId => (userId ? getLabel(userId) : t('lists.nobody'));
 
   function pickAssignee() {
     return showMenu({
       title: t('lists.assignee'),
-      options: [null, ...members.map(({userId}) => userId)].map(assigneeId => ({
+      options: [...members.map(({userId}) => userId), null].map(assigneeId => ({
         label: formatAssignee(assigneeId),
+        leading: assigneeId && <Avatar userId={assigneeId} name={getName(assigneeId)} size={32} />,
         isSelected: assigneeId === (task.assigneeId ?? null),
         onPress: () => onChange({assigneeId}),
       })),
