@@ -58,17 +58,18 @@ function listCandidates({date, allDay, dayPart, durationMinutes, timeZone}) {
 
 /**
  * Returns up to three time spans, on the earliest dates that have one, that overlap no busy interval of `schedules` and
- * lie within the known range of each current schedule. None starts at `excludedStart`.
+ * lie within the known range of each current schedule. None overlaps `excludedSpan`.
  */
-export function suggestTimes(schedules, {nowMs, excludedStart, ...spanOptions}) {
+export function suggestTimes(schedules, {nowMs, excludedSpan, ...spanOptions}) {
   const {timeZone} = spanOptions;
   const earliestStart = addMinutes(toInstant(nowMs), MIN_LEAD_MINUTES);
+  const excludedIntervals = excludedSpan ? [getSpanInstants(excludedSpan, timeZone)] : [];
 
   function isAvailable(span) {
     const interval = getSpanInstants(span, timeZone);
     return (
       interval.start >= earliestStart &&
-      span.start !== excludedStart &&
+      !hasOverlap(excludedIntervals, interval) &&
       schedules.every(
         ({status, knownRange, busyIntervals}) =>
           (status !== 'current' ||

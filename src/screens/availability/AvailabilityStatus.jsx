@@ -19,6 +19,10 @@ export default function AvailabilityStatus({circleId, schedules}) {
   const formatMessage = (key, userIds) =>
     t(key, {names: formatLabels(userIds), count: userIds.length});
   const [currentIds, staleIds, unknownIds] = ['current', 'stale', 'unknown'].map(listUserIds);
+  const unknownKey =
+    unknownIds.length === otherSchedules.length
+      ? 'availability.allUnknown'
+      : 'availability.unknownMembers';
   const isOwnUnknown = schedules.some(
     ({userId, status}) => userId === ownUserId && status === 'unknown',
   );
@@ -37,7 +41,7 @@ export default function AvailabilityStatus({circleId, schedules}) {
       )}
       {unknownIds.length > 0 && (
         <InlineMessage icon={QuestionMarkCircleIcon}>
-          {formatMessage('availability.unknownMembers', unknownIds)}
+          {formatMessage(unknownKey, unknownIds)}
         </InlineMessage>
       )}
       {currentIds.length > 0 && currentIds.length === otherSchedules.length && (

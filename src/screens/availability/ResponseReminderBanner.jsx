@@ -15,8 +15,8 @@ import {sendResponseReminder} from '../../services/requests.js';
 export default function ResponseReminderBanner({request}) {
   const session = useSession();
   const nowMs = useNowMs();
-  const {formatTime} = useDateFormatter();
-  const {formatLabels} = useMemberNames(request.circleId);
+  const {formatDateTime} = useDateFormatter();
+  const {summarizeLabels} = useMemberNames(request.circleId);
   const pendingIds = getParticipantIdsByAnswer(request, 'pending').filter(
     userId => userId !== session.userId,
   );
@@ -29,14 +29,14 @@ export default function ResponseReminderBanner({request}) {
     return (
       <Banner
         icon={CheckIcon}
-        message={t('availability.reminderSent', {time: formatTime(lastReminderMs)})}
+        message={t('availability.reminderSent', {time: formatDateTime(lastReminderMs)})}
       />
     );
   }
   return (
     <Banner
       icon={BellIcon}
-      message={t('availability.unanswered', {names: formatLabels(pendingIds)})}
+      message={t('availability.unanswered', {names: summarizeLabels(pendingIds)})}
       actionLabel={t('availability.sendReminder')}
       onAction={() => sendResponseReminder(session, request)}
     />

@@ -28,7 +28,7 @@ import SuggestionCard from './SuggestionCard.jsx';
 import {useSchedules} from './useSchedules.js';
 
 /** Offers to move the Formik form's time span to when neither the user nor `participantIds` are known to be busy. */
-export default function SuggestedTimes({circleId, participantIds, excludedStart}) {
+export default function SuggestedTimes({circleId, participantIds, excludedSpan}) {
   const {values, setValues, setFieldValue} = useFormikContext();
   const {timeZone, today} = useRegion();
   const nowMs = useNowMs();
@@ -37,7 +37,8 @@ export default function SuggestedTimes({circleId, participantIds, excludedStart}
   // Null follows the form's start.
   const [pickedDayPart, setPickedDayPart] = useState(null);
   const {allDay} = values;
-  const dayPart = pickedDayPart ?? getDayPart(toWallClock(values.start, timeZone).time);
+  const start = toWallClock(values.start, timeZone);
+  const dayPart = pickedDayPart ?? getDayPart(start.time);
   const durationMinutes = getDurationMinutes(values);
   const memberSchedules = useSchedules(circleId, today, AVAILABILITY_DAYS);
   const schedules = useMemo(
@@ -45,12 +46,26 @@ export default function SuggestedTimes({circleId, participantIds, excludedStart}
       memberSchedules.filter(({userId}) => userId === ownUserId || participantIds.includes(userId)),
     [memberSchedules, ownUserId, participantIds],
   );
-  const suggestions = useMemo(
-    () =>
-      suggestTimes(schedules, {allDay, dayPart, durationMinutes, excludedStart, nowMs, timeZone}),
-    [allDay, dayPart, durationMinutes, excludedStart, nowMs, schedules, timeZone],
+  const criteria = useMemo(
+    () => ({allDay, dayPart, durationMinutes, excludedSpan, nowMs, timeZone}),
+    [allDay, dayPart, durationMinutes, excludedSpan, nowMs, timeZone],
   );
+  const suggestions = useMemo(() => suggestTimes(schedules, criteria), [criteria, schedules]);
   const areAllSchedulesCurrent = schedules.every(({status}) => status === 'current');
+  const isSpanSelected = span => span.start === values.start;
+
+  /** Moves the time to `nextDayPart` of its date. Only a selected suggestion may move to another date. */
+  function handleDayPartChange(nextDayPart) {
+    setPickedDayPart(nextDayPart);
+    if (nextDayPart !== getDayPart(start.time)) {
+      const spans = suggestTimes(schedules, {...criteria, dayPart: nextDayPart});
+      const sameDateSpan = spans.find(
+        span => toWallClock(span.start, timeZone).date === start.date,
+      );
+      const otherDateSpan = suggestions.some(isSpanSelected) ? spans[0] : null;
+      setValues({...values, ...(sameDateSpan ?? otherDateSpan)});
+    }
+  }
 
   function openDurationMenu() {
     showMenu({
@@ -79,7 +94,7 @@ export default function SuggestedTimes({circleId, participantIds, excludedStart}
               key={option}
               label={t(`availability.dayParts.${option}`)}
               isSelected={option === dayPart}
-              onPress={() => setPickedDayPart(option)}
+              onPress={() => handleDayPartChange(option)}
             />
           ))}
         </ChipRow>
@@ -90,7 +105,7 @@ export default function SuggestedTimes({circleId, participantIds, excludedStart}
             <SuggestionCard
               key={span.start}
               span={span}
-              isSelected={span.start === values.start}
+              isSelected={isSpanSelected(span)}
               onPress={() => setValues({...values, ...span})}
             />
           ))}

@@ -78,7 +78,7 @@ function ProposalForm({navigation, request}) {
       <SuggestedTimes
         circleId={request.circleId}
         participantIds={participantIds}
-        excludedStart={currentProposal.start}
+        excludedSpan={request.currentProposal}
       />
       <ProposalFields notePlaceholder={t('requests.counterNotePlaceholder')} />
     </FormScreen>

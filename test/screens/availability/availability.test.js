@@ -103,6 +103,23 @@ test('a counter-proposal is sent for a suggested time', async () => {
   });
 });
 
+test('choosing a part of the day moves the proposed time to it', async () => {
+  await launchApp({user: (await seedParticipants()).creator});
+  await pressControl('New request');
+
+  await pressControl('Morning', {role: 'radio'});
+
+  expect(screen.getByRole('button', {name: 'Start time, 10:00'})).toBeOnTheScreen();
+});
+
+test('the form says where to share busy times if no invitee does', async () => {
+  await launchApp({user: (await seedParticipants()).creator});
+
+  await pressControl('New request');
+
+  expect(await screen.findByText(/They can share it in Circle settings/)).toBeOnTheScreen();
+});
+
 test('the form names unknown and stale invitees, and does not claim that a time suits them', async () => {
   const {creator, circle, invitees} = await seedParticipants();
   await seedAvailability({user: invitees[0], circle, ageDays: 10});
