@@ -19,6 +19,11 @@ export function isAwaitingAnswer(request, userId, nowMs) {
   return canAnswerRequest(request, userId, nowMs) && getAnswer(request, userId) === 'pending';
 }
 
+/** Returns whether the confirmed plan `request` goes ahead without `userId`, who was asked. */
+export function isAbsentFromPlan(request, userId) {
+  return getParticipantIds(request).includes(userId) && !request.attendeeIds.includes(userId);
+}
+
 /** Open requests that the user has not answered, or whose answer is still unsent, soonest first. */
 export const selectRequestsToAnswer = createSelector(
   [
@@ -68,6 +73,12 @@ export const selectGroupedRequests = createSelector(
 export const selectProposals = createSelector(
   [(state, requestId) => selectRecordsWhere(state, 'proposals', 'requestId', requestId)],
   proposals => orderBy(proposals, 'createdAt', 'desc'),
+);
+
+/** The responses to any proposal of `requestId` that decline it with a reason. */
+export const selectExplainedDeclines = createSelector(
+  [(state, requestId) => selectRecordsWhere(state, 'responses', 'requestId', requestId)],
+  responses => responses.filter(({answer, reason}) => answer === 'decline' && reason),
 );
 
 /** The time and place that the attendees of `request` agreed on, or null. */

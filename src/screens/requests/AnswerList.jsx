@@ -1,68 +1,90 @@
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
-import {getAnswer, getParticipantIds} from '../../../functions/shared/requests.js';
+import CheckIcon from 'react-native-heroicons/outline/esm/CheckIcon.js';
+import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
+import XMarkIcon from 'react-native-heroicons/outline/esm/XMarkIcon.js';
+import {
+  getAnswer,
+  getParticipantIds,
+  getParticipantIdsByAnswer,
+  getRequestState,
+} from '../../../functions/shared/requests.js';
 import Avatar from '../../components/ui/Avatar.jsx';
 import Card from '../../components/ui/Card.jsx';
 import Chip from '../../components/ui/Chip.jsx';
+import IconTile from '../../components/ui/IconTile.jsx';
 import Row from '../../components/ui/Row.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Text from '../../components/ui/Text.jsx';
+import {useNowMs} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {t} from '../../locales/i18n.js';
-import {selectRecordsWhere} from '../../store/records.js';
 import {spacing} from '../../theme.js';
 import {formatConfirmedCount} from './requestPresentation.js';
 
 const ANSWER_COLORS = {confirm: 'success', decline: 'danger', pending: 'private'};
+const ANSWER_ICONS = {confirm: CheckIcon, decline: XMarkIcon, pending: ClockIcon};
+const MAX_UNGROUPED_PARTICIPANT_COUNT = 4;
 
-/** Each participant's answer to the current proposal, and the reasons given for declining it. */
-export default function AnswerList({request}) {
+function formatAnswer(answer, isOpen) {
+  return t(`requests.answer.${answer === 'pending' && !isOpen ? 'missed' : answer}`);
+}
+
+function ParticipantAnswers({request, isOpen}) {
   const {getLabel, getName} = useMemberNames(request.circleId);
-  const responses = useSelector(state =>
-    selectRecordsWhere(state, 'responses', 'requestId', request.id),
+  return (
+    <Card style={styles.card}>
+      {getParticipantIds(request).map(userId => {
+        const answer = getAnswer(request, userId);
+        const answerText = formatAnswer(answer, isOpen);
+        return (
+          <View
+            key={userId}
+            accessible
+            role="group"
+            aria-label={`${getLabel(userId)}: ${answerText}`}
+            style={styles.participant}>
+            <Avatar userId={userId} name={getName(userId)} size={44} />
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {getLabel(userId)}
+            </Text>
+            <Chip label={answerText} color={ANSWER_COLORS[answer]} style={styles.chip} />
+          </View>
+        );
+      })}
+    </Card>
   );
-  const explainedDeclines = responses.filter(
-    ({proposalId, userId, reason}) =>
-      proposalId === request.currentProposalId &&
-      reason &&
-      getAnswer(request, userId) === 'decline',
-  );
+}
 
+function AnswerGroups({request, isOpen}) {
+  const {formatLabels} = useMemberNames(request.circleId);
+  const groups = Object.keys(ANSWER_ICONS)
+    .map(answer => ({answer, userIds: getParticipantIdsByAnswer(request, answer)}))
+    .filter(({userIds}) => userIds.length > 0);
+  return (
+    <RowGroup>
+      {groups.map(({answer, userIds}) => (
+        <Row
+          key={answer}
+          leading={<IconTile icon={ANSWER_ICONS[answer]} color={ANSWER_COLORS[answer]} />}
+          title={`${formatAnswer(answer, isOpen)} · ${userIds.length}`}
+          subtitle={formatLabels(userIds)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** Each participant's answer to the current proposal. Many participants are grouped by answer. */
+export default function AnswerList({request}) {
+  const isOpen = getRequestState(request, useNowMs()) === 'open';
   return (
     <>
       <SectionHeader title={t('requests.answers')} detail={formatConfirmedCount(request)} />
-      <Card style={styles.card}>
-        {getParticipantIds(request).map(userId => {
-          const answer = getAnswer(request, userId);
-          const answerText = t(`requests.answer.${answer}`);
-          return (
-            <View
-              key={userId}
-              accessible
-              role="group"
-              aria-label={`${getLabel(userId)}: ${answerText}`}
-              style={styles.participant}>
-              <Avatar userId={userId} name={getName(userId)} size={44} />
-              <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-                {getLabel(userId)}
-              </Text>
-              <Chip label={answerText} color={ANSWER_COLORS[answer]} style={styles.chip} />
-            </View>
-          );
-        })}
-      </Card>
-      {explainedDeclines.length > 0 && (
-        <RowGroup>
-          {explainedDeclines.map(({userId, reason}) => (
-            <Row
-              key={userId}
-              leading={<Avatar userId={userId} name={getName(userId)} size={36} />}
-              title={t('requests.declinedBy', {name: getLabel(userId)})}
-              subtitle={t('requests.quote', {text: reason})}
-            />
-          ))}
-        </RowGroup>
+      {getParticipantIds(request).length > MAX_UNGROUPED_PARTICIPANT_COUNT ? (
+        <AnswerGroups request={request} isOpen={isOpen} />
+      ) : (
+        <ParticipantAnswers request={request} isOpen={isOpen} />
       )}
     </>
   );

@@ -19,11 +19,12 @@ import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme.js';
 export default function InviteeField({members}) {
   const styles = useStyles();
   const {values, setFieldValue} = useFormikContext();
-  const selectAllInvitees = () =>
-    setFieldValue(
-      'inviteeIds',
-      members.map(({userId}) => userId),
-    );
+  const areAllInvited = values.inviteeIds.length === members.length;
+  const toggleAllProps = members.length > 1 && {
+    detail: t(areAllInvited ? 'requests.inviteNone' : 'requests.inviteAll'),
+    onDetailPress: () =>
+      setFieldValue('inviteeIds', areAllInvited ? [] : members.map(({userId}) => userId)),
+  };
 
   // The server refuses a request that invites someone who left while the form was open.
   useEffect(() => {
@@ -38,11 +39,7 @@ export default function InviteeField({members}) {
 
   return (
     <>
-      <SectionHeader
-        title={t('requests.invitees')}
-        detail={t('requests.everyone')}
-        onDetailPress={selectAllInvitees}
-      />
+      <SectionHeader title={t('requests.invitees')} {...toggleAllProps} />
       <ChipRow style={styles.chips}>
         {members.map(({userId, displayName}) => {
           const isInvited = values.inviteeIds.includes(userId);

@@ -11,14 +11,13 @@ import {confirmPartialRequest} from '../../services/requests.js';
 export default function PartialConfirmationBanner({request}) {
   const session = useSession();
   const {askConfirmation} = useOverlays();
-  const names = useMemberNames(request.circleId).formatLabels(
-    getParticipantIdsByAnswer(request, 'confirm'),
-  );
+  const {formatLabels, summarizeLabels} = useMemberNames(request.circleId);
+  const confirmedIds = getParticipantIdsByAnswer(request, 'confirm');
 
   async function handleAction() {
     const isConfirmed = await askConfirmation({
       title: t('requests.goAheadTitle'),
-      message: t('requests.goAheadMessage', {names}),
+      message: t('requests.goAheadMessage', {names: formatLabels(confirmedIds)}),
       confirmLabel: t('requests.goAhead'),
     });
     if (isConfirmed) {
@@ -30,7 +29,7 @@ export default function PartialConfirmationBanner({request}) {
     <Banner
       icon={CheckCircleIcon}
       color="success"
-      message={t('requests.goAheadHint', {names})}
+      message={t('requests.goAheadHint', {names: summarizeLabels(confirmedIds)})}
       actionLabel={t('requests.goAhead')}
       onAction={handleAction}
     />

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {getPlanEventId} from '../../../functions/shared/requests.js';
 import Row from '../../components/ui/Row.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
+import {showToast} from '../../components/ui/toasts.js';
 import {useNowMs} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
@@ -37,6 +38,7 @@ export default function PlanActions({requestId, onLeave}) {
     if (isConfirmed) {
       onLeave?.();
       action();
+      showToast(t(`requests.${actionName}.done`));
     }
   }
 

@@ -10,10 +10,18 @@ import Text from '../../components/ui/Text.jsx';
 import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {t} from '../../locales/i18n.js';
-import {selectProposals} from '../../store/requests.js';
+import {selectExplainedDeclines, selectProposals} from '../../store/requests.js';
 import {spacing} from '../../theme.js';
 
-function ProposalRow({proposal, titleKey, isCurrent, isAgreed, isRequestOpen}) {
+function ProposalRow({
+  proposal,
+  titleKey,
+  showsNote,
+  declines,
+  isCurrent,
+  isAgreed,
+  isRequestOpen,
+}) {
   const {timeZone} = useRegion();
   const {formatRelativeDate, formatSpan} = useDateFormatter();
   const {getLabel, getName} = useMemberNames(proposal.circleId);
@@ -45,11 +53,16 @@ function ProposalRow({proposal, titleKey, isCurrent, isAgreed, isRequestOpen}) {
           style={!isCurrent && !isAgreed && styles.replaced}>
           {[formatSpan(proposal), proposal.place].filter(Boolean).join(' · ')}
         </Text>
-        {Boolean(proposal.note) && (
+        {showsNote && (
           <Text selectable variant="caption">
             {t('requests.quote', {text: proposal.note})}
           </Text>
         )}
+        {declines.map(({userId, reason}) => (
+          <Text key={userId} selectable variant="caption">
+            {t('requests.declinedWithReason', {name: getLabel(userId), reason})}
+          </Text>
+        ))}
       </View>
     </View>
   );
@@ -57,6 +70,10 @@ function ProposalRow({proposal, titleKey, isCurrent, isAgreed, isRequestOpen}) {
 
 export default function ProposalHistory({request}) {
   const proposals = useSelector(state => selectProposals(state, request.id));
+  // `DeclineReasons` shows those of the current proposal.
+  const pastDeclines = useSelector(state => selectExplainedDeclines(state, request.id)).filter(
+    ({proposalId}) => proposalId !== request.currentProposalId,
+  );
   const isRequestOpen = getRequestState(request, useNowMs()) === 'open';
   if (proposals.length === 0) {
     return null;
@@ -72,6 +89,14 @@ export default function ProposalHistory({request}) {
     return isCounter ? 'requests.countered' : 'requests.proposed';
   }
 
+  /** False for a note that was carried over from another member's earlier proposal. */
+  function hasOwnNote(index) {
+    const {authorId, note} = proposals[index];
+    return (
+      Boolean(note) && proposals.findLast(proposal => proposal.note === note).authorId === authorId
+    );
+  }
+
   return (
     <>
       <SectionHeader
@@ -84,6 +109,8 @@ export default function ProposalHistory({request}) {
             key={proposal.id}
             proposal={proposal}
             titleKey={getTitleKey(index)}
+            showsNote={hasOwnNote(index)}
+            declines={pastDeclines.filter(({proposalId}) => proposalId === proposal.id)}
             isRequestOpen={isRequestOpen}
             isCurrent={proposal.id === request.currentProposalId}
             isAgreed={proposal.id === request.confirmedProposalId && request.state !== 'cancelled'}

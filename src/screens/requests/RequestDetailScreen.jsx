@@ -7,11 +7,11 @@ import {
 import DetailHeader from '../../components/DetailHeader.jsx';
 import MapLinkRow, {hasLocation} from '../../components/MapLinkRow.jsx';
 import Button from '../../components/ui/Button.jsx';
-import Footer from '../../components/ui/Footer.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import ScrollContent from '../../components/ui/ScrollContent.jsx';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
+import {showToast} from '../../components/ui/toasts.js';
 import UnsentStatus from '../../components/UnsentStatus.jsx';
 import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
@@ -25,10 +25,12 @@ import ResponseReminderBanner from '../availability/ResponseReminderBanner.jsx';
 import SavedReminderRow from '../events/SavedReminderRow.jsx';
 import AnswerFooter from './AnswerFooter.jsx';
 import AnswerList from './AnswerList.jsx';
+import DeclineReasons from './DeclineReasons.jsx';
 import PartialConfirmationBanner from './PartialConfirmationBanner.jsx';
 import PlanActions from './PlanActions.jsx';
 import ProposalHistory from './ProposalHistory.jsx';
 import RequestStateBanner from './RequestStateBanner.jsx';
+import SuggestAgainFooter from './SuggestAgainFooter.jsx';
 
 export default function RequestDetailScreen({navigation, route}) {
   const {requestId} = route.params;
@@ -63,6 +65,14 @@ export default function RequestDetailScreen({navigation, route}) {
     });
     if (isConfirmed) {
       cancelRequest(session, request);
+      showToast(t('requests.cancelled'));
+    }
+  }
+
+  // The plan's event is about to be deleted, so Back must not lead to its screen.
+  function handleLeavePlan() {
+    if (navigation.getState().routes.at(-2).name === 'EventDetail') {
+      navigation.pop(2);
     }
   }
 
@@ -82,6 +92,7 @@ export default function RequestDetailScreen({navigation, route}) {
         {canManage && !request.isUnsent && canConfirmPartially(request) && (
           <PartialConfirmationBanner request={request} />
         )}
+        <DeclineReasons request={request} />
         {isPlan && ownEvent && (
           <RowGroup>
             <SavedReminderRow event={ownEvent} />
@@ -93,22 +104,13 @@ export default function RequestDetailScreen({navigation, route}) {
             <MapLinkRow location={proposal} />
           </RowGroup>
         )}
-        {isPlan && <PlanActions requestId={requestId} />}
+        {isPlan && <PlanActions requestId={requestId} onLeave={handleLeavePlan} />}
         {canManage && (
           <Button variant="dangerPlain" label={t('requests.cancel')} onPress={handleCancel} />
         )}
       </ScrollContent>
       {canAnswerRequest(request, session.userId, nowMs) && <AnswerFooter request={request} />}
-      {(state === 'declined' || state === 'expired') && (
-        <Footer>
-          <Button
-            label={t('requests.suggestAgain')}
-            onPress={() =>
-              navigation.navigate('RequestForm', {circleId: circle.id, title: request.title})
-            }
-          />
-        </Footer>
-      )}
+      {(state === 'declined' || state === 'expired') && <SuggestAgainFooter request={request} />}
     </Screen>
   );
 }

@@ -25,8 +25,7 @@ const DEFAULT_START_TIME = '19:00';
 /** `circles` are the circles to choose from, the default first. */
 export default function RequestForm({
   circles,
-  initialTitle = '',
-  initialNote = '',
+  initialFields,
   initialDate,
   initialTime = DEFAULT_START_TIME,
 }) {
@@ -53,13 +52,14 @@ export default function RequestForm({
   const form = useEditorForm({
     schema: requestFormSchema,
     initialValues: {
-      title: initialTitle,
-      note: initialNote,
+      title: '',
+      note: '',
       place: '',
       lat: null,
       lng: null,
       ...getAudienceValues(circles[0]),
       ...getDefaultSpan(circles[0]),
+      ...initialFields,
     },
     onSubmit: values =>
       navigation.replace('RequestDetail', {requestId: createRequest(session, values)}),
@@ -87,7 +87,7 @@ export default function RequestForm({
       <TitleField
         label={t('requests.titleLabel')}
         placeholder={t('requests.titlePlaceholder')}
-        autoFocus={!initialTitle}
+        autoFocus={!initialFields.title}
       />
       {(circles.length > 1 || !selectedCircle) && (
         <>

@@ -10,9 +10,9 @@ import {selectIsLoading} from '../../store/syncStatus.js';
 import NoInviteesState from './NoInviteesState.jsx';
 import RequestForm from './RequestForm.jsx';
 
-/** The route can fix the `circleId`, and can prefill `title`, `note`, `date` and `time`. */
+/** The route can fix the `circleId`, and can prefill the start's `date` and `time` and any field of the form. */
 export default function RequestFormScreen({route}) {
-  const {circleId, title, note, date, time} = route.params ?? {};
+  const {circleId, date, time, ...initialFields} = route.params ?? {};
   const circles = useSelector(selectCircles).filter(circle => !circleId || circle.id === circleId);
   const circlesWithInvitees = circles.filter(circle => circle.memberCount > 1);
   const isLoading = useSelector(
@@ -25,8 +25,7 @@ export default function RequestFormScreen({route}) {
     return (
       <RequestForm
         circles={circlesWithInvitees}
-        initialTitle={title}
-        initialNote={note}
+        initialFields={initialFields}
         initialDate={date}
         initialTime={time}
       />

@@ -6,7 +6,7 @@ import {getParticipantIds, getRequestState} from '../../../functions/shared/requ
 import Banner from '../../components/ui/Banner.jsx';
 import {useDateFormatter, useNowMs} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
-import {selectConfirmedProposal} from '../../store/requests.js';
+import {isAbsentFromPlan, selectConfirmedProposal} from '../../store/requests.js';
 import {selectUserId} from '../../store/users.js';
 import {REQUEST_STATE_COLORS} from './requestPresentation.js';
 
@@ -14,28 +14,35 @@ function getOutcomeName(request, state, userId) {
   if (state !== 'confirmed') {
     return state;
   }
-  if (getParticipantIds(request).includes(userId) && !request.attendeeIds.includes(userId)) {
+  if (isAbsentFromPlan(request, userId)) {
     return 'notAttending';
+  }
+  if (request.attendeeIds.length === 1 && request.attendeeIds[0] === userId) {
+    return 'soleAttendee';
   }
   return ['declined', 'expired'].includes(request.lastAction?.type) ? 'unmoved' : 'confirmed';
 }
 
-/** Explains how `request` ended, or that its plan stands while a new time is decided. */
+/** Explains how `request` ended, that its plan stands while a new time is decided, or that it does not ask the user. */
 export default function RequestStateBanner({request}) {
   const userId = useSelector(selectUserId);
   const {formatSpan} = useDateFormatter();
   const state = getRequestState(request, useNowMs());
   const confirmedProposal = useSelector(storeState => selectConfirmedProposal(storeState, request));
 
-  if (state === 'open') {
+  if (state === 'open' && confirmedProposal) {
     return (
-      confirmedProposal && (
-        <Banner
-          icon={ArrowPathIcon}
-          color="amber"
-          message={t('requests.reschedule.hint', {time: formatSpan(confirmedProposal)})}
-        />
-      )
+      <Banner
+        icon={ArrowPathIcon}
+        color="amber"
+        message={t('requests.reschedule.hint', {time: formatSpan(confirmedProposal)})}
+      />
+    );
+  }
+  if (state === 'open') {
+    const isParticipant = getParticipantIds(request).includes(userId);
+    return (
+      !isParticipant && <Banner icon={InformationCircleIcon} message={t('requests.notInvited')} />
     );
   }
   const outcomeName = getOutcomeName(request, state, userId);

@@ -5,7 +5,8 @@ import {
   seedConfirmedPlan,
 } from '../../../dev/factories/requests.js';
 import {getPlanEventId} from '../../../functions/shared/requests.js';
-import {pickDateTime, pressControl, screen} from '../../helpers/actions.js';
+import {fillField, openCircle, pickDateTime, pressControl, screen} from '../../helpers/actions.js';
+import {callAs} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
 import {seedParticipants, waitForStoredRequest} from '../../helpers/requests.js';
 
@@ -25,7 +26,7 @@ async function openPlanAsCreator() {
   await launchApp({user: creator});
   await pressControl('Dinner');
   await screen.findByText('2 going');
-  return {request, invitee};
+  return {request, invitee, circle};
 }
 
 async function proposeStartTime(time) {
@@ -58,6 +59,35 @@ test('a declined new time leaves the plan as it was', async () => {
 
   expect(await screen.findByText(/the plan stays as it was/)).toBeOnTheScreen();
   expect(await view.findByText('18:00')).toBeOnTheScreen();
+});
+
+test('the reason for declining a new time is shown to its author', async () => {
+  const {invitee} = await openPlanAsCreator();
+  await proposeStartTime('20:30');
+  const {view} = await launchApp({user: invitee});
+
+  await pressControl('Decline', {view});
+  await fillField('Reason (optional)', 'Too late', {view});
+  await pressControl('Decline', {view});
+
+  expect(await screen.findByText('Maya declined: “Too late”')).toBeOnTheScreen();
+});
+
+test('the history quotes a note only under the member who wrote it', async () => {
+  const {request, invitee} = await openPlanAsCreator();
+  await pressControl('Request and history');
+
+  await callAs(invitee, 'proposeNewTime', {
+    requestId: request.id,
+    proposalId: request.currentProposalId,
+    proposal: {
+      id: createProposalId(request.id),
+      ...buildProposal({place: 'Lupa', note: 'Bring wine'}),
+    },
+  });
+
+  await screen.findByText('2 proposals');
+  expect(screen.getAllByText('“Bring wine”')).toHaveLength(1);
 });
 
 test('a new time that has passed shows the agreed time again', async () => {
@@ -94,6 +124,44 @@ test('"Not going" takes the plan off the calendar although another copy remains'
 
   await waitForStoredRequest(request, {state: 'confirmed', attendeeIds: [invitee.id]});
   expect(await screen.findByText('Your week is wide open')).toBeOnTheScreen();
+});
+
+test('"Not going" on the request also closes the event that led to it', async () => {
+  await openPlanAsCreator();
+  await pressControl('Request and history');
+
+  await pressControl('Not going');
+  await pressControl('Not going');
+
+  expect(await screen.findByText('Your week is wide open')).toBeOnTheScreen();
+});
+
+test('"Not going" is acknowledged', async () => {
+  await openPlanAsCreator();
+
+  await pressControl('Not going');
+  await pressControl('Not going');
+
+  expect(await screen.findByText('Taken off your calendar')).toBeOnTheScreen();
+});
+
+test('the circle’s plans mark a plan that the user withdrew from', async () => {
+  const {circle} = await openPlanAsCreator();
+  await pressControl('Not going');
+  await pressControl('Not going');
+
+  await openCircle(circle.name);
+
+  expect(await screen.findByText("You're not going")).toBeOnTheScreen();
+});
+
+test('the last attendee is told that nobody else is going', async () => {
+  const {request, invitee} = await openPlanAsCreator();
+  await pressControl('Request and history');
+
+  await callAs(invitee, 'withdrawFromPlan', {requestId: request.id});
+
+  expect(await screen.findByText(/^Nobody else is going/)).toBeOnTheScreen();
 });
 
 test('the creator cancels a plan for everyone', async () => {
