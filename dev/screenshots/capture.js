@@ -6,11 +6,6 @@ const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
 const LARGE_TEXT_SCALE = 1.3;
 const RENDER_DELAY_MS = 250;
 
-async function writeScreenshot(page, path) {
-  await page.waitForTimeout(RENDER_DELAY_MS);
-  await page.screenshot({path: `${OUTPUT_DIRECTORY}/${path}.png`});
-}
-
 async function findAccessibilityViolations(page) {
   await page.evaluate(axe.source);
   const {violations} = await page.evaluate(() =>
@@ -52,21 +47,27 @@ function setTextScale(scale) {
 
 /**
  * Writes the current screen of `page` in light and dark. With `isAudit`, it adds a small phone and large text, and
- * returns the accessibility violations.
+ * returns the accessibility violations. The locator `scrollTarget` is scrolled into view in each layout.
  */
-export async function captureScreen({page, name, isAudit}) {
+export async function captureScreen({page, name, isAudit, scrollTarget}) {
+  async function writeScreenshot(variant) {
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await scrollTarget?.evaluate(element => element.scrollIntoView({block: 'center'}));
+    await page.screenshot({path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`});
+  }
+
   const violations = [];
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({colorScheme});
-    await writeScreenshot(page, `${colorScheme}/${name}`);
+    await writeScreenshot(colorScheme);
     violations.push(...(isAudit ? await findAccessibilityViolations(page) : []));
   }
   if (isAudit) {
     await page.evaluate(setTextScale, LARGE_TEXT_SCALE);
-    await writeScreenshot(page, `large-text/${name}`);
+    await writeScreenshot('large-text');
     await page.evaluate(setTextScale, 1);
     await page.setViewportSize(SMALL_PHONE_VIEWPORT);
-    await writeScreenshot(page, `small/${name}`);
+    await writeScreenshot('small');
     await page.setViewportSize(PHONE_VIEWPORT);
   }
   return [...new Set(violations)];

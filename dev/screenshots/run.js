@@ -21,11 +21,12 @@ async function runScene(preview, scene) {
     phones.push(phone);
     return {
       ...phone,
-      async captureScreen(screenName) {
+      async captureScreen(screenName, {scrollTarget} = {}) {
         const violations = await captureScreen({
           page: phone.page,
           name: `${scene.moduleName}-${screenName}`,
           isAudit: options.audit,
+          scrollTarget,
         });
         failures.push(...violations.map(violation => `${screenName}: ${violation}`));
       },

@@ -90,11 +90,16 @@ export async function captureHistory({openPhone}) {
   await phone.waitForText('First unread');
   await phone.captureScreen('many-unread');
 
-  phone.proxy.setMode('offline');
+  // A route handler that does nothing leaves the query for the older page pending.
+  await phone.page.route(/:runQuery/, () => {});
   await phone.pressControl('First unread');
-  await phone.getText('Retry').scrollIntoViewIfNeeded();
-  await phone.captureScreen('older-failed');
+  await phone.captureScreen('older-loading', {scrollTarget: phone.page.getByRole('progressbar')});
+
+  phone.proxy.setMode('offline');
+  await phone.page.unrouteAll();
+  await phone.captureScreen('older-failed', {scrollTarget: phone.getText('Retry')});
   await phone.setOnline(false);
-  await phone.getText(/^Earlier messages load/).scrollIntoViewIfNeeded();
-  await phone.captureScreen('older-offline');
+  await phone.captureScreen('older-offline', {
+    scrollTarget: phone.getText(/^Earlier messages load/),
+  });
 }

@@ -26,6 +26,18 @@ export async function captureFirstCircle({openPhone}) {
   await phone.captureScreen('no-members');
   await phone.pressControl('Invite someone');
   await phone.captureScreen('no-invites');
+
+  await phone.pressControl('Create invite');
+  const code = await phone
+    .getText(/^[A-Z\d]{5} [A-Z\d]{5}$/)
+    .first()
+    .innerText();
+  const inviteePhone = await openPhone({user: await seedUser({displayName: 'Jonas'})});
+  await inviteePhone.pressControl(/Join with code/);
+  await inviteePhone.fillField('Invite code', code);
+  await inviteePhone.pressControl('Join circle');
+  await phone.waitForText('Jonas joined');
+  await phone.captureScreen('joined');
 }
 
 export async function captureCircles({openPhone}) {

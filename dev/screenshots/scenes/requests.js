@@ -74,6 +74,9 @@ export async function captureLongestContent({openPhone}) {
     creator,
     invitees,
     title,
+    answers: Object.fromEntries(
+      invitees.slice(1, 8).map(({id}, index) => [id, index < 5 ? 'confirm' : 'decline']),
+    ),
     proposal: {place: 'St Bartholomew’s parish hall, side entrance on Wellington Crescent'},
   });
   const phone = await openPhone({user: invitees[0]});
