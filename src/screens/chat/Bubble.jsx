@@ -41,7 +41,7 @@ export default function Bubble({
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.incoming,
-        isFirstInGroup && styles.first,
+        (isFirstInGroup || hasImage) && styles.roundedTop,
         hasImage && styles.withImage,
       ]}
       hitSlop={spacing.xs}
@@ -90,8 +90,12 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomLeftRadius: SENDER_SIDE_RADIUS,
     backgroundColor: colors.card,
   },
-  first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
-  withImage: {width: IMAGE_WIDTH + 2 * spacing.xs},
+  roundedTop: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  withImage: {
+    width: IMAGE_WIDTH + 2 * spacing.xs,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   image: {borderRadius: radii.card - spacing.xs, overflow: 'hidden'},
   text: {paddingHorizontal: 10, paddingVertical: 5},
   senderAboveText: {marginBottom: -10},
