@@ -63,7 +63,9 @@ export default function TrackerLogRow({tracker, onPress, onOpenForm, onLogged}) 
           <TrackerIcon tracker={tracker} />
           <View style={styles.text}>
             <View style={styles.titleLine}>
-              <Text variant="bodyStrong">{name}</Text>
+              <Text variant="bodyStrong" style={styles.name}>
+                {name}
+              </Text>
               {streak > 0 && <StreakChip tracker={tracker} streak={streak} />}
             </View>
             <Text variant="caption" color="textMuted">
@@ -124,5 +126,6 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1, gap: 2},
   titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  name: {flexShrink: 1},
   streak: {gap: 3, paddingLeft: 6, paddingRight: spacing.sm, paddingVertical: 1},
 });
