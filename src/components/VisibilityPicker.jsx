@@ -24,16 +24,15 @@ export default function VisibilityPicker({
   background,
   onChange,
 }) {
-  const circles = useSelector(selectCircles).filter(
-    circle => !boundCircleId || circle.id === boundCircleId,
-  );
+  const allCircles = useSelector(selectCircles);
+  const circles = allCircles.filter(circle => !boundCircleId || circle.id === boundCircleId);
   const members = useSelector(state => selectMembers(state, circleId));
   const {formatLabels} = useMemberNames(circleId);
   const isFormerCircle = Boolean(circleId) && !circles.some(circle => circle.id === circleId);
 
   function getHint() {
     if (!circleId) {
-      return t('visibility.privateHint');
+      return t(allCircles.length > 0 ? 'visibility.privateHint' : 'visibility.noCirclesHint');
     }
     return isFormerCircle
       ? t('visibility.formerCircleHint')
