@@ -62,6 +62,20 @@ test('Home shows times in the phone’s new zone', async () => {
   expect(await screen.findByText('21:00')).toBeOnTheScreen();
 });
 
+test('Home shows only the start time of an upcoming overnight event', async () => {
+  const user = await seedUser();
+  const date = toUtcDate(Date.now() + 3 * DAY_MS);
+  await seedEvent({
+    owner: user,
+    start: `${date}T21:00:00.000Z`,
+    end: `${addDays(date, 1)}T01:00:00.000Z`,
+  });
+
+  await launchApp({user});
+
+  expect(await screen.findByText('21:00')).toBeOnTheScreen();
+});
+
 test('Home moves on to the next 7 days at midnight', async () => {
   const user = await seedUser();
   const today = toUtcDate(Date.now());
