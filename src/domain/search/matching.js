@@ -1,8 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
+import maxBy from 'lodash/maxBy.js';
 import {foldText} from './folding.js';
 
-/** Digits and folded Latin, Greek, Cyrillic and Armenian letters. Other scripts omit spaces or attach particles. */
-const WORD_CHARACTER_PATTERN = /[0-9a-z\u0100-\u058f]/;
 const OUTER_PUNCTUATION_PATTERN = /^["“”„«»(¿¡]+|["“”«»).,;:!?。、]+$/g;
 
 /** Returns the folded words of `query`, without the sentence punctuation around them. Other symbols are literal. */
@@ -14,10 +13,19 @@ export function parseQuery(query) {
   return [...new Set(strippedWords.length > 0 ? strippedWords : words)];
 }
 
+/** Digits and folded Latin, Greek, Cyrillic and Armenian letters. Other scripts omit spaces or attach particles. */
+function isWordCharacter(character) {
+  return (
+    (character >= 'a' && character <= 'z') ||
+    (character >= '0' && character <= '9') ||
+    (character >= '\u0100' && character <= '\u058f')
+  );
+}
+
 function isInsideWord({text, apostropheIndexes}, index) {
   return (
-    WORD_CHARACTER_PATTERN.test(text.charAt(index - 1)) &&
-    WORD_CHARACTER_PATTERN.test(text[index]) &&
+    isWordCharacter(text.charAt(index - 1)) &&
+    isWordCharacter(text[index]) &&
     !apostropheIndexes.includes(index)
   );
 }
@@ -39,8 +47,14 @@ export function hasTerm(folded, term) {
 function filterEntries(entries, terms) {
   const titleMatches = [];
   const otherMatches = [];
+  // A native substring search rules out most entries of a large account.
+  const longestTerm = maxBy(terms, 'length');
+  const candidates = entries.filter(
+    ({foldedTitle, foldedDetails}) =>
+      foldedTitle.text.includes(longestTerm) || foldedDetails.text.includes(longestTerm),
+  );
   let lastMatchedRecord = null;
-  for (const entry of entries) {
+  for (const entry of candidates) {
     const {record, foldedTitle, foldedDetails} = entry;
     if (
       record !== lastMatchedRecord &&
