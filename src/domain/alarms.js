@@ -25,11 +25,7 @@ function createRange(startMs, endMs, timeZone) {
   return {startMs, endMs, firstDate, lastDate, timeZone};
 }
 
-function listRelativeAlarms({reminder, target}, {startMs, firstDate, lastDate, timeZone}) {
-  // Most reminders of an old account belong to past events, which need no expansion.
-  if (Date.parse(target.lastEnd) + DAY_MS < startMs) {
-    return [];
-  }
+function listRelativeAlarms({reminder, target}, {firstDate, lastDate, timeZone}) {
   const rangeEnd = addDays(lastDate, countOffsetDays(reminder.offsetMinutes) + 2);
   return expandOccurrences([target], {rangeStart: firstDate, rangeEnd, timeZone}).map(
     occurrence => ({

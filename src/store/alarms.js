@@ -3,11 +3,11 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
-import {toInstant} from '../../functions/shared/dates.js';
+import {addDays, toInstant} from '../../functions/shared/dates.js';
 import {listDueAlarms} from '../domain/alarms.js';
 import {isRelativeReminder, listRemindedParts} from '../domain/reminders.js';
 import {ANY_MONTH} from './recordIndexes.js';
-import {selectRecordGetter, selectRecords, selectRecordsWhere} from './records.js';
+import {selectRecordGetter, selectRecordsWhere} from './records.js';
 import {findLatestReminder} from './reminders.js';
 
 const STABLE_LIST_OPTIONS = {
@@ -25,15 +25,17 @@ function joinTargets(reminders, getTarget) {
     .filter(({target}) => target);
 }
 
+function omitDuplicates(reminders) {
+  const duplicateGroups = groupBy(
+    reminders,
+    reminder => `${reminder.targetId}/${isRelativeReminder(reminder)}`,
+  );
+  return Object.values(duplicateGroups).map(findLatestReminder);
+}
+
 const selectRemindersOfType = createSelector(
-  [state => selectRecords(state, 'reminders'), (state, targetType) => targetType],
-  (reminders, targetType) => {
-    const duplicateGroups = groupBy(
-      reminders.filter(reminder => reminder.targetType === targetType),
-      reminder => `${reminder.targetId}/${isRelativeReminder(reminder)}`,
-    );
-    return Object.values(duplicateGroups).map(findLatestReminder);
-  },
+  [(state, targetType) => selectRecordsWhere(state, 'reminders', 'targetType', targetType)],
+  omitDuplicates,
 );
 
 /** Maps an event's ID to the later parts that were split from its series. */
@@ -47,18 +49,27 @@ const selectLaterPartsBySeriesId = createSelector(
 
 const selectEventEntries = createSelector(
   [
-    state => selectRemindersOfType(state, 'event'),
+    state => selectRecordsWhere(state, 'reminders', 'targetType', 'event'),
     state => selectRecordGetter(state, 'events'),
-    selectLaterPartsBySeriesId,
+    state => selectLaterPartsBySeriesId(state),
+    (state, today) => today,
   ],
-  (reminders, getEvent, laterPartsBySeriesId) =>
-    reminders.flatMap(reminder => {
+  (reminders, getEvent, laterPartsBySeriesId, today) => {
+    // `lastEnd` is in UTC, which can be a day behind `today`.
+    const minLastEnd = today ? addDays(today, -1) : '';
+    const hasEnded = reminder =>
+      isRelativeReminder(reminder) &&
+      !laterPartsBySeriesId.has(reminder.targetId) &&
+      getEvent(reminder.targetId)?.lastEnd < minLastEnd;
+
+    return omitDuplicates(reminders.filter(reminder => !hasEnded(reminder))).flatMap(reminder => {
       const {targetId} = reminder;
       const parts = [getEvent(targetId), ...(laterPartsBySeriesId.get(targetId) ?? [])].filter(
         Boolean,
       );
       return listRemindedParts(reminder, parts).map(part => getEntry(reminder, part));
-    }),
+    });
+  },
   STABLE_LIST_OPTIONS,
 );
 
@@ -83,14 +94,21 @@ const selectTrackerEntries = createSelector(
   STABLE_LIST_OPTIONS,
 );
 
-/** The `{reminder, target}` of each reminder whose target is readable, not done and not archived. */
+/**
+ * `selectReminderEntries(state, today)` is the `{reminder, target}` of each reminder whose target is readable, not done
+ * and not archived. The optional `today` leaves out past events, which hold most reminders of an old account.
+ */
 export const selectReminderEntries = createSelector(
   [selectEventEntries, selectTaskEntries, selectTrackerEntries],
   (...entryLists) => entryLists.flat(),
 );
 
 const selectFiredAlarms = createSelector(
-  [selectReminderEntries, (state, clock) => clock.nowMs, (state, clock) => clock.timeZone],
+  [
+    (state, clock) => selectReminderEntries(state, clock.today),
+    (state, clock) => clock.nowMs,
+    (state, clock) => clock.timeZone,
+  ],
   (entries, nowMs, timeZone) => listDueAlarms(entries, {nowMs, timeZone}),
 );
 
@@ -99,7 +117,7 @@ const selectLastLoggedAt = createSelector(
   entries => max(entries.map(({loggedAt}) => loggedAt)) ?? '',
 );
 
-/** The alarms that are due at `clock`, `{nowMs, timeZone}`. Logging a tracker answers its alarm. Compare shallowly. */
+/** The alarms due at `clock`, `{nowMs, today, timeZone}`. Logging a tracker answers its alarm. Compare shallowly. */
 export function selectDueAlarms(state, clock) {
   return selectFiredAlarms(state, clock).filter(
     ({reminder, fireAtMs}) =>

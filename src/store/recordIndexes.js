@@ -19,7 +19,7 @@ const INDEXED_FIELDS = {
   notes: ['circleId'],
   planRequests: ['circleId', 'state'],
   proposals: ['requestId'],
-  reminders: ['targetId'],
+  reminders: ['targetId', 'targetType'],
   responses: ['requestId'],
   trackerEntries: ['trackerId', 'date'],
 };

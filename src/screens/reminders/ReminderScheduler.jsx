@@ -18,9 +18,9 @@ import {buildAlarmNotification} from './alarmNotifications.js';
 /** Schedules the nearest alarms on launch, on entering the foreground, each day, and after any change that affects them. */
 export default function ReminderScheduler() {
   const {appState, localNotifications} = usePlatform();
-  const {timeZone} = useRegion();
+  const {timeZone, today} = useRegion();
   const dateFormatter = useDateFormatter();
-  const entries = useSelector(selectReminderEntries);
+  const entries = useSelector(state => selectReminderEntries(state, today));
   const style = useSelector(selectNotificationStyle);
   const {status} = useNotificationPermission();
   const previousRef = useRef([]);

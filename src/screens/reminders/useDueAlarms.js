@@ -3,6 +3,7 @@ import {useNowMs, useRegion} from '../../context/clock.jsx';
 import {selectDueAlarms} from '../../store/alarms.js';
 
 export function useDueAlarms() {
-  const clock = {nowMs: useNowMs(), timeZone: useRegion().timeZone};
+  const {today, timeZone} = useRegion();
+  const clock = {nowMs: useNowMs(), today, timeZone};
   return useSelector(state => selectDueAlarms(state, clock), shallowEqual);
 }
