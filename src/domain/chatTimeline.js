@@ -8,7 +8,8 @@ const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
 /** Returns the newest `limit` sent messages, and every unsent one. */
 export function listLatestMessages(messages, limit) {
-  const unsentCount = messages.takeWhile(({isUnsent}) => isUnsent).count();
+  // `takeWhile` stops only at `false`, and skips other falsy results.
+  const unsentCount = messages.takeWhile(({isUnsent}) => Boolean(isUnsent)).count();
   return messages
     .take(unsentCount + limit)
     .toArray()

@@ -1,4 +1,4 @@
-// Each function takes a `history`: `{tracker, entries, today, weekStartsOn}`. `weekStartsOn` is 0 for Sunday.
+// Each function takes a `history`: `{tracker, totalsByDate, today, weekStartsOn}`. `weekStartsOn` is 0 for Sunday.
 import {addDays} from '../../functions/shared/dates.js';
 import {CHART_DAY_COUNT} from './trackers.js';
 import {
@@ -48,7 +48,7 @@ export function computeBestStreak(history) {
 /** Returns the fraction of the chart's periods that were met. Periods before the first entry are left out. */
 export function computeCompletionRate(history) {
   const chartStartDate = addDays(history.today, 1 - CHART_DAY_COUNT);
-  const [firstLoggedDate = history.today] = listLoggedDates(history.entries);
+  const [firstLoggedDate = history.today] = listLoggedDates(history.totalsByDate);
   const startDate = firstLoggedDate > chartStartDate ? firstLoggedDate : chartStartDate;
   const getPeriodIndex = createPeriodIndexer(history);
   const firstIndex = getPeriodIndex(startDate);

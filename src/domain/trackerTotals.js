@@ -1,26 +1,29 @@
-// A `history` is `{tracker, entries, today, weekStartsOn}`. A total is null where nothing was logged.
+// A `history` is `{tracker, totalsByDate, today, weekStartsOn}`. A total is null where nothing was logged.
 // A period index is 0 for the current period, -1 for the one before it, and so on.
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {addDays, countDaysBetween, getWeekStart, listDates} from '../../functions/shared/dates.js';
+import {
+  addDays,
+  countDaysBetween,
+  DAY_MS,
+  getWeekStart,
+  listDates,
+} from '../../functions/shared/dates.js';
 import {addDecimals} from './decimals.js';
 import {PERIOD_DAY_COUNTS} from './trackers.js';
 
-/** Returns a map from each date in `entries` to the sum of its values. `entries` must not be mutated afterwards. */
-export const sumEntriesByDate = weakMapMemoize(entries => {
+/** Returns a map from each date in `entries` to the sum of its values. */
+export function sumEntriesByDate(entries) {
   const totals = new Map();
   for (const {date, value} of entries) {
     totals.set(date, addDecimals(totals.get(date) ?? 0, value));
   }
   return totals;
-});
+}
 
 /** Returns the dates that have an entry, oldest first. */
-export const listLoggedDates = weakMapMemoize(entries =>
-  [...sumEntriesByDate(entries).keys()].sort(),
-);
+export const listLoggedDates = weakMapMemoize(totalsByDate => [...totalsByDate.keys()].sort());
 
-function sumDays(entries, startDate, dayCount) {
-  const totalsByDate = sumEntriesByDate(entries);
+function sumDays(totalsByDate, startDate, dayCount) {
   const totals = listDates(startDate, dayCount)
     .filter(date => totalsByDate.has(date))
     .map(date => totalsByDate.get(date));
@@ -33,16 +36,16 @@ function getPeriodStart({tracker, weekStartsOn}, date) {
 
 /** Returns `date => periodIndex`. */
 export function createPeriodIndexer(history) {
-  const currentPeriodStart = getPeriodStart(history, history.today);
-  const dayCount = PERIOD_DAY_COUNTS[history.tracker.period];
-  return date => Math.floor(countDaysBetween(currentPeriodStart, date) / dayCount);
+  const currentStartMs = Date.parse(getPeriodStart(history, history.today));
+  const periodMs = PERIOD_DAY_COUNTS[history.tracker.period] * DAY_MS;
+  return date => Math.floor((Date.parse(date) - currentStartMs) / periodMs);
 }
 
 /** Returns a map from the index of each period that has an entry to its total. */
 export const sumEntriesByPeriod = weakMapMemoize(history => {
   const getPeriodIndex = createPeriodIndexer(history);
   const totals = new Map();
-  sumEntriesByDate(history.entries).forEach((dayTotal, date) => {
+  history.totalsByDate.forEach((dayTotal, date) => {
     const periodIndex = getPeriodIndex(date);
     totals.set(periodIndex, addDecimals(totals.get(periodIndex) ?? 0, dayTotal));
   });
@@ -72,11 +75,15 @@ function getDayStatus(tracker, total) {
  * the day's period up to that day.
  */
 export function listRecentDays(history, dayCount) {
-  const {tracker, entries, today} = history;
+  const {tracker, totalsByDate, today} = history;
   return listDates(addDays(today, 1 - dayCount), dayCount).map(date => {
-    const total = sumDays(entries, date, 1);
+    const total = sumDays(totalsByDate, date, 1);
     const periodStart = getPeriodStart(history, date);
-    const runningTotal = sumDays(entries, periodStart, countDaysBetween(periodStart, date) + 1);
+    const runningTotal = sumDays(
+      totalsByDate,
+      periodStart,
+      countDaysBetween(periodStart, date) + 1,
+    );
     return {date, total, runningTotal, status: getDayStatus(tracker, total)};
   });
 }

@@ -7,7 +7,7 @@ import {expandOccurrences, isBusy, isOverlapping} from '../domain/recurrence.js'
 import {isValidSpan} from '../domain/series.js';
 import {getSpanDates, getSpanInstants} from '../domain/timeSpans.js';
 import {ANY_MONTH} from './recordIndexes.js';
-import {selectRecords, selectRecordsWhere} from './records.js';
+import {selectHasOwnRecords, selectRecords, selectRecordsWhere} from './records.js';
 import {selectIsSourceLoaded} from './syncStatus.js';
 import {selectUserId} from './users.js';
 
@@ -100,5 +100,5 @@ export function selectConflicts(state, request, timeZone) {
 }
 
 export function selectHasOwnEvents(state) {
-  return selectRecords(state, 'events').some(({ownerId}) => ownerId === selectUserId(state));
+  return selectHasOwnRecords(state, 'events');
 }

@@ -1,14 +1,14 @@
-// Every record that screens can show, with unsent changes applied. `buckets` maps a bucket key to the bucket's records
-// by ID, and `timelines` holds each chat in order. All are persistent, so an edit costs the same in any size of account.
+// Every record that screens can show, with unsent changes applied. The chats' timelines and the trackers' day totals are
+// derived from the buckets as they change, so an edit costs the same in a small and a large account.
 import {createSelector, createSlice, weakMapMemoize} from '@reduxjs/toolkit';
 import {Map as ImmutableMap} from 'immutable';
 import isEqual from 'lodash/isEqual.js';
 import {OWNER_FIELDS} from '../../functions/shared/collections.js';
 import {findBlockedNoteKeys, omitBlockedNote} from './blockedNotes.js';
-import {getIndexKey, listBucketKeys} from './recordIndexes.js';
+import {getBucket, listBucketRecords, updateBuckets} from './buckets.js';
+import {updateDayTotals} from './dayTotals.js';
+import {getIndexKey} from './recordIndexes.js';
 import {EMPTY_TIMELINE, updateTimelines} from './timelines.js';
-
-const EMPTY_BUCKET = ImmutableMap();
 
 const AUTHOR_FIELDS = {
   ...OWNER_FIELDS,
@@ -18,43 +18,36 @@ const AUTHOR_FIELDS = {
   responses: 'userId',
 };
 
-function updateBuckets(buckets, changes) {
-  const changedBuckets = {};
-  const getMutableBucket = key =>
-    (changedBuckets[key] ??= buckets.get(key, EMPTY_BUCKET).asMutable());
-
-  for (const {collection, id, record} of changes) {
-    const previousRecord = getMutableBucket(collection).get(id);
-    if (previousRecord) {
-      listBucketKeys(collection, previousRecord).forEach(key => getMutableBucket(key).delete(id));
-    }
-    if (record) {
-      listBucketKeys(collection, record).forEach(key => getMutableBucket(key).set(id, record));
-    }
-  }
-  return buckets.merge(
-    Object.entries(changedBuckets).map(([key, bucket]) => [key, bucket.asImmutable()]),
-  );
-}
-
-function listMessages(buckets, ids) {
-  const messages = buckets.get('messages', EMPTY_BUCKET);
-  return [...ids].map(id => messages.get(id)).filter(Boolean);
+/** An edited record is removed in its previous form and added in its new one. */
+function splitChanges(changes, collection) {
+  const collectionChanges = changes.filter(change => change.collection === collection);
+  return {
+    removedRecords: collectionChanges.map(({previousRecord}) => previousRecord).filter(Boolean),
+    addedRecords: collectionChanges.map(({record}) => record).filter(Boolean),
+  };
 }
 
 export const recordsSlice = createSlice({
   name: 'records',
-  initialState: {buckets: ImmutableMap(), timelines: ImmutableMap()},
+  initialState: {buckets: ImmutableMap(), timelines: ImmutableMap(), dayTotals: ImmutableMap()},
   reducers: {
-    /** `payload` is a list of `{collection, id, record}`; a null `record` removes it. */
+    /** `payload` is a list of `{collection, id, record}`, at most one per record. A null `record` removes it. */
     recordsChanged(state, {payload}) {
-      const messageIds = new Set(
-        payload.filter(({collection}) => collection === 'messages').map(({id}) => id),
-      );
-      const removedMessages = listMessages(state.buckets, messageIds);
-      state.buckets = updateBuckets(state.buckets, payload);
-      const addedMessages = listMessages(state.buckets, messageIds);
-      state.timelines = updateTimelines(state.timelines, {removedMessages, addedMessages});
+      const {buckets: previousBuckets, timelines, dayTotals} = state;
+      const changes = payload.map(({collection, id, record}) => ({
+        collection,
+        id,
+        record,
+        previousRecord: getBucket(previousBuckets, collection).get(id),
+      }));
+      const buckets = updateBuckets(previousBuckets, changes);
+      return {
+        buckets,
+        timelines: updateTimelines(timelines, splitChanges(changes, 'messages')),
+        dayTotals: updateDayTotals(dayTotals, splitChanges(changes, 'trackerEntries'), date =>
+          listBucketRecords(getBucket(buckets, getIndexKey('trackerEntries', 'date', date))),
+        ),
+      };
     },
   },
 });
@@ -62,7 +55,7 @@ export const recordsSlice = createSlice({
 export const {recordsChanged} = recordsSlice.actions;
 
 function selectBucket(state, key) {
-  return state.records.buckets.get(key, EMPTY_BUCKET);
+  return getBucket(state.records.buckets, key);
 }
 
 export const selectBlockedUserIds = createSelector(
@@ -94,14 +87,11 @@ const selectBlockFilter = createSelector(
       : omitBlockedNote(collection, record, blockedNoteKeys),
 );
 
-// A bucket's `forEach` is several times faster than its iterator in an interpreter.
-const listVisibleRecords = weakMapMemoize((bucket, applyBlocks, collection) => {
-  const records = [];
-  bucket.forEach(record => {
-    records.push(applyBlocks(collection, record));
-  });
-  return records.filter(Boolean);
-});
+const listVisibleRecords = weakMapMemoize((bucket, applyBlocks, collection) =>
+  listBucketRecords(bucket)
+    .map(record => applyBlocks(collection, record))
+    .filter(Boolean),
+);
 
 // The selectors below are the only way to read records, and they hide blocked members' content. A returned list
 // is unordered, must not be mutated, and keeps its identity until one of its records changes.
@@ -127,6 +117,12 @@ export function selectRecordsWhere(state, collection, field, value) {
   const bucket = selectBucket(state, getIndexKey(collection, field, value));
   return listVisibleRecords(bucket, selectBlockFilter(state), collection);
 }
+
+/** Stops at the first own record, where `selectRecords` would list the collection after each change. */
+export const selectHasOwnRecords = createSelector(
+  [selectBucket, (state, collection) => OWNER_FIELDS[collection], state => state.userId],
+  (bucket, ownerField, userId) => bucket.some(record => record[ownerField] === userId),
+);
 
 /**
  * `selectMessages(state, circleId)` is the circle's messages on this device, from the end of the chat backwards. It is a

@@ -30,16 +30,16 @@ function updateTimeline(timeline, removedMessages, addedMessages) {
   return timeline.slice(0, startIndex).concat(laterMessages.sort(compareMessages));
 }
 
-/** `timelines` maps a circle's ID to its timeline. A changed message is removed in its old form and added in its new. */
-export function updateTimelines(timelines, {removedMessages, addedMessages}) {
-  const circleIds = new Set([...removedMessages, ...addedMessages].map(({circleId}) => circleId));
+/** `timelines` maps a circle's ID to its timeline. */
+export function updateTimelines(timelines, {removedRecords, addedRecords}) {
+  const circleIds = new Set([...removedRecords, ...addedRecords].map(({circleId}) => circleId));
   return timelines.merge(
     [...circleIds].map(circleId => {
       const isInCircle = message => message.circleId === circleId;
       const timeline = updateTimeline(
         timelines.get(circleId, EMPTY_TIMELINE),
-        removedMessages.filter(isInCircle),
-        addedMessages.filter(isInCircle),
+        removedRecords.filter(isInCircle),
+        addedRecords.filter(isInCircle),
       );
       return [circleId, timeline];
     }),

@@ -24,6 +24,13 @@ export function selectTrackerEntries(state, trackerId) {
   return selectEntriesWhere(state, 'trackerId', trackerId);
 }
 
+const NO_TOTALS = new Map();
+
+/** Maps each date on which `trackerId` has an entry to the sum of that day's values. */
+export function selectTotalsByDate(state, trackerId) {
+  return state.records.dayTotals.get(trackerId, NO_TOTALS);
+}
+
 /** The entries of `trackerId` on `date`, in the order in which they were logged. */
 export const selectDayEntries = createSelector(
   [

@@ -32,7 +32,11 @@ test('a chat equals its sorted messages after any batches of additions, changes 
   const changeArbitrary = fc
     .tuple(fc.nat(120), fc.option(fieldsArbitrary))
     .map(([index, fields]) => buildChange(`message${index}`, fields));
-  const batchArbitrary = fc.array(changeArbitrary, {maxLength: 60, size: 'max'});
+  const batchArbitrary = fc.uniqueArray(changeArbitrary, {
+    selector: ({id}) => id,
+    maxLength: 60,
+    size: 'max',
+  });
 
   const property = fc.property(fc.array(batchArbitrary), batches => {
     const state = buildState(...batches);
@@ -50,17 +54,17 @@ test('a chat equals its sorted messages after any batches of additions, changes 
 test('showing a new message does not read the start of a long chat', () => {
   const store = createStore('maya');
   const history = Array.from({length: 100}, (_, sentAt) => buildChange(`old${sentAt}`, {sentAt}));
-  const readFirstSentAt = jest.fn(() => 0);
-  Object.defineProperty(history[0].record, 'sentAt', {get: readFirstSentAt});
+  const readField = jest.fn(Reflect.get);
+  history[0].record = new Proxy(history[0].record, {get: readField});
   store.dispatch(recordsChanged(history));
-  readFirstSentAt.mockClear();
+  readField.mockClear();
 
   store.dispatch(recordsChanged([buildChange('new', {sentAt: 100})]));
   const messages = selectMessages(store.getState(), CIRCLE_ID);
   listLatestMessages(messages, 25);
   listMessagesAfter(messages, 90);
 
-  expect(readFirstSentAt).not.toHaveBeenCalled();
+  expect(readField).not.toHaveBeenCalled();
 });
 
 describe('with an unsent message from a slow clock', () => {

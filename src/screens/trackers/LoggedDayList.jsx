@@ -8,7 +8,7 @@ import PromptCard from '../../components/ui/PromptCard.jsx';
 import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Skeleton from '../../components/ui/Skeleton.jsx';
 import {useDateFormatter} from '../../context/clock.jsx';
-import {listLoggedDates, sumEntriesByDate} from '../../domain/trackerTotals.js';
+import {listLoggedDates} from '../../domain/trackerTotals.js';
 import {t} from '../../locales/i18n.js';
 import {selectIsLoading} from '../../store/syncStatus.js';
 import {spacing} from '../../theme.js';
@@ -19,10 +19,14 @@ function isSameMonth(date, otherDate) {
 }
 
 /** The days that have entries, newest first, in one card per month. `children` scroll above them. */
-export default function LoggedDayList({history: {tracker, entries, today}, onOpenDay, children}) {
+export default function LoggedDayList({
+  history: {tracker, totalsByDate, today},
+  onOpenDay,
+  children,
+}) {
   const {formatDate} = useDateFormatter();
   const isLoading = useSelector(state => selectIsLoading(state, 'trackerEntries'));
-  const dates = useMemo(() => [...listLoggedDates(entries)].reverse(), [entries]);
+  const dates = useMemo(() => [...listLoggedDates(totalsByDate)].reverse(), [totalsByDate]);
 
   function renderDay({item: date, index}) {
     const isFirst = !isSameMonth(date, dates[index - 1]);
@@ -38,7 +42,7 @@ export default function LoggedDayList({history: {tracker, entries, today}, onOpe
         <LoggedDayRow
           tracker={tracker}
           date={date}
-          total={sumEntriesByDate(entries).get(date)}
+          total={totalsByDate.get(date)}
           isFirst={isFirst}
           isLast={!isSameMonth(date, dates[index + 1])}
           onPress={() => onOpenDay(date)}

@@ -3,7 +3,7 @@ import {
   computeCompletionRate,
   computeStreak,
 } from '../../../src/domain/streak.js';
-import {listRecentDays} from '../../../src/domain/trackerTotals.js';
+import {listRecentDays, sumEntriesByDate} from '../../../src/domain/trackerTotals.js';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -13,7 +13,12 @@ function buildHistory({values, period = 'day', target = null, weekStartsOn = MON
   const entries = Object.entries(values).flatMap(([day, dayValues]) =>
     [dayValues].flat().map(value => ({date: `2027-01-${day.padStart(2, '0')}`, value})),
   );
-  return {tracker: {period, target}, entries, today: '2027-01-13', weekStartsOn};
+  return {
+    tracker: {period, target},
+    totalsByDate: sumEntriesByDate(entries),
+    today: '2027-01-13',
+    weekStartsOn,
+  };
 }
 
 describe('computeStreak', () => {
@@ -73,9 +78,9 @@ describe('computeCompletionRate', () => {
 
   test('covers at most 30 days', () => {
     const history = buildHistory({values: {11: 1, 12: 1, 13: 1}});
-    const entries = [{date: '2026-06-01', value: 1}, ...history.entries];
+    const totalsByDate = new Map([['2026-06-01', 1], ...history.totalsByDate]);
 
-    expect(computeCompletionRate({...history, entries})).toBe(0.1);
+    expect(computeCompletionRate({...history, totalsByDate})).toBe(0.1);
   });
 });
 

@@ -2,6 +2,7 @@
 // shares no date or decimal code with the app.
 import fc from 'fast-check';
 import {computeBestStreak, computeStreak} from '../../../src/domain/streak.js';
+import {sumEntriesByDate} from '../../../src/domain/trackerTotals.js';
 
 const RUN_OPTIONS = {seed: 20270113, numRuns: 500};
 const MAX_PERIOD_COUNT = 8;
@@ -39,10 +40,12 @@ function toHistory({kind, periodLength, target, todayNumber, weekStartsOn, entri
   const toDate = dayNumber => new Date(dayNumber * 86_400_000).toISOString().slice(0, 10);
   return {
     tracker: {kind, period: periodLength === 7 ? 'week' : 'day', target: target && target / 100},
-    entries: entries.map(({daysAgo, value}) => ({
-      date: toDate(todayNumber - daysAgo),
-      value: value / 100,
-    })),
+    totalsByDate: sumEntriesByDate(
+      entries.map(({daysAgo, value}) => ({
+        date: toDate(todayNumber - daysAgo),
+        value: value / 100,
+      })),
+    ),
     today: toDate(todayNumber),
     weekStartsOn,
   };
