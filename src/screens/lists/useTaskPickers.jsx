@@ -1,6 +1,8 @@
+import UserMinusIcon from 'react-native-heroicons/outline/esm/UserMinusIcon.js';
 import {useSelector} from 'react-redux';
 import {addDays} from '../../../functions/shared/dates.js';
 import Avatar from '../../components/ui/Avatar.jsx';
+import IconTile from '../../components/ui/IconTile.jsx';
 import {useRegion} from '../../context/clock.jsx';
 import {useDateTimePicker} from '../../hooks/useDateTimePicker.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
@@ -22,9 +24,13 @@ export function useTaskPickers({task, circleId, onChange}) {
   function pickAssignee() {
     return showMenu({
       title: t('lists.assignee'),
-      options: [...members.map(({userId}) => userId), null].map(assigneeId => ({
+      options: [null, ...members.map(({userId}) => userId)].map(assigneeId => ({
         label: formatAssignee(assigneeId),
-        leading: assigneeId && <Avatar userId={assigneeId} name={getName(assigneeId)} size={32} />,
+        leading: assigneeId ? (
+          <Avatar userId={assigneeId} name={getName(assigneeId)} />
+        ) : (
+          <IconTile icon={UserMinusIcon} />
+        ),
         isSelected: assigneeId === (task.assigneeId ?? null),
         onPress: () => onChange({assigneeId}),
       })),
