@@ -8,7 +8,9 @@ export const CHAT_DIRECTORY_NAME = 'Chat';
 
 /** The leading `albumNumber` keeps equal titles apart, and rules out reserved names such as `CON`. */
 export function getAlbumDirectoryName(albumNumber, title) {
-  const words = title.normalize().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [UNTITLED_ALBUM_NAME];
+  const words = title.normalize().match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [
+    UNTITLED_ALBUM_NAME,
+  ];
   const safeTitle = [...words.join(' ')].slice(0, MAX_TITLE_CHARACTERS).join('').trim();
   return `${String(albumNumber).padStart(2, '0')} ${safeTitle}`;
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {getAlbumDirectoryName} from '../../functions/account/imagePaths.js';
 
 test.each([
+  ['Canal walk ❄️', '01 Canal walk'],
   ['../x', '01 x'],
   ['Rome: day 1/2', '01 Rome day 1 2'],
   ['東京の夏', '01 東京の夏'],
