@@ -35,11 +35,9 @@ async function purgeUnfinishedSignUps() {
 
 /** Deletes expired sign-in codes and rate-limit counters, and Auth users that have had no profile for a day. */
 export async function purgeSignInData() {
-  for (const collection of ['signInCodes', 'rateLimits']) {
-    await deleteQueryResults(
-      firestore.collection(collection).where('expiresAt', '<=', Timestamp.now()),
-    );
-  }
+  const now = Timestamp.now();
+  await deleteQueryResults(firestore.collection('signInCodes').where('expiresAt', '<=', now));
+  await deleteQueryResults(firestore.collection('rateLimits').where('expiresAt', '<=', now));
   await purgeUnfinishedSignUps();
 }
 

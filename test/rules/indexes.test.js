@@ -1,62 +1,61 @@
-// The emulator runs a query without its composite index, whereas production refuses it.
+// The emulator runs a query without its index, whereas production refuses it. A query here is
+// `{name, collection, isCollectionGroup, equalityFields, orderFields, isDescending}`; a range counts as an order.
 import {readFileSync} from 'node:fs';
-import {OWNER_FIELDS, READER_QUERY_FIELDS} from '../../functions/shared/collections.js';
+import {OWNER_FIELDS} from '../../functions/shared/collections.js';
+import {listAppQueries} from './support/appQueries.js';
+import {listServerQueries} from './support/serverQueries.js';
 
 const {indexes, fieldOverrides} = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+const queries = [...listAppQueries(), ...listServerQueries()];
 
-function buildIndex(collectionGroup, fieldPaths, queryScope = 'COLLECTION') {
-  const fields = fieldPaths.map(fieldPath => ({fieldPath, order: 'ASCENDING'}));
-  return {collectionGroup, queryScope, fields};
+function buildIndex({collection, isCollectionGroup, equalityFields, orderFields, isDescending}) {
+  return {
+    collectionGroup: collection,
+    queryScope: isCollectionGroup ? 'COLLECTION_GROUP' : 'COLLECTION',
+    fields: [
+      ...equalityFields.map(fieldPath => ({fieldPath, order: 'ASCENDING'})),
+      ...orderFields.map(fieldPath => ({
+        fieldPath,
+        order: isDescending ? 'DESCENDING' : 'ASCENDING',
+      })),
+    ],
+  };
 }
 
-test.each([
-  ...Object.entries(OWNER_FIELDS).filter(
-    ([collection]) => !['blocks', 'messages'].includes(collection),
-  ),
-  ...Object.entries(READER_QUERY_FIELDS),
-  ['notifications', 'userId'],
-  ['planRequests', 'circleId'],
-])('the cursor query on %s by %s has an index', (collection, field) => {
-  expect(indexes).toContainEqual(buildIndex(collection, [field, 'updatedAt']));
+/** Firestore serves equality filters alone by merging single-field indexes. */
+function needsCompositeIndex({equalityFields, orderFields}) {
+  return orderFields.length > 0 && equalityFields.length + orderFields.length > 1;
+}
+
+/** Without an override, a field is indexed in its collection and not in its collection group. */
+function hasSingleFieldIndex({collectionGroup, queryScope}, {fieldPath, order}) {
+  const override = fieldOverrides.find(
+    entry => entry.collectionGroup === collectionGroup && entry.fieldPath === fieldPath,
+  );
+  return override
+    ? override.indexes.some(index => index.order === order && index.queryScope === queryScope)
+    : queryScope === 'COLLECTION';
+}
+
+test.each(queries.filter(needsCompositeIndex))('$name has its composite index', query => {
+  expect(indexes).toContainEqual(buildIndex(query));
 });
 
-test.each(['proposals', 'responses'])('the cursor query on the group %s has an index', group => {
-  expect(indexes).toContainEqual(buildIndex(group, ['circleId', 'updatedAt'], 'COLLECTION_GROUP'));
+test.each(queries.filter(query => !needsCompositeIndex(query)))(
+  '$name has its single-field indexes',
+  query => {
+    const index = buildIndex(query);
+
+    expect(index.fields.filter(field => !hasSingleFieldIndex(index, field))).toEqual([]);
+  },
+);
+
+test('a query with a range or an order names its collection in the same chain, so that it can be checked', () => {
+  expect(queries.filter(query => query.orderFields.length > 0 && !query.collection)).toEqual([]);
 });
 
-test.each([
-  ['notifications', ['userId'], 'updatedAt'],
-  ['messages', ['circleId'], 'updatedAt'],
-  ['messages', ['circleId'], 'sentAt'],
-  ['messages', ['circleId', 'senderId'], 'sentAt'],
-])('the query on %s by %j and descending %s has an index', (collection, fields, orderField) => {
-  const index = buildIndex(collection, fields);
-  index.fields.push({fieldPath: orderField, order: 'DESCENDING'});
-
-  expect(indexes).toContainEqual(index);
-});
-
-test.each([
-  ['proposals', 'authorId'],
-  ['responses', 'userId'],
-])("the server's query on the group %s by %s has an index", (collectionGroup, fieldPath) => {
-  expect(fieldOverrides).toContainEqual({
-    collectionGroup,
-    fieldPath,
-    indexes: expect.arrayContaining([{order: 'ASCENDING', queryScope: 'COLLECTION_GROUP'}]),
-  });
-});
-
-test("the query for a circle's events has an index", () => {
-  expect(indexes).toContainEqual(buildIndex('events', ['circleId', 'visibility', 'lastEnd']));
-});
-
-test.each([
-  ['planRequests', ['state', 'expiresAt']],
-  ['planRequests', ['circleId', 'expiresAt']],
-  ['invites', ['state', 'expiresAt']],
-])("the server's query on %s by %j has an index", (collection, fields) => {
-  expect(indexes).toContainEqual(buildIndex(collection, fields));
+test('every composite index serves a query', () => {
+  expect(queries.map(buildIndex)).toEqual(expect.arrayContaining(indexes));
 });
 
 test.each(Object.keys(OWNER_FIELDS))('fieldUpdatedAt of %s is not indexed', collectionGroup => {
