@@ -5,6 +5,8 @@ import {applyTimeout} from '../utils/timing.js';
 const REVOKE_TOKEN_URL = 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
 const REQUEST_TIMEOUT_MS = 10_000;
 
+const deletedSessions = new WeakSet();
+
 /**
  * Apple requires this on deletion. The JavaScript SDK revokes only access tokens, and Apple gives the app an
  * authorization code, so this calls Firebase Auth's REST API.
@@ -29,12 +31,17 @@ export async function revokeAppleAuthorization({firebase}, authorizationCode) {
   }
 }
 
-/** Resolves to true only if the server confirms it. */
-export function isAccountDeleted(session) {
-  return session.callFunction('checkAccount', {}, {timeoutMs: REQUEST_TIMEOUT_MS}).then(
-    () => false,
-    error => getErrorReason(error) === 'account-inactive',
-  );
+/** Resolves to true only if the server confirms it, or has confirmed it before the session was signed out. */
+export async function isAccountDeleted(session) {
+  if (!deletedSessions.has(session)) {
+    const reason = await session
+      .callFunction('checkAccount', {}, {timeoutMs: REQUEST_TIMEOUT_MS})
+      .catch(getErrorReason);
+    if (reason === 'account-inactive') {
+      deletedSessions.add(session);
+    }
+  }
+  return deletedSessions.has(session);
 }
 
 /** Needs a sign-in within the last five minutes. */

@@ -7,7 +7,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import {callFunction} from '../sync/callables.js';
-import {createReasonError} from '../utils/errors.js';
+import {createReasonError, getErrorReason} from '../utils/errors.js';
 import {recordSignIn} from './notifications.js';
 
 const PROVIDER_IDS = {apple: 'apple.com', google: 'google.com'};
@@ -17,6 +17,11 @@ const UNRECORDED_SIGN_IN_STORAGE_KEY = 'device/hasUnrecordedSignIn';
 
 export function requestSignInCode(firebase, email) {
   return callFunction(firebase, 'requestCode', {email});
+}
+
+/** Returns whether the user can have a valid code although `requestSignInCode` failed with `error`, which can be null. */
+export function canHaveValidCode(error) {
+  return Boolean(error) && ['rate-limited', 'timeout'].includes(getErrorReason(error));
 }
 
 /** Resolves to the signed-in Auth user. `birthDate` is needed only if `email` has no account yet. */

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
 import {usePlatform} from '../../context/platform.js';
 import {t} from '../../locales/i18n.js';
@@ -12,10 +12,11 @@ import InlineMessage from '../ui/InlineMessage.jsx';
 export default function SubmitError() {
   const {connectivity} = usePlatform();
   const {status: error, submitForm} = useFormikContext();
-  const isWaitingForConnection = Boolean(error) && getErrorReason(error) === 'no-connection';
+  const [isOffline, setIsOffline] = useState(false);
+  const isConnectionError = Boolean(error) && getErrorReason(error) === 'no-connection';
 
   useEffect(() => {
-    if (!isWaitingForConnection) {
+    if (!isConnectionError) {
       return undefined;
     }
     let wasConnected = true;
@@ -24,10 +25,11 @@ export default function SubmitError() {
         submitForm();
       }
       wasConnected = isConnected;
+      setIsOffline(!isConnected);
     });
-  }, [connectivity, isWaitingForConnection, submitForm]);
+  }, [connectivity, isConnectionError, submitForm]);
 
-  if (isWaitingForConnection) {
+  if (isConnectionError && isOffline) {
     return (
       <InlineMessage role="alert" icon={ClockIcon} color="amber">
         {t('sync.waiting')}

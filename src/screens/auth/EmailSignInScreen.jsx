@@ -9,8 +9,7 @@ import {usePlatform} from '../../context/platform.js';
 import {useSignUpDraft} from '../../context/signUpDraft.jsx';
 import {useForm} from '../../hooks/useForm.js';
 import {t} from '../../locales/i18n.js';
-import {requestSignInCode, signInWithProvider} from '../../services/signIn.js';
-import {getErrorReason} from '../../utils/errors.js';
+import {canHaveValidCode, requestSignInCode, signInWithProvider} from '../../services/signIn.js';
 import BrandLayout from './BrandLayout.jsx';
 import ProviderSignInButton from './ProviderSignInButton.jsx';
 
@@ -29,9 +28,6 @@ export default function EmailSignInScreen({navigation}) {
       openCodeEntry(email);
     },
   });
-  // The last code that was sent still works when no further one can be requested.
-  const canUseEarlierCode =
-    Boolean(form.status) && getErrorReason(form.status) === 'rate-limited' && form.isValid;
 
   function handleCredential({credential, displayName}) {
     setDraft({...draft, displayName});
@@ -55,7 +51,7 @@ export default function EmailSignInScreen({navigation}) {
         />
         <SubmitError />
         <Button label={t('auth.sendCode')} isBusy={form.isSubmitting} onPress={form.submitForm} />
-        {canUseEarlierCode && (
+        {canHaveValidCode(form.status) && form.isValid && (
           <Button
             label={t('auth.haveCode')}
             variant="secondary"

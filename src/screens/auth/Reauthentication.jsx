@@ -12,13 +12,13 @@ import {useSession} from '../../context/session.js';
 import {t} from '../../locales/i18n.js';
 import {formatError} from '../../locales/phrases.js';
 import {
+  canHaveValidCode,
   isProviderLinked,
   reauthenticateWithCode,
   reauthenticateWithProvider,
   requestSignInCode,
 } from '../../services/signIn.js';
 import {selectProfile} from '../../store/users.js';
-import {getErrorReason} from '../../utils/errors.js';
 import CodeForm from './CodeForm.jsx';
 import ProviderSignInButton from './ProviderSignInButton.jsx';
 
@@ -73,7 +73,7 @@ export default function Reauthentication({isEmailMasked, onVerified, ...introPro
           disabled={!email}
           onPress={() => codeRequest.mutate()}
         />
-        {codeRequest.error && getErrorReason(codeRequest.error) === 'rate-limited' && (
+        {canHaveValidCode(codeRequest.error) && (
           <Button label={t('auth.haveCode')} variant="secondary" onPress={() => setHasCode(true)} />
         )}
         {isProviderLinked(platform) && <ProviderSignInButton onCredential={handleCredential} />}

@@ -54,7 +54,9 @@ test('says that a code has expired', async () => {
 
   await fillField('6-digit code', code);
 
-  expect(await screen.findByText('That code has expired. Send a new one.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('That code has expired or was already used. Send a new one.'),
+  ).toBeOnTheScreen();
 });
 
 test('asks for a new code after five wrong ones', async () => {

@@ -1,0 +1,41 @@
+import {addTeardown} from './teardown.js';
+
+/** Answers the next `fetch` that `isMatch(url, options)` accepts with `respond(sendRequest)`. */
+export function interceptNextRequest(isMatch, respond) {
+  const originalFetch = globalThis.fetch;
+  let isIntercepted = false;
+  globalThis.fetch = (url, options) => {
+    const sendRequest = () => originalFetch(url, options);
+    if (isIntercepted || !isMatch(String(url), options)) {
+      return sendRequest();
+    }
+    isIntercepted = true;
+    return respond(sendRequest);
+  };
+  addTeardown(() => {
+    globalThis.fetch = originalFetch;
+  });
+}
+
+/** Rows for `describe.each`: a title, and the options of `timeOutNextCall`. */
+export const TIMEOUT_CASES = [
+  ['before the server has done the work', {isApplied: false}],
+  ['after the server has done the work', {isApplied: true}],
+];
+
+/**
+ * Ends the next call of `functionName` with status 504, as Cloud Functions does at a timeout. `beforeResponse` is awaited
+ * first.
+ */
+export function timeOutNextCall(functionName, {isApplied, beforeResponse}) {
+  interceptNextRequest(
+    url => url.endsWith(`/${functionName}`),
+    async sendRequest => {
+      if (isApplied) {
+        await sendRequest();
+      }
+      await beforeResponse?.();
+      return new Response('upstream request timeout', {status: 504});
+    },
+  );
+}
