@@ -81,7 +81,7 @@ export function startUploadSender(session, platform, {onFailure}) {
   }
 
   // The outbox drops a refused write, and a new photo may exist nowhere else. This queue therefore commits by itself.
-  async function createDocument(upload) {
+  async function createDocument(upload, signal) {
     const {id} = upload;
     const collection = getUploadCollection(upload);
     const fields = buildDocumentFields(session.userId, upload);
@@ -93,7 +93,8 @@ export function startUploadSender(session, platform, {onFailure}) {
       fields,
       nowMs: upload.createdAtMs,
     });
-    await commitChange(session.firebase, change);
+    updateUploads(session, [upload], {isCommitStarted: true});
+    await commitChange(session.firebase, change, {isCancelled: () => signal.aborted});
     await waitForState(store, state => selectRecord(state, collection, id), RECORD_TIMEOUT_MS);
     return {collection, record: {...fields, id}};
   }
@@ -104,7 +105,7 @@ export function startUploadSender(session, platform, {onFailure}) {
       // If this fails, the server removes the cancelled upload's files as orphans.
       await Promise.allSettled(IMAGE_SIZES.map(size => mediaStore.remove(upload.files[size].key)));
     } else if (!signal.aborted) {
-      const image = await createDocument(upload);
+      const image = await createDocument(upload, signal);
       // If this fails, the image is downloaded when it is next shown.
       const imageCache = getImageCache(session, platform);
       await Promise.allSettled(IMAGE_SIZES.map(size => imageCache.loadImage({...image, size})));

@@ -1,7 +1,13 @@
 // The commands that change the upload queue. `uploadSender.js` sends it.
 import {getNextOrder} from '../domain/albumOrder.js';
 import {selectAlbumItems} from '../store/albums.js';
-import {selectAlbumUploads, selectUploads, UPLOADS_KEY} from '../store/uploads.js';
+import {
+  getUploadCollection,
+  selectAlbumUploads,
+  selectHasDestination,
+  selectUploads,
+  UPLOADS_KEY,
+} from '../store/uploads.js';
 import {createAlbum} from './albums.js';
 import {getImageCache} from './imageCache.js';
 import {prepareUploadFiles, removeUploadFiles} from './uploadFiles.js';
@@ -72,11 +78,25 @@ export function keepUploadsPrivate(session, uploads, albumTitle) {
   updateUploads(session, uploads, {albumId, circleId: null, uploadState: 'queued'});
 }
 
-/** Takes `uploads` out of the queue, which cancels one that is being sent, and removes their files. */
+/** Takes `uploads` out of the queue, which aborts one that is being sent, and removes their files. */
 export async function removeUploads(session, platform, uploads) {
   const ids = uploads.map(({id}) => id);
   updateQueue(session, queue => queue.filter(({id}) => !ids.includes(id)));
   // A stored upload without its files could never be sent.
   await session.flushCache();
   await Promise.all(ids.map(id => removeUploadFiles(session, platform, id)));
+}
+
+/** Removes `uploads` at the user's request. One whose commit may have reached the server is deleted there too. */
+export function discardUploads(session, platform, uploads) {
+  const state = session.store.getState();
+  const uncommittedIds = selectUploads(state)
+    .filter(upload => !upload.isCommitStarted)
+    .map(({id}) => id);
+  for (const upload of uploads) {
+    if (!uncommittedIds.includes(upload.id) && selectHasDestination(state, upload)) {
+      session.queueTombstone(getUploadCollection(upload), upload);
+    }
+  }
+  return removeUploads(session, platform, uploads);
 }

@@ -110,13 +110,10 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     publishAndSend();
   }
 
-  /**
-   * Keeps a queued text message from being delivered. Its tombstone is still sent, and wins if an attempt has reached
-   * the server. An image message stays queued, because the server finds the uploaded files through it.
-   */
-  function cancelQueuedMessage({id, mediaKey}) {
+  /** Keeps a queued message from being delivered. Its tombstone is still sent, in case an attempt reached the server. */
+  function cancelQueuedMessage({id}) {
     const entry = outbox.findLastEntry(getDocumentPath({collection: 'messages', id}));
-    if (entry && !mediaKey) {
+    if (entry) {
       outbox.removeEntry(entry);
     }
   }
@@ -129,6 +126,17 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     }
   }
 
+  function addDeleteChange(collection, record, options = {}) {
+    const fields = buildTombstone(collection, record);
+    return addChange({collection, id: record.id, type: 'delete', fields}, record, options);
+  }
+
+  /** Deletes a document that need not exist yet, which also keeps a late create from succeeding. */
+  function queueTombstone(collection, fields) {
+    addDeleteChange(collection, {[OWNER_FIELDS[collection]]: userId, ...fields});
+    publishAndSend();
+  }
+
   /** Deletes records and returns an undo function. A tombstone is final, so an undoable delete is sent late. */
   function deleteRecords(collection, ids, {isUndoable = false, isBulk} = {}) {
     if (!isUndoable) {
@@ -138,15 +146,8 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     if (collection === 'messages') {
       records.forEach(cancelQueuedMessage);
     }
-    const entries = records.map(record => {
-      const change = {
-        collection,
-        id: record.id,
-        type: 'delete',
-        fields: buildTombstone(collection, record),
-      };
-      return addChange(change, record, {delayMs: isUndoable ? UNDO_DELAY_MS : 0, isBulk});
-    });
+    const options = {delayMs: isUndoable ? UNDO_DELAY_MS : 0, isBulk};
+    const entries = records.map(record => addDeleteChange(collection, record, options));
     publishAndSend();
     return createUndo(entries);
   }
@@ -172,6 +173,7 @@ export function createCommands({userId, replica, outbox, sender, getNowMs}) {
     updateRecords,
     deleteRecords,
     queueCall,
+    queueTombstone,
     createRecord: (collection, fields, options) => createRecords(collection, [fields], options)[0],
     updateRecord: (collection, id, fields, options) =>
       updateRecords(collection, [{...fields, id}], options),

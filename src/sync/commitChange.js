@@ -12,10 +12,13 @@ function getServerTimeFields({collection, type}, time) {
     : {updatedAt: time};
 }
 
-async function mergeInTransaction({transaction, database, change}) {
+async function mergeInTransaction({transaction, database, change, isCancelled}) {
   const {collection, id} = change;
   const reference = doc(database, collection, id);
   const stored = (await transaction.get(reference)).data() ?? null;
+  if (isCancelled()) {
+    throw new Error(`commit of document "${reference.path}" was cancelled`);
+  }
   const merged = applyChange(stored, change);
 
   const conflictCopy = buildConflictCopy({change, stored, merged});
@@ -46,14 +49,15 @@ async function mergeInTransaction({transaction, database, change}) {
 
 /**
  * Merges `change` into the server's document. Resolves to `{serverDocument, hasConflictCopy}`; `serverDocument` is null
- * if the document does not exist. Committing the same change again writes nothing.
+ * if the document does not exist. Committing the same change again writes nothing. It rejects if `isCancelled()`
+ * is true just before the write is sent.
  */
-export function commitChange(firebase, change) {
+export function commitChange(firebase, change, {isCancelled}) {
   const database = firebase.firestoreLite;
   // The outbox does the retrying.
   const commit = runTransaction(
     database,
-    transaction => mergeInTransaction({transaction, database, change}),
+    transaction => mergeInTransaction({transaction, database, change, isCancelled}),
     {maxAttempts: 1},
   );
   return applyTimeout(commit, COMMIT_TIMEOUT_MS);

@@ -12,9 +12,9 @@ function isRefusedWrite(error) {
 }
 
 /** Resolves to the commit's result, or to null if the server refuses `change`. */
-async function tryCommit(firebase, change) {
+async function tryCommit(firebase, change, options) {
   try {
-    return await commitChange(firebase, change);
+    return await commitChange(firebase, change, options);
   } catch (error) {
     // Without a signed-in user the denial says nothing about the change.
     if (isRefusedWrite(error) && firebase.auth.currentUser) {
@@ -58,10 +58,12 @@ function buildFallback(change, record) {
   return privateChange && {change: privateChange, noticeType: 'keptPrivate'};
 }
 
-async function sendChange({firebase, replica, entry}) {
+async function sendChange({firebase, replica, outbox, entry}) {
   const [change] = entry.changes;
+  const attemptCommit = () =>
+    tryCommit(firebase, change, {isCancelled: () => !outbox.hasEntry(entry)});
   // An edit that races a delete is denied once, and finds the tombstone on its second attempt.
-  const result = (await tryCommit(firebase, change)) ?? (await tryCommit(firebase, change));
+  const result = (await attemptCommit()) ?? (await attemptCommit());
   if (!result) {
     const fallback = !entry.noticeType && buildFallback(change, replica.getRecord(change));
     return fallback
@@ -101,6 +103,8 @@ async function sendCall({firebase, replica, entry: {call, changes}}) {
  * Sends one outbox entry. It resolves to `{notice}` when the entry is finished, accepted or refused, or to
  * `{fallbackEntry}`, which replaces a refused entry. It rejects when the same entry must be sent again.
  */
-export function sendEntry({firebase, replica, entry}) {
-  return entry.call ? sendCall({firebase, replica, entry}) : sendChange({firebase, replica, entry});
+export function sendEntry({firebase, replica, outbox, entry}) {
+  return entry.call
+    ? sendCall({firebase, replica, entry})
+    : sendChange({firebase, replica, outbox, entry});
 }

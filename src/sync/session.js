@@ -58,7 +58,7 @@ export async function openSession({
   const outbox = createOutbox({store, cache, replica, cachedEntries: cached.outbox});
   const sender = createOutboxSender({
     outbox,
-    sendEntry: entry => sendEntry({firebase, replica, entry}),
+    sendEntry: entry => sendEntry({firebase, replica, outbox, entry}),
     onNotice: reportEntries,
     onReachabilityChange: isServerReachable => setStatus({isServerReachable}),
   });

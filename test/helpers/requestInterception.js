@@ -39,3 +39,26 @@ export function timeOutNextCall(functionName, {isApplied, beforeResponse}) {
     },
   );
 }
+
+function interceptFirestoreRequest({method, path}, respond) {
+  interceptNextRequest(
+    (url, options) => url.includes(`:${method}`) && options.body.includes(path),
+    respond,
+  );
+}
+
+/** Calls `action` between the read and the write of the next transaction on the document at `path`. */
+export function runBeforeNextWrite(path, action) {
+  interceptFirestoreRequest({method: 'batchGet', path}, async sendRequest => {
+    const response = await sendRequest();
+    action();
+    return response;
+  });
+}
+
+export function loseNextCommitResponse(path) {
+  interceptFirestoreRequest({method: 'commit', path}, async sendRequest => {
+    await sendRequest();
+    throw new TypeError('fetch failed');
+  });
+}

@@ -2,12 +2,13 @@ import {seedCircle} from '../../dev/factories/circles.js';
 import {readDocument, seedDocuments} from '../../dev/factories/documents.js';
 import {seedMessages} from '../../dev/factories/messages.js';
 import {seedUser} from '../../dev/factories/users.js';
-import {firestore} from '../../functions/common/admin.js';
 import {deleteMessage, loadPreviousMessagePage, sendMessage} from '../../src/services/messages.js';
 import {markRead} from '../../src/services/readMarkers.js';
 import {selectLoadedFromMs} from '../../src/store/messages.js';
 import {getReadMarkerId} from '../../src/store/readMarkers.js';
-import {startSyncedDevice, waitUntilSent} from '../helpers/syncedDevice.js';
+import {runBeforeNextWrite} from '../helpers/requestInterception.js';
+import {expectOnlyTombstoneStored} from '../helpers/storedFields.js';
+import {startSyncedDevice} from '../helpers/syncedDevice.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
 async function seedOwnCircle() {
@@ -24,11 +25,18 @@ test('the text of a message that is deleted while queued never reaches the serve
 
   deleteMessage(device.session, id);
   await device.setOnline(true);
-  await waitUntilSent(device);
 
-  const snapshot = await firestore.doc(`messages/${id}`).get();
-  expect(snapshot.get('deleted')).toBe(true);
-  expect(snapshot.updateTime).toEqual(snapshot.createTime);
+  await expectOnlyTombstoneStored(`messages/${id}`);
+});
+
+test('a message that is deleted during a slow attempt never reaches the server', async () => {
+  const {user, circle} = await seedOwnCircle();
+  const device = await startSyncedDevice(user);
+
+  const id = sendMessage(device.session, circle.id, 'Wrong chat');
+  runBeforeNextWrite(`messages/${id}`, () => deleteMessage(device.session, id));
+
+  await expectOnlyTombstoneStored(`messages/${id}`);
 });
 
 test('a device that reconnects late does not move a read marker back', async () => {

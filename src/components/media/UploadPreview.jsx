@@ -11,7 +11,7 @@ import {useSession} from '../../context/session.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {getUploadPath} from '../../services/uploadFiles.js';
-import {removeUploads, retryUploads} from '../../services/uploads.js';
+import {discardUploads, retryUploads} from '../../services/uploads.js';
 import {selectUploadFraction} from '../../store/uploads.js';
 import {getTint, MAX_COMPACT_FONT_SCALE, spacing} from '../../theme.js';
 import Icon from '../ui/Icon.jsx';
@@ -53,7 +53,7 @@ export default function UploadPreview({upload, style}) {
           icon: TrashIcon,
           label: t('uploads.discard', {count: 1}),
           isDestructive: true,
-          onPress: () => removeUploads(session, platform, [upload]),
+          onPress: () => discardUploads(session, platform, [upload]),
         },
       ],
     });

@@ -3,6 +3,7 @@ import ChatBubbleLeftRightIcon from 'react-native-heroicons/outline/esm/ChatBubb
 import Button from '../../components/ui/Button.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {showToast} from '../../components/ui/toasts.js';
+import {usePlatform} from '../../context/platform.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useServerAction} from '../../hooks/useServerAction.js';
 import {t} from '../../locales/i18n.js';
@@ -10,8 +11,9 @@ import {deleteOwnMessages} from '../../services/messages.js';
 import {spacing} from '../../theme.js';
 
 export default function DeleteMessagesSection({circle}) {
+  const platform = usePlatform();
   const {askConfirmation} = useOverlays();
-  const deletion = useServerAction(deleteOwnMessages, {
+  const deletion = useServerAction(session => deleteOwnMessages(session, platform, circle.id), {
     onSuccess: () => showToast(t('sharedItems.messagesDeleted')),
   });
 
@@ -23,7 +25,7 @@ export default function DeleteMessagesSection({circle}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(circle.id);
+      deletion.mutate();
     }
   }
 
