@@ -18,13 +18,13 @@ import SectionHeader from '../../components/ui/SectionHeader.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {useNowMs} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {spacing} from '../../theme.js';
 import {formatConfirmedCount} from './requestPresentation.js';
 
 const ANSWER_COLORS = {confirm: 'success', decline: 'danger', pending: 'private'};
 const ANSWER_ICONS = {confirm: CheckIcon, decline: XMarkIcon, pending: ClockIcon};
-const MAX_UNGROUPED_PARTICIPANT_COUNT = 4;
 
 function formatAnswer(answer, isOpen) {
   return t(`requests.answer.${answer === 'pending' && !isOpen ? 'missed' : answer}`);
@@ -75,13 +75,14 @@ function AnswerGroups({request, isOpen}) {
   );
 }
 
-/** Each participant's answer to the current proposal. Many participants are grouped by answer. */
+/** Each participant's answer to the current proposal. If they exceed one row, they are grouped by answer. */
 export default function AnswerList({request}) {
   const isOpen = getRequestState(request, useNowMs()) === 'open';
+  const columnCount = useIsWindowNarrow() ? 3 : 4;
   return (
     <>
       <SectionHeader title={t('requests.answers')} detail={formatConfirmedCount(request)} />
-      {getParticipantIds(request).length > MAX_UNGROUPED_PARTICIPANT_COUNT ? (
+      {getParticipantIds(request).length > columnCount ? (
         <AnswerGroups request={request} isOpen={isOpen} />
       ) : (
         <ParticipantAnswers request={request} isOpen={isOpen} />
