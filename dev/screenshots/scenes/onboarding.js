@@ -36,6 +36,23 @@ export async function captureSignUp({openPhone}) {
   await phone.captureScreen('lock-offer');
 }
 
+export async function captureSignInTimeout({openPhone}) {
+  const phone = await openPhone();
+  await phone.page.route('**/requestCode', route =>
+    route.fulfill({status: 504, headers: {'access-control-allow-origin': '*'}}),
+  );
+  await phone.pressControl('I already have an account');
+  await phone.fillField('Your e-mail', 'robin@example.com');
+  await phone.pressControl('Send me a code');
+  await phone.waitForText(/took too long/);
+  await phone.captureScreen('email-timeout');
+
+  await phone.pressControl('I already have a code');
+  await phone.fillField('6-digit code', '482916');
+  await phone.waitForText(/already used/);
+  await phone.captureScreen('expired-code');
+}
+
 export async function captureGoogleSignUp({openPhone}) {
   const phone = await openPhone();
   await phone.waitForText('Get started');
