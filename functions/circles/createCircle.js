@@ -5,9 +5,11 @@ import {createRefusal, defineCallable} from '../common/callable.js';
 import {addUpdatedAt} from '../common/documents.js';
 import {circleFields} from '../shared/circles.js';
 import {idSchema} from '../shared/fieldSchemas.js';
+import {NOTIFICATIONS_READ_SCOPE} from '../shared/notifications.js';
 import {writeActiveMembership} from './memberships.js';
 
-const schema = object({circleId: idSchema, ...circleFields});
+// Deleting a circle deletes every user's read marker whose scope is its ID.
+const schema = object({circleId: idSchema.notOneOf([NOTIFICATIONS_READ_SCOPE]), ...circleFields});
 
 /** Memberships outlast their circle. Reusing its ID would disclose them, and reopen the lists and albums bound to it. */
 async function isCircleIdUsed(transaction, circleId) {

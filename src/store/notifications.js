@@ -1,11 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy.js';
+import {NOTIFICATIONS_READ_SCOPE} from '../../functions/shared/notifications.js';
 import {selectLocalValue} from './localValues.js';
 import {selectAreReadMarkersLoaded, selectReadUntilMs} from './readMarkers.js';
 import {selectRecord, selectRecords} from './records.js';
 import {selectProfile} from './users.js';
 
-export const NOTIFICATIONS_READ_SCOPE = 'notifications';
 export const PUSH_STATUS_KEY = 'pushStatus';
 
 export function selectNotificationStyle(state) {

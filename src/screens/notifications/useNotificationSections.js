@@ -2,11 +2,11 @@ import difference from 'lodash/difference.js';
 import maxBy from 'lodash/maxBy.js';
 import {useEffect, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
+import {NOTIFICATIONS_READ_SCOPE} from '../../../functions/shared/notifications.js';
 import {useSession} from '../../context/session.js';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible.js';
 import {markRead} from '../../services/readMarkers.js';
 import {
-  NOTIFICATIONS_READ_SCOPE,
   selectNotifications,
   selectNotificationsReadUntilMs,
   selectUnreadNotifications,

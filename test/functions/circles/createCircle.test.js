@@ -1,5 +1,6 @@
 import {createDocumentId, readDocument} from '../../../dev/factories/documents.js';
 import {seedUser} from '../../../dev/factories/users.js';
+import {NOTIFICATIONS_READ_SCOPE} from '../../../functions/shared/notifications.js';
 import {
   callAs,
   expectIdempotentCall,
@@ -76,6 +77,13 @@ test('refuses the ID of a deleted circle', async () => {
   await callAs(owner, 'leaveCircle', {circleId: circle.id});
 
   await expectRefusal(circle, 'id-conflict', () => createCircle(owner, circle));
+});
+
+test("refuses the scope of every user's notification read marker as an ID", async () => {
+  const {owner} = await seedOwner();
+  const circle = {id: NOTIFICATIONS_READ_SCOPE};
+
+  await expectRefusal(circle, 'invalid-input', () => createCircle(owner, circle));
 });
 
 test.each([{name: ''}, {name: ['Us']}, {icon: 'rocket'}, {circleId: 'a/b/c'}])(
