@@ -5,7 +5,9 @@ import {seedInvite} from '../../../dev/factories/invites.js';
 import {buildNote, seedNote} from '../../../dev/factories/notes.js';
 import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {deleteAccount} from '../../../functions/account/deleteAccount.js';
+import {purgeAccount} from '../../../functions/account/purgeAccount.js';
 import {createSignedInClient} from '../../helpers/clients.js';
+import {crashAfterTransactions} from '../../helpers/transactionFailures.js';
 
 async function deleteAccountOf(user) {
   const client = await createSignedInClient(user);
@@ -34,6 +36,17 @@ test('passes a circle to its earliest member and hides the name', async () => {
     status: 'left',
     displayName: 'Former member',
   });
+});
+
+test('the purge passes a circle on after a deletion that crashed', async () => {
+  const [owner, member] = await seedUsers('Maya', 'Jonas');
+  const circle = await seedCircle({owner, members: [member]});
+  const auth = {uid: owner.id, token: {auth_time: Date.now() / 1000}};
+  await crashAfterTransactions(1, () => deleteAccount.run({data: {}, auth}));
+
+  await purgeAccount(owner.id);
+
+  expect(await readDocument(`circles/${circle.id}`)).toMatchObject({ownerId: member.id});
 });
 
 test('deletes a circle without other members', async () => {
