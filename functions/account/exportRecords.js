@@ -1,7 +1,7 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import {firestore} from '../common/admin.js';
 import {toRecord} from '../common/documents.js';
-import {hasBlockedNote, readBlockedUserIds} from '../requests/blockedNotes.js';
+import {isBlockedNote, readBlockedUserIds} from '../requests/blockedNotes.js';
 import {OWNER_FIELDS} from '../shared/collections.js';
 import {getStorageKey, IMAGE_COLLECTIONS} from '../shared/media.js';
 import {CHAT_DIRECTORY_NAME, getAlbumDirectoryName, getImagePath} from './imagePaths.js';
@@ -73,8 +73,11 @@ export async function* generateDataJson(user, onImage) {
   const getAlbumDirectory = await loadAlbumDirectories(user.id);
   const blockedUserIds = await readBlockedUserIds(user.id);
 
+  /** The user's copy of a plan, or their counter-proposal, can repeat another member's note. */
   async function omitBlockedNote(record) {
-    return (await hasBlockedNote(record, blockedUserIds)) ? {...record, note: null} : record;
+    const requestId = record.sourceRequestId ?? record.requestId;
+    const isBlocked = await isBlockedNote({requestId, note: record.note}, blockedUserIds);
+    return isBlocked ? {...record, note: null} : record;
   }
 
   function addImageFile(collection, record) {

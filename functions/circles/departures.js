@@ -5,7 +5,7 @@ import {firestore} from '../common/admin.js';
 import {buildFieldUpdate} from '../common/documents.js';
 import {writeQueryResults} from '../common/pagedWrites.js';
 import {processQueryResults} from '../common/processQueryResults.js';
-import {removeBlockedNotes} from '../requests/blockedNotes.js';
+import {removeBlockedNotes} from '../requests/removeBlockedNotes.js';
 import {removeMemberFromRequests} from '../requests/removeMemberFromRequests.js';
 import {getMembershipId} from '../shared/collections.js';
 

@@ -1,10 +1,10 @@
 // A confirmed plan is one event per attendee.
-import {hasBlocked} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, buildFieldUpdate, writeTombstone} from '../common/documents.js';
 import {unshareDocument} from '../common/unshareDocument.js';
 import {getSharingFields} from '../shared/collections.js';
 import {getPlanEventId} from '../shared/requests.js';
+import {isBlockedNote, readBlockedUserIds} from './blockedNotes.js';
 
 function getProposedEventFields({currentProposal}) {
   const {authorId, ...proposedFields} = currentProposal;
@@ -75,10 +75,12 @@ function movePlanEvent(transaction, snapshot, {request, nextRequest, isAuthorBlo
   transaction.update(snapshot.ref, buildFieldUpdate(snapshot, fields));
 }
 
-/** Returns the IDs of the attendees who have blocked the author of the current proposal. */
-async function readBlockerIds(transaction, {attendeeIds, currentProposal}) {
+/** Returns the IDs of the attendees who have blocked the author of the current proposal's note. */
+async function readBlockerIds({id: requestId, attendeeIds, currentProposal: {note}}) {
   const results = await Promise.all(
-    attendeeIds.map(attendeeId => hasBlocked(transaction, attendeeId, currentProposal.authorId)),
+    attendeeIds.map(async attendeeId =>
+      isBlockedNote({requestId, note}, await readBlockedUserIds(attendeeId)),
+    ),
   );
   return attendeeIds.filter((_, index) => results[index]);
 }
@@ -86,7 +88,7 @@ async function readBlockerIds(transaction, {attendeeIds, currentProposal}) {
 async function upsertPlanEvents(transaction, request, nextRequest) {
   const attendeeEvents = await readPlanEvents(transaction, request, nextRequest.attendeeIds);
   const formerMemberEvents = await readFormerMemberEvents(transaction, request);
-  const blockerIds = await readBlockerIds(transaction, nextRequest);
+  const blockerIds = await readBlockerIds(nextRequest);
 
   for (const [ownerId, snapshot] of attendeeEvents) {
     const isAuthorBlocked = blockerIds.includes(ownerId);

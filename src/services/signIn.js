@@ -19,7 +19,7 @@ export function requestSignInCode(firebase, email) {
   return callFunction(firebase, 'requestCode', {email});
 }
 
-/** Returns whether the user can have a valid code although `requestSignInCode` failed with `error`, which can be null. */
+/** Returns whether `requestSignInCode` failed with an `error` after which the user can still have a valid code. */
 export function canHaveValidCode(error) {
   return Boolean(error) && ['rate-limited', 'timeout'].includes(getErrorReason(error));
 }

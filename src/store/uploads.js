@@ -1,5 +1,5 @@
 // An upload is an image that waits on this phone to become a media item (`albumId`) or a message (`circleId`) with the
-// same `id`. It also has `files` (by image size), `width`, `height`, `createdAtMs` and `uploadState`.
+// same `id`. It also has `files` (by image size), `width`, `height`, `createdAtMs`, `uploadState` and `isCommitStarted`.
 import {createSelector} from '@reduxjs/toolkit';
 import {selectIsAlbumWritable} from './albums.js';
 import {selectCircle} from './circles.js';

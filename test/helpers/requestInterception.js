@@ -24,8 +24,8 @@ export const TIMEOUT_CASES = [
 ];
 
 /**
- * Ends the next call of `functionName` with status 504, as Cloud Functions does at a timeout. `beforeResponse` is awaited
- * first.
+ * Ends the next call of `functionName` with status 504, as Cloud Functions does at a timeout. `beforeResponse` is
+ * awaited first.
  */
 export function timeOutNextCall(functionName, {isApplied, beforeResponse}) {
   interceptNextRequest(

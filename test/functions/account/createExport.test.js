@@ -1,3 +1,4 @@
+import {seedBlock} from '../../../dev/factories/circles.js';
 import {readDocument, seedDocuments, updateDocument} from '../../../dev/factories/documents.js';
 import {buildNote} from '../../../dev/factories/notes.js';
 import {seedUser} from '../../../dev/factories/users.js';
@@ -5,6 +6,7 @@ import {deleteExpiredExports} from '../../../functions/account/exportJobs.js';
 import {OWNER_FIELDS} from '../../../functions/shared/collections.js';
 import {HOUR_MS} from '../../../functions/shared/dates.js';
 import {createSignedInClient} from '../../helpers/clients.js';
+import {buildNewProposal, seedOpenRequest, sendCounterProposal} from '../requests/fixtures.js';
 import {seedLinkedAccounts} from './fixtures.js';
 
 async function exportAccount(user) {
@@ -43,6 +45,16 @@ test("includes none of another member's content", async () => {
 
   // The user's own block holds the blocked member's name.
   expect(JSON.stringify({...data, blocks: []})).not.toContain(otherUser.displayName);
+});
+
+test("omits a blocked member's note that the user's counter-proposal repeats", async () => {
+  const {maya, jonas, request} = await seedOpenRequest({proposal: {note: 'Call me'}});
+  await sendCounterProposal(jonas, request, buildNewProposal(request, {note: 'Call me'}));
+  await seedBlock({blocker: jonas, blocked: maya});
+
+  const {data} = await exportAccount(jonas);
+
+  expect(data.proposals).toMatchObject([{authorId: jonas.id, note: null}]);
 });
 
 test('includes no invite code', async () => {

@@ -26,6 +26,18 @@ test("a blocked member's proposal note is left out of the blocker's event only",
   expect(await readPlanEvent(request, maya)).toMatchObject({note: 'Call me'});
 });
 
+test("a note that a blocked member only repeats is copied into the blocker's event", async () => {
+  const {maya, jonas, priya, request} = await seedOpenRequest({proposal: {note: 'Upstairs'}});
+  await seedBlock({blocker: jonas, blocked: priya});
+  const proposal = buildNewProposal(request, {note: 'Upstairs'});
+  const countered = await sendCounterProposal(priya, request, proposal);
+
+  await sendAnswer(maya, countered, 'confirm');
+  await sendAnswer(jonas, countered, 'confirm');
+
+  expect(await readPlanEvent(request, jonas)).toMatchObject({note: 'Upstairs'});
+});
+
 describe('moving a plan', () => {
   /** Proposes a new time with `note` as `author`, confirms it as each of `others`, and returns the plan. */
   async function movePlan(plan, {author, others, note}) {
