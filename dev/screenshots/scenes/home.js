@@ -4,7 +4,9 @@ import {seedUser, seedUsers} from '../../factories/users.js';
 import {seedDemo} from '../../seed/index.js';
 
 export async function captureEmptyHome({openPhone}) {
-  const phone = await openPhone({user: await seedUser()});
+  const phone = await openPhone({
+    user: await seedUser({displayName: 'Alexandria Featherstonehaugh'}),
+  });
   await phone.waitForText('Create a circle');
   await phone.waitForText('Create your first event');
   await phone.captureScreen('empty');

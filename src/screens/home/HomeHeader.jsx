@@ -7,12 +7,15 @@ import Header from '../../components/ui/Header.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
+import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
 import {selectProfile} from '../../store/users.js';
 import {MAX_COMPACT_FONT_SCALE, spacing} from '../../theme.js';
 import NotificationsButton from '../notifications/NotificationsButton.jsx';
 import SearchButton from '../search/SearchButton.jsx';
 import QuickAddBar from './QuickAddBar.jsx';
+
+const MAX_LARGE_GREETING_LENGTH = 22;
 
 function getDayPeriod(time) {
   if (time >= '05:00' && time < '12:00') {
@@ -27,6 +30,8 @@ export default function HomeHeader() {
   const {formatDate} = useDateFormatter();
   const {displayName} = useSelector(selectProfile);
   const {date, time} = toWallClock(useNowMs(), timeZone);
+  const greeting = t(`home.greeting.${getDayPeriod(time)}`, {name: displayName});
+  const isCompact = useIsWindowNarrow() || greeting.length > MAX_LARGE_GREETING_LENGTH;
 
   return (
     <Header
@@ -52,13 +57,10 @@ export default function HomeHeader() {
         </Text>
         <Text
           role="heading"
-          variant="display"
+          variant={isCompact ? 'title' : 'display'}
           color="onHeader"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
           maxFontSizeMultiplier={1}>
-          {t(`home.greeting.${getDayPeriod(time)}`, {name: displayName})}
+          {greeting}
         </Text>
       </View>
       <QuickAddBar />
