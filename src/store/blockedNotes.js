@@ -15,7 +15,7 @@ export function findBlockedNoteKeys(proposals, requests, blockedUserIds) {
 }
 
 // Memoised, so that a selector returns the same record on each call.
-const omitEventNote = weakMapMemoize(event => ({...event, note: null}));
+const omitNote = weakMapMemoize(record => ({...record, note: null}));
 const omitRequestNote = weakMapMemoize(request => ({
   ...request,
   currentProposal: {...request.currentProposal, note: null},
@@ -28,7 +28,10 @@ export function omitBlockedNote(collection, record, blockedNoteKeys) {
   }
   const isBlocked = (requestId, note) => blockedNoteKeys.has(getNoteKey({requestId, note}));
   if (collection === 'events' && isBlocked(record.sourceRequestId, record.note)) {
-    return omitEventNote(record);
+    return omitNote(record);
+  }
+  if (collection === 'proposals' && isBlocked(record.requestId, record.note)) {
+    return omitNote(record);
   }
   if (collection === 'planRequests' && isBlocked(record.id, record.currentProposal.note)) {
     return omitRequestNote(record);

@@ -47,6 +47,14 @@ test("a blocked member's note is hidden in another member's request", () => {
   expect(request.currentProposal.note).toBeNull();
 });
 
+test("a blocked member's note is hidden in a later proposal that repeats it", () => {
+  const store = createBlockerStore();
+
+  putRecord(store, 'proposals', {...PROPOSAL, id: 'third', authorId: 'maya', createdAt: 3});
+
+  expect(selectRecord(store.getState(), 'proposals', 'third').note).toBeNull();
+});
+
 test("a note that the event's owner wrote is shown", () => {
   expect(getEventNote(createBlockerStore({note: 'Buy flowers'}))).toBe('Buy flowers');
 });
