@@ -78,11 +78,10 @@ export const selectCalendarEvents = createSelector(
 const MAX_CONFLICT_DAYS = 366;
 
 /**
- * The user's own busy occurrences that overlap the current proposal of `request`, apart from that plan itself. It is
+ * The user's own busy occurrences that overlap `proposal`, apart from the plan of the optional `requestId`. It is
  * null while that is unknown, as before the user's events have loaded. The result is not memoised.
  */
-export function selectConflicts(state, request, timeZone) {
-  const proposal = request.currentProposal;
+export function selectConflicts(state, {proposal, requestId, timeZone}) {
   const userId = selectUserId(state);
   if (!selectIsSourceLoaded(state, 'events', 'ownerId', userId) || !isValidSpan(proposal)) {
     return null;
@@ -93,7 +92,7 @@ export function selectConflicts(state, request, timeZone) {
   return selectOccurrences(state, firstDate, addDays(firstDate, dayCount), timeZone).filter(
     occurrence =>
       occurrence.ownerId === userId &&
-      occurrence.sourceRequestId !== request.id &&
+      (!requestId || occurrence.sourceRequestId !== requestId) &&
       isBusy(occurrence) &&
       isOverlapping(getSpanInstants(occurrence, timeZone), bounds),
   );

@@ -35,7 +35,6 @@ export async function captureAnswers({openPhone}) {
 
   await phone.pressControl('Counter-propose');
   await phone.pickDateTime(/^Start time/, '20:30');
-  await phone.fillField('Note', 'I finish work late');
   await phone.captureScreen('counter-form');
   await phone.setOnline(false);
   await phone.pressControl('Send counter-proposal');

@@ -2,14 +2,14 @@ import Bars3BottomLeftIcon from 'react-native-heroicons/outline/esm/Bars3BottomL
 import {t} from '../../locales/i18n.js';
 import InputRow from './InputRow.jsx';
 
-export default function NoteRow({placeholder = t('form.notePlaceholder')}) {
+export default function NoteRow() {
   return (
     <InputRow
       multiline
       name="note"
       icon={Bars3BottomLeftIcon}
       label={t('form.note')}
-      placeholder={placeholder}
+      placeholder={t('form.notePlaceholder')}
     />
   );
 }

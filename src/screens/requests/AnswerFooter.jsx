@@ -34,7 +34,13 @@ export default function AnswerFooter({request}) {
           {t(`requests.ownAnswer.${answer}`)}
         </Text>
       )}
-      {answer !== 'confirm' && <ConflictStatus request={request} style={styles.status} />}
+      {answer !== 'confirm' && (
+        <ConflictStatus
+          proposal={request.currentProposal}
+          requestId={request.id}
+          style={styles.status}
+        />
+      )}
       {answer !== 'confirm' && <Button label={t('requests.confirm')} onPress={handleConfirm} />}
       <ButtonRow>
         <Button

@@ -6,11 +6,14 @@ import {useDateFormatter, useRegion} from '../../context/clock.jsx';
 import {t} from '../../locales/i18n.js';
 import {selectConflicts} from '../../store/events.js';
 
-/** Says whether the user is free at the time that `request` proposes, or names their event that it clashes with. */
-export default function ConflictStatus({request, style}) {
+/** Says whether the user is free at the time of `proposal`, or names their event that it clashes with. */
+export default function ConflictStatus({proposal, requestId, style}) {
   const {timeZone} = useRegion();
   const {formatTimeRange} = useDateFormatter();
-  const conflicts = useSelector(state => selectConflicts(state, request, timeZone), shallowEqual);
+  const conflicts = useSelector(
+    state => selectConflicts(state, {proposal, requestId, timeZone}),
+    shallowEqual,
+  );
 
   if (!conflicts) {
     return null;

@@ -1,5 +1,5 @@
 import CheckCircleIcon from 'react-native-heroicons/outline/esm/CheckCircleIcon.js';
-import {getParticipantIdsByAnswer} from '../../../functions/shared/requests.js';
+import {getParticipantIds, getParticipantIdsByAnswer} from '../../../functions/shared/requests.js';
 import Banner from '../../components/ui/Banner.jsx';
 import {useSession} from '../../context/session.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
@@ -13,6 +13,11 @@ export default function PartialConfirmationBanner({request}) {
   const {askConfirmation} = useOverlays();
   const {formatLabels, summarizeLabels} = useMemberNames(request.circleId);
   const confirmedIds = getParticipantIdsByAnswer(request, 'confirm');
+
+  // The request stays open while the last confirmation is unsent.
+  if (confirmedIds.length === getParticipantIds(request).length) {
+    return null;
+  }
 
   async function handleAction() {
     const isConfirmed = await askConfirmation({

@@ -1,10 +1,12 @@
 import pick from 'lodash/pick.js';
 import {useMemo} from 'react';
 import ArrowPathIcon from 'react-native-heroicons/outline/esm/ArrowPathIcon.js';
+import CalendarIcon from 'react-native-heroicons/outline/esm/CalendarIcon.js';
 import {useSelector} from 'react-redux';
 import {getParticipantIds, proposalFields} from '../../../functions/shared/requests.js';
 import FormScreen from '../../components/form/FormScreen.jsx';
 import Banner from '../../components/ui/Banner.jsx';
+import InlineMessage from '../../components/ui/InlineMessage.jsx';
 import UnavailableScreen from '../../components/UnavailableScreen.jsx';
 import {useDateFormatter, useNowMs, useRegion} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
@@ -47,12 +49,7 @@ function ProposalForm({navigation, request}) {
 
   const form = useEditorForm({
     schema: createReplacementSchema(currentProposal),
-    // The new note replaces the current one, so it starts empty only in answer to another member.
-    initialValues: {
-      ...currentProposal,
-      timeZone,
-      note: kind === 'counter' ? '' : currentProposal.note,
-    },
+    initialValues: {...currentProposal, timeZone},
     onSubmit(proposal) {
       if (request.state === 'confirmed') {
         proposeNewTime(session, request, proposal);
@@ -80,7 +77,8 @@ function ProposalForm({navigation, request}) {
         participantIds={participantIds}
         excludedSpan={request.currentProposal}
       />
-      <ProposalFields notePlaceholder={t('requests.counterNotePlaceholder')} />
+      <ProposalFields requestId={request.id} />
+      <InlineMessage icon={CalendarIcon}>{t('requests.noteHint')}</InlineMessage>
     </FormScreen>
   );
 }

@@ -65,7 +65,7 @@ export default function RequestCard({request: storedRequest, showsCircle}) {
           {t('requests.reschedule.summary', {time: formatSpan(confirmedProposal)})}
         </InlineMessage>
       )}
-      {isUnanswered && <ConflictStatus request={request} />}
+      {isUnanswered && <ConflictStatus proposal={proposal} requestId={request.id} />}
       {isUnanswered ? (
         <ButtonRow>
           <Button isCompact label={t('requests.confirm')} onPress={handleConfirm} />

@@ -89,7 +89,7 @@ export default function RequestDetailScreen({navigation, route}) {
         <RequestStateBanner request={request} />
         <AnswerList request={request} />
         {isCreator && state === 'open' && <ResponseReminderBanner request={request} />}
-        {canManage && !request.isUnsent && canConfirmPartially(request) && (
+        {canManage && canConfirmPartially(request) && (
           <PartialConfirmationBanner request={request} />
         )}
         <DeclineReasons request={request} />

@@ -9,9 +9,20 @@ import {launchApp} from '../../helpers/device.jsx';
 import {seedParticipants, waitForStoredRequest} from '../../helpers/requests.js';
 
 async function openRequestAsCreator({creator, circle}) {
-  await launchApp({user: creator});
+  const device = await launchApp({user: creator});
   await openCircle(circle.name);
   await pressControl('Dinner');
+  return device;
+}
+
+async function sendCounterProposal(user, request) {
+  const client = await createSignedInClient(user);
+  await client.callFunction('respondToRequest', {
+    requestId: request.id,
+    proposalId: request.currentProposalId,
+    answer: 'counter',
+    counterProposal: {id: createProposalId(request.id), ...buildProposal({place: 'Lupa'})},
+  });
 }
 
 test('a decline shows its reason to the creator', async () => {
@@ -52,6 +63,35 @@ test('the creator goes ahead with those who confirmed', async () => {
     state: 'confirmed',
     attendeeIds: [participants.creator.id, maya.id],
   });
+});
+
+test('the creator can go ahead while a response reminder is unsent', async () => {
+  const participants = await seedParticipants();
+  const [maya] = participants.invitees;
+  const request = await seedRequest({...participants, answers: {[maya.id]: 'confirm'}});
+  const device = await openRequestAsCreator(participants);
+  device.setOnline(false);
+  await pressControl('Nudge');
+
+  await pressControl('Go ahead');
+  await pressControl('Go ahead');
+  device.setOnline(true);
+
+  await waitForStoredRequest(request, {state: 'confirmed'});
+});
+
+test('"Go ahead" is not offered while the last confirmation is unsent', async () => {
+  const participants = await seedParticipants();
+  const [maya] = participants.invitees;
+  await sendCounterProposal(maya, await seedRequest({...participants, invitees: [maya]}));
+  const device = await openRequestAsCreator(participants);
+  await screen.findByLabelText('You: Pending');
+  device.setOnline(false);
+
+  await pressControl('Confirm');
+
+  await screen.findByLabelText('You: Confirmed');
+  expect(screen.queryByText('Go ahead')).toBeNull();
 });
 
 test('a request whose start has passed is expired and cannot be changed', async () => {
@@ -111,6 +151,20 @@ test('an author who changes their own proposal keeps its note', async () => {
   await waitForStoredRequest(request, {currentProposal: {place: 'Lupa', note: 'Bring wine'}});
 });
 
+test("a counter-proposal keeps the plan's note", async () => {
+  const participants = await seedParticipants();
+  const request = await seedRequest({...participants, proposal: {note: 'Bring swimsuits'}});
+  await launchApp({user: participants.invitees[0]});
+
+  await pressControl('Counter-propose');
+  await fillField('Place', 'The lake');
+  await pressControl('Send counter-proposal');
+
+  await waitForStoredRequest(request, {
+    currentProposal: {place: 'The lake', note: 'Bring swimsuits'},
+  });
+});
+
 test('an answer on Home is acknowledged', async () => {
   const participants = await seedParticipants();
   await seedRequest(participants);
@@ -141,13 +195,7 @@ test('an offline answer to a replaced proposal is refused and asked again', asyn
   await screen.findByText('Confirm');
   device.setOnline(false);
   await pressControl('Confirm');
-  const client = await createSignedInClient(jonas);
-  await client.callFunction('respondToRequest', {
-    requestId: request.id,
-    proposalId: request.currentProposalId,
-    answer: 'counter',
-    counterProposal: {id: createProposalId(request.id), ...buildProposal({place: 'Lupa'})},
-  });
+  await sendCounterProposal(jonas, request);
 
   device.setOnline(true);
 

@@ -1,7 +1,8 @@
 import {readDocumentsWhere} from '../../../dev/factories/documents.js';
+import {seedEvent} from '../../../dev/factories/events.js';
 import {seedRequest} from '../../../dev/factories/requests.js';
 import {endMembership} from '../../../functions/circles/endMembership.js';
-import {addMinutes, DAY_MINUTES} from '../../../functions/shared/dates.js';
+import {addMinutes, DAY_MINUTES, toInstant} from '../../../functions/shared/dates.js';
 import {fillField, openCircle, pressControl, screen, waitFor} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
 import {seedParticipants} from '../../helpers/requests.js';
@@ -34,6 +35,22 @@ test('a request carries the current location', async () => {
   await pressControl('Send request');
 
   await waitForOpenRequest(circle, {currentProposal: {lat: 59.91, lng: 10.75}});
+});
+
+test("the form warns of a clash in the sender's own calendar", async () => {
+  const {creator} = await seedParticipants();
+  const start = toInstant(Date.now());
+  await seedEvent({
+    owner: creator,
+    title: 'Conference',
+    start,
+    end: addMinutes(start, 3 * DAY_MINUTES),
+  });
+  await launchApp({user: creator});
+
+  await pressControl('New request');
+
+  expect(await screen.findByText(/^Clashes with Conference/)).toBeOnTheScreen();
 });
 
 test('with location denied, the place is text only', async () => {
