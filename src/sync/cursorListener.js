@@ -1,12 +1,14 @@
 import * as sdk from 'firebase/firestore';
-import {buildSourceQuery, countDocuments, fetchPage} from './queries.js';
+import {buildSourceQuery, countDocuments, fetchBatch, fetchPage} from './queries.js';
 import {listChangedDocuments} from './snapshotListeners.js';
 import {getVersion, toTimestamp} from './versions.js';
 
 // A server timestamp is not the commit time, so a write can become visible after one with a later timestamp.
 const OVERLAP_MICROSECONDS = 5 * 60 * 1_000_000;
 const MAX_REREAD_COUNT = 15;
-const BATCH_SIZE = 1_000;
+// The full SDK keeps each listened document in several sorted trees, which takes seconds per thousand on Hermes.
+// Whatever follows this many documents is read with the lite SDK.
+const MAX_SNAPSHOT_SIZE = 100;
 
 /**
  * Returns the version after which to listen. That is the start of the overlap, unless a bulk write filled the overlap:
@@ -36,12 +38,30 @@ async function findResumeVersion({firebase, source, cursor, cachedVersions}) {
 
 /**
  * Follows the documents of `source` that changed since `cursor` (`{newestVersion, nextPageStart}`, undefined on the
- * first run). A source with a `pageSize` starts from its newest page; any other reads everything, in batches.
+ * first run). A source with a `pageSize` starts from its newest page; any other reads everything.
  */
 export function listenFromCursor({firebase, source, cursor, cachedVersions, onUpdate, onError}) {
   let newestVersion = cursor?.newestVersion ?? 0;
   let unsubscribe = () => {};
   let isStopped = false;
+
+  function reportProgress({documents, lastVersion = 0, isIncomplete}) {
+    newestVersion = Math.max(newestVersion, lastVersion);
+    onUpdate({documents, cursor: {newestVersion, isIncomplete}});
+  }
+
+  /** Reads what follows a full snapshot. Resolves to the version after which to listen, which overlaps a little. */
+  async function readBacklog(snapshotVersions) {
+    const versions = [...snapshotVersions];
+    let batchStart = {version: versions.at(-1)};
+    while (batchStart && !isStopped) {
+      const {documents, nextBatchStart} = await fetchBatch({firebase, source, batchStart});
+      versions.push(...documents.map(({version}) => version));
+      reportProgress({documents, lastVersion: versions.at(-1), isIncomplete: true});
+      batchStart = nextBatchStart;
+    }
+    return versions.at(-MAX_REREAD_COUNT - 1);
+  }
 
   function handleSnapshot(snapshot) {
     const documents = listChangedDocuments(source.collection, snapshot);
@@ -49,22 +69,25 @@ export function listenFromCursor({firebase, source, cursor, cachedVersions, onUp
       onUpdate({documents});
       return;
     }
-    const lastSnapshot = snapshot.docs.at(-1);
-    newestVersion = Math.max(newestVersion, getVersion(lastSnapshot?.data()));
-    const isIncomplete = snapshot.size === BATCH_SIZE;
-    onUpdate({documents, cursor: {newestVersion, isIncomplete}});
+    const isIncomplete = snapshot.size === MAX_SNAPSHOT_SIZE;
+    reportProgress({
+      documents,
+      lastVersion: getVersion(snapshot.docs.at(-1)?.data()),
+      isIncomplete,
+    });
     if (isIncomplete) {
-      listenAfter(lastSnapshot);
+      unsubscribe();
+      const versions = snapshot.docs.map(document => getVersion(document.data()));
+      readBacklog(versions).then(listenAfter, onError);
     }
   }
 
-  function listenAfter(position) {
-    unsubscribe();
+  function listenAfter(version) {
     if (!isStopped) {
       const constraints = [
         sdk.orderBy('updatedAt'),
-        sdk.startAfter(position),
-        sdk.limit(BATCH_SIZE),
+        sdk.startAfter(toTimestamp(sdk, version)),
+        sdk.limit(MAX_SNAPSHOT_SIZE),
       ];
       const query = buildSourceQuery({sdk, database: firebase.firestore, source, constraints});
       unsubscribe = sdk.onSnapshot(query, {includeMetadataChanges: true}, handleSnapshot, onError);
@@ -90,7 +113,7 @@ export function listenFromCursor({firebase, source, cursor, cachedVersions, onUp
     });
   }
 
-  findStartVersion().then(version => listenAfter(toTimestamp(sdk, version)), onError);
+  findStartVersion().then(listenAfter, onError);
 
   return () => {
     isStopped = true;

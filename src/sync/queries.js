@@ -3,6 +3,8 @@ import {applyTimeout} from '../utils/timing.js';
 import {toServerDocument, toTimestamp} from './versions.js';
 
 const READ_TIMEOUT_MS = 20_000;
+const BATCH_SIZE = 500;
+const BATCH_TIMEOUT_MS = 120_000;
 
 /** Builds the query of `source` with `sdk`, the full or the lite Firestore module, on its `database`. */
 export function buildSourceQuery({sdk, database, source, constraints = []}) {
@@ -50,5 +52,24 @@ export async function fetchPage({firebase, source, pageStart}) {
   return {
     documents,
     nextPageStart: lastDocument ? {version: lastDocument.version, id: lastDocument.id} : null,
+  };
+}
+
+/**
+ * Reads one batch of `source`, oldest first. `batchStart` is `{version}`, the first version to read, or the
+ * `nextBatchStart` of the previous batch, which is null after the last.
+ */
+export async function fetchBatch({firebase, source, batchStart}) {
+  const query = buildLiteQuery(firebase, source, [
+    liteSdk.orderBy('updatedAt'),
+    batchStart.previousSnapshot
+      ? liteSdk.startAfter(batchStart.previousSnapshot)
+      : liteSdk.startAt(toTimestamp(liteSdk, batchStart.version)),
+    liteSdk.limit(BATCH_SIZE),
+  ]);
+  const {docs} = await applyTimeout(liteSdk.getDocs(query), BATCH_TIMEOUT_MS);
+  return {
+    documents: docs.map(document => toServerDocument(source.collection, document)),
+    nextBatchStart: docs.length === BATCH_SIZE ? {previousSnapshot: docs.at(-1)} : null,
   };
 }

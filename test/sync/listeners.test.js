@@ -6,6 +6,7 @@ import {endMembership} from '../../functions/circles/endMembership.js';
 import {getSharingFields} from '../../functions/shared/collections.js';
 import {MINUTE_MS} from '../../functions/shared/dates.js';
 import {selectHasOlderRecords} from '../../src/store/syncStatus.js';
+import {waitForState} from '../../src/store/waitForState.js';
 import {
   buildNoteFields,
   readStorageText,
@@ -81,6 +82,48 @@ test('reads a first sync that is larger than one batch', async () => {
   const device = await startSyncedDevice(user);
 
   expect(device.listRecords('notes')).toHaveLength(1_200);
+});
+
+test('loads a backlog whose documents share one timestamp', async () => {
+  const user = await seedUser();
+  await seedNotes(user, 700, {updatedAt: new Date()});
+
+  const device = await startSyncedDevice(user);
+
+  expect(device.listRecords('notes')).toHaveLength(700);
+});
+
+test('loads a backlog that was written while the app was closed', async () => {
+  const user = await seedUser();
+  const device = await startSyncedDevice(user);
+
+  await device.restartApp(() => seedNotes(user, 300));
+
+  await waitUntil(() => expect(device.listRecords('notes')).toHaveLength(300));
+});
+
+test('resumes a backlog that an outage and a restart interrupt', async () => {
+  const user = await seedUser();
+  const device = await startSyncedDevice(user);
+  await device.restartApp(() => seedNotes(user, 700, {updatedAt: new Date()}));
+  await waitForState(device.session.store, () => device.listRecords('notes').length > 0, 30_000);
+  await device.setOnline(false);
+  expect(device.listRecords('notes').length).toBeLessThan(700);
+
+  await device.restartApp();
+  await device.setOnline(true);
+
+  await waitUntil(() => expect(device.listRecords('notes')).toHaveLength(700));
+});
+
+test('receives a write that follows a backlog', async () => {
+  const user = await seedUser();
+  await seedNotes(user, 300);
+  const device = await startSyncedDevice(user);
+
+  const [note] = await seedNotes(user, 1);
+
+  await waitForRecord(device, 'notes', note.id);
 });
 
 test.each([1, 100])(
