@@ -1,4 +1,3 @@
-import utf8 from 'utf8';
 import {MAX_IMPORT_BYTES, MAX_IMPORT_EVENTS} from '../../functions/shared/limits.js';
 import {createReasonError} from '../utils/errors.js';
 import {runSteps} from '../utils/steps.js';
@@ -22,7 +21,8 @@ export function assertImportSize(byteCount) {
 /** Returns the text of `byteString`, which has one character per byte of the file. */
 export function decodeIcsFile(byteString) {
   try {
-    return utf8.decode(byteString.replace(FOLD_IN_CHARACTER_PATTERN, ''));
+    // Hermes has no TextDecoder, and a UTF-8 decoder in JavaScript blocks it for seconds on a large file.
+    return decodeURIComponent(escape(byteString.replace(FOLD_IN_CHARACTER_PATTERN, '')));
   } catch (cause) {
     throw createReasonError('ics-not-text', {cause});
   }
