@@ -21,7 +21,7 @@ export function deleteMessage(session, messageId) {
 /** Deletes all of the user's messages in a present or former circle. It resolves when the server has finished. */
 export async function deleteOwnMessages(session, platform, circleId) {
   const unsentIds = selectMessages(session.store.getState(), circleId)
-    .takeWhile(message => message.isUnsent)
+    .filter(message => message.isUnsent)
     .map(message => message.id)
     .toArray();
   session.deleteRecords('messages', unsentIds);
