@@ -1,12 +1,15 @@
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy.js';
 import {NOTIFICATIONS_READ_SCOPE} from '../../functions/shared/notifications.js';
+import {getAnswer} from '../../functions/shared/requests.js';
 import {selectLocalValue} from './localValues.js';
 import {selectAreReadMarkersLoaded, selectReadUntilMs} from './readMarkers.js';
-import {selectRecord, selectRecords} from './records.js';
+import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
 import {selectProfile} from './users.js';
 
 export const PUSH_STATUS_KEY = 'pushStatus';
+
+const ANSWERABLE_TYPES = ['requestCreated', 'counterProposed', 'responseReminder'];
 
 export function selectNotificationStyle(state) {
   return selectProfile(state)?.notifStyle;
@@ -63,13 +66,31 @@ export function selectNotificationsReadUntilMs(state) {
     : Infinity;
 }
 
-/** As `selectNotifications`, after `readUntilMs`. Reading a chat also reads the notification of its messages. */
+function selectIsAnswered(state, {targetId, userId, createdAt}) {
+  // A counter-proposal resets the user's answer to pending, but their earlier response remains.
+  return (
+    getAnswer(selectRecord(state, 'planRequests', targetId), userId) !== 'pending' ||
+    selectRecordsWhere(state, 'responses', 'requestId', targetId).some(
+      response => response.userId === userId && response.updatedAt > createdAt,
+    )
+  );
+}
+
+/** True once the user has read the chat or answered the request that `notification` is about. */
+function selectIsHandled(state, notification) {
+  const {type, circleId, createdAt} = notification;
+  if (type === 'message') {
+    return createdAt <= selectReadUntilMs(state, circleId);
+  }
+  return ANSWERABLE_TYPES.includes(type) && selectIsAnswered(state, notification);
+}
+
+/** As `selectNotifications`, after `readUntilMs` and without those that the user has handled elsewhere. */
 export function selectUnreadNotifications(
   state,
   readUntilMs = selectNotificationsReadUntilMs(state),
 ) {
   return selectNotifications(state, readUntilMs).filter(
-    ({type, circleId, createdAt}) =>
-      type !== 'message' || createdAt > selectReadUntilMs(state, circleId),
+    notification => !selectIsHandled(state, notification),
   );
 }

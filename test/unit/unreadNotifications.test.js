@@ -30,3 +30,22 @@ test('counts a notification as unread once the server has reported no marker', (
 
   expect(selectUnreadNotifications(store.getState())).toEqual([NOTIFICATION]);
 });
+
+test('a counter-proposal is unread, and the request that was answered before it stays read', () => {
+  const store = createStore('maya');
+  const created = {...NOTIFICATION, id: 'created', type: 'requestCreated', targetId: 'plan'};
+  const countered = {...created, id: 'countered', type: 'counterProposed', createdAt: 3};
+  const request = {id: 'plan', currentProposal: {authorId: 'jonas'}, answers: {}};
+  const response = {id: 'response', requestId: 'plan', userId: 'maya', updatedAt: 2};
+
+  store.dispatch(
+    recordsChanged([
+      {collection: 'planRequests', id: request.id, record: request},
+      {collection: 'responses', id: response.id, record: response},
+      {collection: 'notifications', id: created.id, record: created},
+      {collection: 'notifications', id: countered.id, record: countered},
+    ]),
+  );
+
+  expect(selectUnreadNotifications(store.getState(), 0)).toEqual([countered]);
+});

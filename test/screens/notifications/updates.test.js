@@ -8,6 +8,7 @@ import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {DAY_MS} from '../../../functions/shared/dates.js';
 import {pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {seedParticipants} from '../../helpers/requests.js';
 
 test('with the style off and no push, a request raises the badge and opens from Updates', async () => {
   const maya = await seedUser({notifStyle: 'off'});
@@ -20,6 +21,17 @@ test('with the style off and no push, a request raises the badge and opens from 
   await pressControl('Jonas sent you a request');
 
   expect(await screen.findByLabelText('You: Pending')).toBeOnTheScreen();
+});
+
+test('answering a request on Home clears its badge', async () => {
+  const participants = await seedParticipants();
+  await seedRequest(participants);
+  await launchApp({user: participants.invitees[0]});
+  await screen.findByLabelText('Updates, 1 new');
+
+  await pressControl('Confirm');
+
+  expect(await screen.findByLabelText('Updates')).toBeOnTheScreen();
 });
 
 test('opening Updates clears the badge on another device', async () => {
