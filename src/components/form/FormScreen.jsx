@@ -7,9 +7,13 @@ import Screen from '../ui/Screen.jsx';
 import FormContent from './FormContent.jsx';
 import SubmitError from './SubmitError.jsx';
 
-/** A full-screen form with its submit button above the keyboard. `form` comes from `useForm` or `useEditorForm`. */
+/**
+ * A full-screen form with its submit button above the keyboard. `form` comes from `useForm` or `useEditorForm`, and the
+ * element `status` stays in view above the button.
+ */
 export default function FormScreen({
   form,
+  status,
   submitLabel,
   leading = <BackButton isClose />,
   children,
@@ -21,6 +25,7 @@ export default function FormScreen({
         <Header leading={leading} {...headerProps} />
         <FormContent>{children}</FormContent>
         <Footer>
+          {status}
           <SubmitError />
           <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
         </Footer>

@@ -15,6 +15,7 @@ import {t} from '../../locales/i18n.js';
 import {proposeNewTime, sendCounterProposal} from '../../services/requests.js';
 import {selectConfirmedProposal, selectRequest} from '../../store/requests.js';
 import SuggestedTimes from '../availability/SuggestedTimes.jsx';
+import ConflictStatus from './ConflictStatus.jsx';
 import {createReplacementSchema} from './formSchemas.js';
 import ProposalFields from './ProposalFields.jsx';
 
@@ -65,6 +66,7 @@ function ProposalForm({navigation, request}) {
       form={form}
       title={t(`requests.proposalForm.${kind}.title`)}
       subtitle={request.title}
+      status={<ConflictStatus proposal={form.values} requestId={request.id} />}
       submitLabel={t(`requests.proposalForm.${kind}.send`)}>
       <Banner
         icon={ArrowPathIcon}
@@ -77,7 +79,7 @@ function ProposalForm({navigation, request}) {
         participantIds={participantIds}
         excludedSpan={request.currentProposal}
       />
-      <ProposalFields requestId={request.id} />
+      <ProposalFields />
       <InlineMessage icon={CalendarIcon}>{t('requests.noteHint')}</InlineMessage>
     </FormScreen>
   );

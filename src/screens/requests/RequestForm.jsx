@@ -16,6 +16,7 @@ import {t} from '../../locales/i18n.js';
 import {createRequest} from '../../services/requests.js';
 import {selectOtherMembers} from '../../store/circles.js';
 import SuggestedTimes from '../availability/SuggestedTimes.jsx';
+import ConflictStatus from './ConflictStatus.jsx';
 import {requestFormSchema} from './formSchemas.js';
 import InviteeField from './InviteeField.jsx';
 import ProposalFields from './ProposalFields.jsx';
@@ -83,6 +84,7 @@ export default function RequestForm({
       form={form}
       title={t('requests.newTitle')}
       subtitle={selectedCircle?.name}
+      status={<ConflictStatus proposal={values} />}
       submitLabel={t('requests.send')}>
       <TitleField
         label={t('requests.titleLabel')}
