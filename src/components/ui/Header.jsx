@@ -9,14 +9,16 @@ import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 function Title({text, hint, onPress}) {
+  const isLong = text.length > MAX_LARGE_TITLE_LENGTH;
   const heading = (
     <Text
       role="heading"
-      variant="title"
+      variant={isLong ? 'heading' : 'title'}
       color="onHeader"
-      numberOfLines={2}
+      numberOfLines={3}
       maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       style={styles.title}>
       {text}
@@ -65,7 +67,7 @@ export default function Header({
             <Text
               variant="caption"
               color="onHeaderMuted"
-              numberOfLines={title ? 1 : 2}
+              numberOfLines={2}
               maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {subtitle}
             </Text>

@@ -21,5 +21,5 @@ export default function CardFooter({record, typeLabel}) {
 const styles = StyleSheet.create({
   footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   type: {flex: 1},
-  chip: {maxWidth: '55%'},
+  chip: {maxWidth: '62%'},
 });
