@@ -25,7 +25,7 @@ async function findAccessibilityViolations(page) {
 
 /** Runs in the page. It scales all text, so it is stricter than a phone, where compact controls cap their scale. */
 function setTextScale(scale) {
-  const elements = [...document.querySelectorAll('#root [dir="auto"]')];
+  const elements = [...document.querySelectorAll('#root [dir="auto"], #root [dir="auto"] *')];
   document
     .getAnimations()
     .filter(({id}) => id === 'textScale')

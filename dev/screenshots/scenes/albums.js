@@ -146,5 +146,6 @@ export async function captureUploads({openPhone}) {
   await phone.captureScreen('unavailable');
   await phone.pressControl('Go back');
   await phone.waitForText(/^2 photos weren't sent/);
+  await phone.waitForText('Only me');
   await phone.captureScreen('upload-undeliverable');
 }

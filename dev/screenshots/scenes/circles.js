@@ -25,6 +25,7 @@ export async function captureFirstCircle({openPhone}) {
   await phone.pressControl('Create circle');
   await phone.captureScreen('no-members');
   await phone.pressControl('Invite someone');
+  await phone.getText('Sending…').waitFor({state: 'hidden'});
   await phone.captureScreen('no-invites');
 
   await phone.pressControl('Create invite');
