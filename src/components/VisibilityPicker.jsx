@@ -34,9 +34,13 @@ export default function VisibilityPicker({
     if (!circleId) {
       return t(allCircles.length > 0 ? 'visibility.privateHint' : 'visibility.noCirclesHint');
     }
-    return isFormerCircle
-      ? t('visibility.formerCircleHint')
-      : t(sharedHintKey, {names: formatLabels(members.map(({userId}) => userId))});
+    if (isFormerCircle) {
+      return t('visibility.formerCircleHint');
+    }
+    const memberIds = members.map(({userId}) => userId);
+    return t(sharedHintKey, {
+      names: memberIds.length === 1 ? t('circles.onlyYou') : formatLabels(memberIds),
+    });
   }
 
   return (

@@ -9,13 +9,16 @@ export function formatNameList(names) {
   return t('common.nameList', {names: names.slice(0, -1).join(', '), lastName: names.at(-1)});
 }
 
-/** Formats `minutes` in the largest unit that divides it. */
+/** Formats `minutes` in the largest unit that divides it, or past two hours as hours and minutes. */
 export function formatDuration(minutes) {
   if (minutes % (24 * 60) === 0) {
     return t('dates.days', {count: minutes / (24 * 60)});
   }
-  return minutes % 60 === 0
-    ? t('dates.hours', {count: minutes / 60})
+  if (minutes % 60 === 0) {
+    return t('dates.hours', {count: minutes / 60});
+  }
+  return minutes > 2 * 60
+    ? t('dates.hoursAndMinutes', {hours: Math.floor(minutes / 60), minutes: minutes % 60})
     : t('dates.minutes', {count: minutes});
 }
 

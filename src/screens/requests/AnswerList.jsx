@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/esm/CheckIcon.js';
 import ClockIcon from 'react-native-heroicons/outline/esm/ClockIcon.js';
 import XMarkIcon from 'react-native-heroicons/outline/esm/XMarkIcon.js';
+import {useSelector} from 'react-redux';
 import {
   getAnswer,
   getParticipantIds,
@@ -20,6 +21,7 @@ import {useNowMs} from '../../context/clock.jsx';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useIsWindowNarrow} from '../../hooks/useWindowSize.js';
 import {t} from '../../locales/i18n.js';
+import {selectUserId} from '../../store/users.js';
 import {spacing} from '../../theme.js';
 import {formatConfirmedCount} from './requestPresentation.js';
 
@@ -31,12 +33,14 @@ function formatAnswer(answer, isOpen) {
 }
 
 function ParticipantAnswers({request, isOpen}) {
+  const ownUserId = useSelector(selectUserId);
   const {getLabel, getName} = useMemberNames(request.circleId);
   return (
     <Card style={styles.card}>
       {getParticipantIds(request).map(userId => {
         const answer = getAnswer(request, userId);
         const answerText = formatAnswer(answer, isOpen);
+        const needsOwnAnswer = isOpen && answer === 'pending' && userId === ownUserId;
         return (
           <View
             key={userId}
@@ -48,7 +52,11 @@ function ParticipantAnswers({request, isOpen}) {
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {getLabel(userId)}
             </Text>
-            <Chip label={answerText} color={ANSWER_COLORS[answer]} style={styles.chip} />
+            <Chip
+              label={answerText}
+              color={needsOwnAnswer ? 'amber' : ANSWER_COLORS[answer]}
+              style={styles.chip}
+            />
           </View>
         );
       })}

@@ -47,6 +47,11 @@ export default function TrackerChart({history, selectedDate, onSelectDate, onOpe
           hasRunningTotals={hasRunningTotals}
           width={width}
         />
+        {days.every(day => day.status === 'empty') && (
+          <Text variant="caption" color="textMuted" style={styles.emptyText}>
+            {t('trackers.chart.empty')}
+          </Text>
+        )}
         <View style={styles.columns}>
           {days.map(({date, total}) => (
             <Pressable
@@ -97,6 +102,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   plot: {height: CHART_HEIGHT, marginBottom: -spacing.xs},
+  emptyText: {position: 'absolute', top: '40%', width: '100%', textAlign: 'center'},
   columns: {position: 'absolute', inset: 0, flexDirection: 'row'},
   column: {flex: 1},
 });

@@ -9,6 +9,12 @@ async function openDetail(options) {
   return tracker;
 }
 
+test('a chart without entries says what it will show', async () => {
+  await openDetail({kind: 'number'});
+
+  expect(await screen.findByText('Each day you log gets a bar here.')).toBeOnTheScreen();
+});
+
 test('the amount 72,5 is stored as 72.5', async () => {
   const tracker = await openDetail({kind: 'number'});
   await pressControl('Log entry');
