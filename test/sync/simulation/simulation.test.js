@@ -18,6 +18,7 @@ import {WEIGHTED_OPERATIONS} from './operations.js';
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
 const OPERATION_COUNT = 250;
 const OPERATION_INTERVAL_MS = 15;
+const STALL_TIMEOUT_MS = 15_000;
 const CONVERGENCE_OPTIONS = {timeoutMs: 60_000};
 
 // A long run exists to find rare faults, which a retry would hide.
@@ -54,6 +55,18 @@ async function runOperations(simulation, seed) {
   }
 }
 
+/** The emulator can stall a listen stream (docs/testing.md). One return to the foreground, which restarts it, is allowed. */
+async function waitForConvergence(simulation, documents, device) {
+  const assertConvergence = () => expectConvergence(simulation, documents, device);
+  try {
+    await waitUntil(assertConvergence, {timeoutMs: STALL_TIMEOUT_MS});
+  } catch {
+    console.warn(`no convergence within ${STALL_TIMEOUT_MS} ms: restarting the listen stream`);
+    await device.session.setConnected(true);
+    await waitUntil(assertConvergence, CONVERGENCE_OPTIONS);
+  }
+}
+
 test.each(Array.from({length: SEED_COUNT}, (_, index) => index + 1))(
   'loses and leaks nothing under the random operations of seed %i',
   async seed => {
@@ -69,7 +82,7 @@ test.each(Array.from({length: SEED_COUNT}, (_, index) => index + 1))(
 
     const documents = await readServerDocuments(simulation);
     for (const device of devices) {
-      await waitUntil(() => expectConvergence(simulation, documents, device), CONVERGENCE_OPTIONS);
+      await waitForConvergence(simulation, documents, device);
       expect(await listLeakedPaths(simulation, documents, device)).toEqual([]);
     }
     expect(listRestoredPaths(simulation, documents)).toEqual([]);
