@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {firestore} from '../common/admin.js';
 import {addUpdatedAt, toRecord} from '../common/documents.js';
 import {getRequestRef} from '../requests/requestDocuments.js';
+import {getAuthoredNoteKeys, getNoteKey} from '../shared/blockedNotes.js';
 import {writeAnonymousTombstone} from './anonymousTombstones.js';
 
 const CLEARED_PROPOSAL_FIELDS = {place: null, lat: null, lng: null, note: null};
@@ -11,15 +12,43 @@ function isOtherMembersPlan(request, userId) {
   return request.state !== 'cancelled' && request.attendeeIds.some(id => id !== userId);
 }
 
-/** A proposal keeps its place and note only if other members have agreed to it or are being asked to. */
-function anonymizeProposal(proposal, proposalId, {request, userId, anonymousId}) {
-  if (proposal.authorId !== userId) {
+/** The user's text stays in a proposal only if other members have agreed to it or are being asked to. */
+function isProposalInUse(proposalId, {request, userId}) {
+  return (
+    (proposalId === request.confirmedProposalId && isOtherMembersPlan(request, userId)) ||
+    (proposalId === request.currentProposalId && request.state === 'open')
+  );
+}
+
+function anonymizeProposal(proposal, proposalId, context) {
+  if (proposal.authorId !== context.userId) {
     return proposal;
   }
-  const isInUse =
-    (proposalId === request.confirmedProposalId && isOtherMembersPlan(request, userId)) ||
-    (proposalId === request.currentProposalId && request.state === 'open');
-  return {...proposal, authorId: anonymousId, ...(!isInUse && CLEARED_PROPOSAL_FIELDS)};
+  const clearedFields = isProposalInUse(proposalId, context) ? {} : CLEARED_PROPOSAL_FIELDS;
+  return {...proposal, authorId: context.anonymousId, ...clearedFields};
+}
+
+/** Removes the user's notes from the other members' proposals that repeat them. */
+async function clearRepeatedNotes(transaction, requestRef, userId) {
+  const [requestSnapshot, {docs: proposals}] = await Promise.all([
+    transaction.get(requestRef),
+    transaction.get(requestRef.collection('proposals').orderBy('createdAt')),
+  ]);
+  const request = toRecord(requestSnapshot);
+  const noteKeys = getAuthoredNoteKeys(
+    proposals.map(proposal => proposal.data()),
+    new Set([userId]),
+  );
+  const repeatingProposals = proposals
+    .filter(proposal => proposal.get('authorId') !== userId)
+    .filter(proposal => noteKeys.has(getNoteKey(proposal.data())))
+    .filter(proposal => !request || !isProposalInUse(proposal.id, {request, userId}));
+  for (const proposal of repeatingProposals) {
+    transaction.update(proposal.ref, addUpdatedAt({note: null}));
+    if (proposal.id === request?.currentProposalId) {
+      transaction.update(requestRef, addUpdatedAt({'currentProposal.note': null}));
+    }
+  }
 }
 
 function isNamedInRequest(request, userId) {
@@ -105,8 +134,12 @@ async function findRequestIds(userId, circleIds) {
 /** Removes `userId` and their text from the requests of `circleIds`, and keeps the plans that others attend. */
 export async function anonymizeRequests(userId, circleIds) {
   for (const requestId of await findRequestIds(userId, circleIds)) {
+    const requestRef = getRequestRef(requestId);
     await firestore.runTransaction(transaction =>
-      anonymizeRequest(transaction, getRequestRef(requestId), userId),
+      clearRepeatedNotes(transaction, requestRef, userId),
+    );
+    await firestore.runTransaction(transaction =>
+      anonymizeRequest(transaction, requestRef, userId),
     );
   }
 }

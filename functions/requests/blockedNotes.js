@@ -1,5 +1,5 @@
 import {firestore} from '../common/admin.js';
-import {getBlockedNoteKeys, getNoteKey} from '../shared/blockedNotes.js';
+import {getAuthoredNoteKeys, getNoteKey} from '../shared/blockedNotes.js';
 
 export async function readBlockedUserIds(blockerId) {
   const {docs} = await firestore
@@ -21,5 +21,5 @@ export async function isBlockedNote({requestId, note}, blockedUserIds) {
     .orderBy('createdAt')
     .get();
   const proposals = docs.map(snapshot => snapshot.data());
-  return getBlockedNoteKeys(proposals, blockedUserIds).has(getNoteKey({requestId, note}));
+  return getAuthoredNoteKeys(proposals, blockedUserIds).has(getNoteKey({requestId, note}));
 }

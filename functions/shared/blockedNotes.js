@@ -5,10 +5,10 @@ export function getNoteKey({requestId, note}) {
 }
 
 /**
- * Returns the keys of the notes that a blocked member wrote first. `proposals` must be oldest first, because a later
+ * Returns the keys of the notes that one of `authorIds` wrote first. `proposals` must be oldest first, because a later
  * proposal can repeat anyone's note.
  */
-export function getBlockedNoteKeys(proposals, blockedUserIds) {
+export function getAuthoredNoteKeys(proposals, authorIds) {
   const firstAuthorIds = new Map();
   for (const proposal of proposals) {
     const key = getNoteKey(proposal);
@@ -16,7 +16,5 @@ export function getBlockedNoteKeys(proposals, blockedUserIds) {
       firstAuthorIds.set(key, proposal.authorId);
     }
   }
-  return new Set(
-    [...firstAuthorIds.keys()].filter(key => blockedUserIds.has(firstAuthorIds.get(key))),
-  );
+  return new Set([...firstAuthorIds.keys()].filter(key => authorIds.has(firstAuthorIds.get(key))));
 }

@@ -1,6 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
-import {getBlockedNoteKeys, getNoteKey} from '../../functions/shared/blockedNotes.js';
+import {getAuthoredNoteKeys, getNoteKey} from '../../functions/shared/blockedNotes.js';
 
 export function findBlockedNoteKeys(proposals, requests, blockedUserIds) {
   // A request can reach the device before the document of its current proposal.
@@ -8,7 +8,7 @@ export function findBlockedNoteKeys(proposals, requests, blockedUserIds) {
     ...currentProposal,
     requestId: id,
   }));
-  return getBlockedNoteKeys(
+  return getAuthoredNoteKeys(
     [...sortBy(proposals, 'createdAt'), ...currentProposals],
     blockedUserIds,
   );

@@ -151,6 +151,24 @@ test("keeps the user's plan for its other attendees, who can still move it", asy
   expect(await readDocument(eventPath)).toMatchObject({start: proposal.start});
 });
 
+test("removes the user's note from another member's counter-proposal that repeats it", async () => {
+  const [maya, jonas] = await seedUsers('Maya', 'Jonas');
+  const circle = await seedCircle({owner: maya, members: [jonas]});
+  const note = createDocumentId();
+  const request = await seedRequest({circle, creator: maya, invitees: [jonas], proposal: {note}});
+  const client = await createSignedInClient(jonas);
+  await client.callFunction('respondToRequest', {
+    requestId: request.id,
+    proposalId: request.currentProposalId,
+    answer: 'counter',
+    counterProposal: {id: createProposalId(request.id), ...buildProposal({place: 'Lupa', note})},
+  });
+
+  await deleteAndPurge(maya);
+
+  expect(await findDocumentsContaining(note)).toEqual([]);
+});
+
 test("removes another member's reminder of the user's copy of a plan", async () => {
   const [maya, jonas, priya] = await seedUsers('Maya', 'Jonas', 'Priya');
   const circle = await seedCircle({owner: maya, members: [jonas, priya]});
