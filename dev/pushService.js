@@ -6,6 +6,7 @@ export function createDevPushService(serverUrl) {
   const emitter = createEmitter();
   let token = createId();
   let pollController = null;
+  let nextIndex = 0;
 
   async function sendRequest(query, options) {
     const response = await fetch(`${serverUrl}/${token}${query}`, options);
@@ -15,8 +16,7 @@ export function createDevPushService(serverUrl) {
     return response.json();
   }
 
-  async function pollPayloads(startIndex, signal) {
-    let nextIndex = startIndex;
+  async function pollPayloads(signal) {
     try {
       while (!signal.aborted) {
         const payloads = await sendRequest(`?from=${nextIndex}`, {signal});
@@ -31,10 +31,9 @@ export function createDevPushService(serverUrl) {
   return {
     async register() {
       await sendRequest('', {method: 'PUT'});
-      const earlierPayloads = await sendRequest('');
       pollController?.abort();
       pollController = new AbortController();
-      pollPayloads(earlierPayloads.length, pollController.signal);
+      pollPayloads(pollController.signal);
       return {status: 'success', token};
     },
 
@@ -42,6 +41,7 @@ export function createDevPushService(serverUrl) {
       pollController?.abort();
       await sendRequest('', {method: 'DELETE'});
       token = createId();
+      nextIndex = 0;
     },
 
     onMessage: emitter.subscribe,
