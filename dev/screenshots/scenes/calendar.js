@@ -6,6 +6,14 @@ import {seedDemoEvents} from '../../seed/events.js';
 import {seedDemoBase} from '../../seed/index.js';
 import {seedDemoRequests} from '../../seed/requests.js';
 
+/** The time grid opens at the current time, which need not be where a scene's events are. */
+function scrollToHour(phone, labelText) {
+  return phone
+    .getText(labelText)
+    .last()
+    .evaluate(hourLabel => hourLabel.scrollIntoView());
+}
+
 export async function captureViews({openPhone}) {
   const demo = await seedDemoBase();
   await seedDemoRequests(demo);
@@ -16,10 +24,7 @@ export async function captureViews({openPhone}) {
   await phone.pressControl('Calendar', 'tab');
   await phone.captureScreen('month');
   await phone.pressControl('Week', 'tab');
-  await phone
-    .getText('8')
-    .last()
-    .evaluate(hourLabel => hourLabel.scrollIntoView());
+  await scrollToHour(phone, '8');
   await phone.captureScreen('week');
   await phone.pressControl('Day', 'tab');
   await phone.captureScreen('day');
@@ -69,7 +74,9 @@ export async function captureCrowdedDay({openPhone}) {
   await phone.pressControl('Calendar', 'tab');
   await phone.captureScreen('crowded-month');
   await phone.pressControl('Week', 'tab');
+  await scrollToHour(phone, /^4\sPM$/);
   await phone.captureScreen('crowded-week');
   await phone.pressControl('Day', 'tab');
+  await scrollToHour(phone, /^4\sPM$/);
   await phone.captureScreen('crowded-day');
 }
