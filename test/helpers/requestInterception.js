@@ -1,6 +1,6 @@
 import {addTeardown} from './teardown.js';
 
-/** Answers the next `fetch` that `isMatch(url, options)` accepts with `respond(sendRequest)`. */
+/** Answers the next `fetch` that `isMatch(url, options)` accepts with `respond(sendRequest, options)`. */
 export function interceptNextRequest(isMatch, respond) {
   const originalFetch = globalThis.fetch;
   let isIntercepted = false;
@@ -10,7 +10,7 @@ export function interceptNextRequest(isMatch, respond) {
       return sendRequest();
     }
     isIntercepted = true;
-    return respond(sendRequest);
+    return respond(sendRequest, options);
   };
   addTeardown(() => {
     globalThis.fetch = originalFetch;
@@ -60,5 +60,18 @@ export function loseNextCommitResponse(path) {
   interceptFirestoreRequest({method: 'commit', path}, async sendRequest => {
     await sendRequest();
     throw new TypeError('fetch failed');
+  });
+}
+
+/** Resolves to the path of the document that the next transaction reads. */
+export function waitForNextTransactionPath() {
+  return new Promise(resolve => {
+    interceptNextRequest(
+      url => url.includes(':batchGet'),
+      (sendRequest, options) => {
+        resolve(JSON.parse(options.body).documents[0].split('/documents/')[1]);
+        return sendRequest();
+      },
+    );
   });
 }
