@@ -1,9 +1,9 @@
 import {array, object} from 'yup';
 import {defineCallable} from '../common/callable.js';
 import {writeTombstone} from '../common/documents.js';
+import {editTimeSchema, isNewerEdit} from '../common/editTimes.js';
 import {idSchema} from '../shared/fieldSchemas.js';
 import {ITEM_CONTENT_FIELDS, MAX_ITEM_BATCH_SIZE} from '../shared/lists.js';
-import {editTimeSchema, isNewerEdit} from './editTimes.js';
 import {writeListItems} from './listAccess.js';
 
 const schema = object({

@@ -1,8 +1,8 @@
 import {array, number, object} from 'yup';
 import {defineCallable} from '../common/callable.js';
+import {editTimeSchema, writeFieldIfNewer} from '../common/editTimes.js';
 import {idSchema} from '../shared/fieldSchemas.js';
 import {MAX_ITEM_BATCH_SIZE} from '../shared/lists.js';
-import {editTimeSchema, writeFieldIfNewer} from './editTimes.js';
 import {writeListItems} from './listAccess.js';
 
 const orderSchema = number().required().test('integer', Number.isSafeInteger);

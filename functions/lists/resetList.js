@@ -1,9 +1,9 @@
 import {object} from 'yup';
 import {firestore} from '../common/admin.js';
 import {defineCallable} from '../common/callable.js';
+import {editTimeSchema, writeFieldIfNewer} from '../common/editTimes.js';
 import {writeQueryResults} from '../common/pagedWrites.js';
 import {idSchema} from '../shared/fieldSchemas.js';
-import {editTimeSchema, writeFieldIfNewer} from './editTimes.js';
 import {requireListAccess} from './listAccess.js';
 
 const schema = object({listId: idSchema, editTimeMs: editTimeSchema});

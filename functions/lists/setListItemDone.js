@@ -1,7 +1,7 @@
 import {boolean, object} from 'yup';
 import {defineCallable} from '../common/callable.js';
+import {editTimeSchema, writeFieldIfNewer} from '../common/editTimes.js';
 import {idSchema} from '../shared/fieldSchemas.js';
-import {editTimeSchema, writeFieldIfNewer} from './editTimes.js';
 import {writeListItems} from './listAccess.js';
 
 const schema = object({

@@ -74,7 +74,8 @@ export function writeCurrentProposal(transaction, request) {
   );
 }
 
-export function writeResponse(transaction, request, {proposalId, userId, answer, reason = null}) {
+export function writeResponse(transaction, request, response) {
+  const {proposalId, userId, answer, reason = null, editTimeMs = 0} = response;
   transaction.set(
     getResponseRef(request.id, proposalId, userId),
     addUpdatedAt({
@@ -84,6 +85,7 @@ export function writeResponse(transaction, request, {proposalId, userId, answer,
       userId,
       answer,
       reason,
+      fieldUpdatedAt: {answer: editTimeMs},
       at: FieldValue.serverTimestamp(),
     }),
   );

@@ -2,6 +2,7 @@ import {mixed, object, string} from 'yup';
 import {hasBlocked} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {createRefusal, defineCallable} from '../common/callable.js';
+import {editTimeSchema, isNewerEdit} from '../common/editTimes.js';
 import {createOptionalTextSchema, idSchema} from '../shared/fieldSchemas.js';
 import {MAX_DECLINE_REASON_LENGTH} from '../shared/limits.js';
 import {getParticipantIds} from '../shared/requests.js';
@@ -27,18 +28,22 @@ const schema = object({
   proposalId: idSchema,
   answer: string().oneOf(['confirm', 'decline', 'counter']).required(),
   reason: createOptionalTextSchema(MAX_DECLINE_REASON_LENGTH),
+  editTimeMs: editTimeSchema.optional(),
   counterProposal: mixed().when('answer', ([answer]) =>
     answer === 'counter' ? proposalSchema : mixed().strip(),
   ),
 });
 
-async function checkResponseReplay(transaction, response) {
-  const {requestId, proposalId, userId, answer, reason, counterProposal} = response;
+/** Returns whether `response` is already stored, or is older than the user's stored answer. */
+async function isResponseRedundant(transaction, response) {
+  const {requestId, proposalId, userId, answer, reason, editTimeMs, counterProposal} = response;
   if (answer === 'counter') {
     return checkProposalReplay(transaction, {requestId, proposalId: counterProposal.id, userId});
   }
   const snapshot = await transaction.get(getResponseRef(requestId, proposalId, userId));
-  return snapshot.get('answer') === answer && snapshot.get('reason') === reason;
+  const isStored = snapshot.get('answer') === answer && snapshot.get('reason') === reason;
+  const isOutdated = editTimeMs !== undefined && !isNewerEdit(snapshot, 'answer', editTimeMs);
+  return isStored || isOutdated;
 }
 
 async function saveCounterProposal(transaction, request, {userId, counterProposal}) {
@@ -59,7 +64,7 @@ export const respondToRequest = defineCallable({schema}, ({input, user}) =>
   firestore.runTransaction(async transaction => {
     const response = {...input, userId: user.id};
     const request = await requireRequest(transaction, input.requestId, user.id);
-    if (await checkResponseReplay(transaction, response)) {
+    if (await isResponseRedundant(transaction, response)) {
       return;
     }
     if (await hasBlocked(transaction, user.id, request.creatorId)) {

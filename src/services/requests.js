@@ -1,21 +1,28 @@
+import {getNextEditTime} from '../../functions/shared/collections.js';
 import {getParticipantIdsByAnswer, getPlanEventId} from '../../functions/shared/requests.js';
+import {selectCurrentResponse} from '../store/requests.js';
 import {createId} from '../utils/ids.js';
 
 /** Queues the callable `name` for `request`, and shows `expectedFields` on it until the server answers. */
 function queueRequestCall(
   session,
   request,
-  {name, data, expectedFields, otherChanges = [], isUndoable},
+  {name, data, expectedFields, editTimes, otherChanges = []},
 ) {
   return session.queueCall({
     name,
     data: {requestId: request.id, ...data},
     circleId: request.circleId,
     expectedChanges: [
-      {collection: 'planRequests', id: request.id, type: 'update', fields: expectedFields},
+      {
+        collection: 'planRequests',
+        id: request.id,
+        type: 'update',
+        fields: expectedFields,
+        editTimes,
+      },
       ...otherChanges,
     ],
-    isUndoable,
   });
 }
 
@@ -71,10 +78,18 @@ export function createRequest(session, {circleId, title, inviteeIds, ...proposal
 
 /** `answer` is confirm or decline. */
 export function answerRequest(session, request, {answer, reason = null}) {
+  const field = `answers/${session.userId}`;
+  const response = selectCurrentResponse(session.store.getState(), request, session.userId);
+  // The edit time of a stored answer is on its response, and that of a queued answer is on `request`.
+  const editTimeMs = Math.max(
+    getNextEditTime(response, ['answer'], Date.now()),
+    getNextEditTime(request, [field], Date.now()),
+  );
   queueRequestCall(session, request, {
     name: 'respondToRequest',
-    data: {proposalId: request.currentProposalId, answer, reason},
-    expectedFields: {[`answers/${session.userId}`]: answer},
+    data: {proposalId: request.currentProposalId, answer, reason, editTimeMs},
+    expectedFields: {[field]: answer},
+    editTimes: {[field]: editTimeMs},
   });
 }
 

@@ -75,6 +75,13 @@ export const selectProposals = createSelector(
   proposals => orderBy(proposals, 'createdAt', 'desc'),
 );
 
+/** The stored response of `userId` to the current proposal of `request`, or undefined. */
+export function selectCurrentResponse(state, request, userId) {
+  return selectRecordsWhere(state, 'responses', 'requestId', request.id).find(
+    response => response.userId === userId && response.proposalId === request.currentProposalId,
+  );
+}
+
 /** The responses to any proposal of `requestId` that decline it with a reason. */
 export const selectExplainedDeclines = createSelector(
   [(state, requestId) => selectRecordsWhere(state, 'responses', 'requestId', requestId)],

@@ -1,6 +1,6 @@
-// List calls wait in a device's outbox, so they can arrive late or twice. Each carries the time of the user's edit.
+// Queued calls wait in a device's outbox, so they can arrive late or twice. Each carries the time of the user's edit.
 import {number} from 'yup';
-import {addUpdatedAt} from '../common/documents.js';
+import {addUpdatedAt} from './documents.js';
 
 export const editTimeSchema = number().integer().positive().max(Number.MAX_SAFE_INTEGER).required();
 
