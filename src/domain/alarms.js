@@ -1,6 +1,7 @@
 // An alarm is one firing of a reminder: `{id, reminder, target, fireAtMs, expiresAtMs, occurrence?}`. It is due from
 // `fireAtMs` until it is dismissed or expires. Alarms are computed from the target's current state and never stored, so
-// they follow an event whoever moves it. An entry is `{reminder, target}`.
+// they follow an event whoever moves it. An entry is `{reminder, target, skippedDates?}`; a repeating reminder does not
+// fire on `skippedDates`.
 import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -15,7 +16,7 @@ import {
 } from './reminders.js';
 import {getSpanDates, getSpanInstants} from './timeSpans.js';
 
-const REPEAT_INTERVAL_DAYS = {daily: 1, weekly: 7};
+export const REPEAT_INTERVAL_DAYS = {daily: 1, weekly: 7};
 
 /** The lengths of the ranges in which `listUpcomingAlarms` looks, so that a daily series is not expanded for years. */
 const SEARCH_DAY_COUNTS = [7, 60, 5 * 366];
@@ -47,22 +48,25 @@ function getLastRepeatDate({reminder, target}, {lastDate, timeZone}) {
 }
 
 function listAbsoluteAlarms(entry, range) {
-  const {reminder} = entry;
+  const {reminder, skippedDates = []} = entry;
   if (reminder.repeat === 'none') {
     return [{fireAtMs: Date.parse(reminder.fireAt), expiresAtMs: Infinity}];
   }
   const intervalDays = REPEAT_INTERVAL_DAYS[reminder.repeat];
   const {date, time} = getReminderWallClock(reminder, range.timeZone);
   const getIndex = otherDate => Math.floor(countDaysBetween(date, otherDate) / intervalDays);
+  const getDate = index => addDays(date, index * intervalDays);
   const getFireAtMs = index =>
-    Date.parse(fromWallClock({date: addDays(date, index * intervalDays), time}, range.timeZone));
+    Date.parse(fromWallClock({date: getDate(index), time}, range.timeZone));
 
   // An alarm is due until the next one fires, so the one before `firstDate` can still be due.
   const firstIndex = Math.max(getIndex(range.firstDate) - 1, 0);
   const lastIndex = getIndex(getLastRepeatDate(entry, range));
   const alarms = [];
   for (let index = firstIndex; index <= lastIndex; index += 1) {
-    alarms.push({fireAtMs: getFireAtMs(index), expiresAtMs: getFireAtMs(index + 1)});
+    if (!skippedDates.includes(getDate(index))) {
+      alarms.push({fireAtMs: getFireAtMs(index), expiresAtMs: getFireAtMs(index + 1)});
+    }
   }
   return alarms;
 }

@@ -61,6 +61,14 @@ export function isTargetMet(tracker, periodTotal) {
   return periodTotal !== null && periodTotal >= (tracker.target ?? -Infinity);
 }
 
+/** True if a day with `total` needs no further entry: it has its one yes-no entry, or meets a daily target. */
+export function isDayFullyLogged(tracker, total) {
+  if (tracker.kind === 'yesno') {
+    return total !== null;
+  }
+  return tracker.period === 'day' && Number.isFinite(tracker.target) && isTargetMet(tracker, total);
+}
+
 /** A weekly target says nothing about one day, so there any day that adds to the week is complete. */
 function getDayStatus(tracker, total) {
   if (total === null) {

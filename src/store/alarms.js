@@ -3,12 +3,14 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
-import {addDays, toInstant} from '../../functions/shared/dates.js';
-import {listDueAlarms} from '../domain/alarms.js';
+import {addDays, listDates, toInstant} from '../../functions/shared/dates.js';
+import {listDueAlarms, REPEAT_INTERVAL_DAYS} from '../domain/alarms.js';
 import {isRelativeReminder, listRemindedParts} from '../domain/reminders.js';
+import {isDayFullyLogged} from '../domain/trackerTotals.js';
 import {ANY_MONTH} from './recordIndexes.js';
 import {selectRecordGetter, selectRecordsWhere} from './records.js';
 import {findLatestReminder} from './reminders.js';
+import {selectDayTotals} from './trackers.js';
 
 const STABLE_LIST_OPTIONS = {
   memoizeOptions: {
@@ -17,7 +19,11 @@ const STABLE_LIST_OPTIONS = {
   },
 };
 
-const getEntry = weakMapMemoize((reminder, target) => ({reminder, target}));
+const getEntry = weakMapMemoize((reminder, target, ...skippedDates) => ({
+  reminder,
+  target,
+  skippedDates,
+}));
 
 function joinTargets(reminders, getTarget) {
   return reminders
@@ -84,7 +90,7 @@ const selectTaskEntries = createSelector(
   STABLE_LIST_OPTIONS,
 );
 
-const selectTrackerEntries = createSelector(
+const selectActiveTrackerEntries = createSelector(
   [
     state => selectRemindersOfType(state, 'tracker'),
     state => selectRecordGetter(state, 'trackers'),
@@ -94,9 +100,30 @@ const selectTrackerEntries = createSelector(
   STABLE_LIST_OPTIONS,
 );
 
+/** Returns the fully logged dates of `tracker` on which an alarm that is due or fires `today` can fall. */
+function listFullyLoggedDates(tracker, totalsByDate, today) {
+  const {weekly} = REPEAT_INTERVAL_DAYS;
+  return listDates(addDays(today, -weekly), weekly + 1).filter(date =>
+    isDayFullyLogged(tracker, totalsByDate?.get(date) ?? null),
+  );
+}
+
+const selectTrackerEntries = createSelector(
+  [state => selectActiveTrackerEntries(state), selectDayTotals, (state, today) => today],
+  (entries, dayTotals, today) =>
+    entries.map(({reminder, target}) => {
+      const skippedDates = today
+        ? listFullyLoggedDates(target, dayTotals.get(target.id), today)
+        : [];
+      return getEntry(reminder, target, ...skippedDates);
+    }),
+  STABLE_LIST_OPTIONS,
+);
+
 /**
- * `selectReminderEntries(state, today)` is the `{reminder, target}` of each reminder whose target is readable, not done
- * and not archived. The optional `today` leaves out past events, which hold most reminders of an old account.
+ * `selectReminderEntries(state, today)` is the entry of each reminder whose target is readable, not done and not
+ * archived. The optional `today` leaves out past events, which hold most reminders of an old account, and skips a
+ * tracker's fully logged days.
  */
 export const selectReminderEntries = createSelector(
   [selectEventEntries, selectTaskEntries, selectTrackerEntries],

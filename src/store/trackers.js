@@ -26,9 +26,14 @@ export function selectTrackerEntries(state, trackerId) {
 
 const NO_TOTALS = new Map();
 
+/** Maps each tracker's ID to the result of `selectTotalsByDate`. */
+export function selectDayTotals(state) {
+  return state.records.dayTotals;
+}
+
 /** Maps each date on which `trackerId` has an entry to the sum of that day's values. */
 export function selectTotalsByDate(state, trackerId) {
-  return state.records.dayTotals.get(trackerId, NO_TOTALS);
+  return selectDayTotals(state).get(trackerId, NO_TOTALS);
 }
 
 /** The entries of `trackerId` on `date`, in the order in which they were logged. */
