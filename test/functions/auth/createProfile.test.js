@@ -3,21 +3,15 @@ import {createDocumentId, readDocument} from '../../../dev/factories/documents.j
 import {createEmail} from '../../../dev/factories/signIn.js';
 import {seedUser} from '../../../dev/factories/users.js';
 import {findAuthUser} from '../../../functions/auth/accounts.js';
+import {createProfile as createProfileCallable} from '../../../functions/auth/createProfile.js';
 import {auth} from '../../../functions/common/admin.js';
-import {addMonths} from '../../../functions/shared/dates.js';
-import {toWallClock} from '../../../functions/shared/timeZones.js';
+import {addMonths, toUtcDate} from '../../../functions/shared/dates.js';
 import {callAs, getRefusalReason} from '../../helpers/circleCallables.js';
 import {createClient} from '../../helpers/clients.js';
+import {startClockAt} from '../../helpers/systemTime.js';
 
 const VALID_INPUT = {displayName: 'Jonas', birthDate: '1965-06-27', timeZone: 'UTC'};
-
-// These zones are 25 hours apart, so their dates always differ.
-const EASTERN_ZONE = 'Pacific/Kiritimati';
-const WESTERN_ZONE = 'Pacific/Pago_Pago';
-
-function getBirthDate(ageYears) {
-  return addMonths(toWallClock(Date.now(), EASTERN_ZONE).date, -12 * ageYears);
-}
+const MINOR_BIRTH_DATE = addMonths(toUtcDate(Date.now()), -17 * 12);
 
 async function seedAuthUser({emailVerified = true} = {}) {
   const {uid, email} = await auth.createUser({email: createEmail(), emailVerified});
@@ -55,28 +49,34 @@ test('creates a profile after a platform sign-in', async () => {
   expect(await readDocument(`users/${user.uid}`)).toMatchObject({email: claims.email});
 });
 
-test("accepts a user whose 18th birthday is today in the user's zone", async () => {
-  const call = createProfile(await seedAuthUser(), {
-    birthDate: getBirthDate(18),
-    timeZone: EASTERN_ZONE,
+describe('when it is 10 March in UTC, 11 March on Kiritimati and 9 March in Pago Pago', () => {
+  /** Runs the callable in this process, because the emulator's clock cannot be set. */
+  async function createProfileAtFixedTime(fields) {
+    const {id: uid} = await seedAuthUser();
+    startClockAt('2027-03-10T10:30:00.000Z');
+    return createProfileCallable.run({data: {...VALID_INPUT, ...fields}, auth: {uid}});
+  }
+
+  test("accepts a user whose 18th birthday is today in the user's zone", async () => {
+    const call = createProfileAtFixedTime({
+      birthDate: '2009-03-11',
+      timeZone: 'Pacific/Kiritimati',
+    });
+
+    expect(await getRefusalReason(call)).toBeNull();
   });
 
-  expect(await getRefusalReason(call)).toBeNull();
-});
+  test("refuses a user whose 18th birthday has not begun in the user's zone", async () => {
+    const call = createProfileAtFixedTime({birthDate: '2009-03-10', timeZone: 'Pacific/Pago_Pago'});
 
-test("refuses a user whose 18th birthday has not begun in the user's zone", async () => {
-  const call = createProfile(await seedAuthUser(), {
-    birthDate: getBirthDate(18),
-    timeZone: WESTERN_ZONE,
+    expect(await getRefusalReason(call)).toBe('underage');
   });
-
-  expect(await getRefusalReason(call)).toBe('underage');
 });
 
 test('leaves no Auth user and no document of a minor', async () => {
   const user = await seedAuthUser();
 
-  await getRefusalReason(createProfile(user, {birthDate: getBirthDate(17)}));
+  await getRefusalReason(createProfile(user, {birthDate: MINOR_BIRTH_DATE}));
 
   expect(await findAuthUser({uid: user.id})).toBeNull();
   expect(await readDocument(`users/${user.id}`)).toBeNull();
@@ -86,7 +86,7 @@ test("leaves an existing account unchanged, even given a minor's birth date", as
   const user = await seedUser();
   const profile = await readDocument(`users/${user.id}`);
 
-  await createProfile(user, {birthDate: getBirthDate(17)});
+  await createProfile(user, {birthDate: MINOR_BIRTH_DATE});
 
   expect(await readDocument(`users/${user.id}`)).toEqual(profile);
   expect(await findAuthUser({uid: user.id})).not.toBeNull();
