@@ -5,7 +5,9 @@ import {
 } from '../../../dev/factories/documents.js';
 import {seedTracker, seedTrackerEntries} from '../../../dev/factories/trackers.js';
 import {seedUser} from '../../../dev/factories/users.js';
+import {firestore} from '../../../functions/common/admin.js';
 import {WRITE_PAGE_SIZE} from '../../../functions/common/pagedWrites.js';
+import {deleteEntriesOnTrackerDeleted} from '../../../functions/trackers/deleteTrackerEntries.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
 async function seedTrackerWithEntries(owner, entryCount) {
@@ -41,11 +43,12 @@ test('replaces more than a page of entries with tombstones', async () => {
 });
 
 test('keeps the entries of a tracker that was only archived', async () => {
-  const owner = await seedUser();
-  const archivedTracker = await seedTrackerWithEntries(owner, 1);
+  const tracker = await seedTrackerWithEntries(await seedUser(), 1);
+  const ref = firestore.doc(`trackers/${tracker.id}`);
+  const before = await ref.get();
+  await updateDocument(ref.path, {archived: true});
 
-  await updateDocument(`trackers/${archivedTracker.id}`, {archived: true});
-  await deleteTrackerAndWait(await seedTrackerWithEntries(owner, 1));
+  await deleteEntriesOnTrackerDeleted.run({data: {before, after: await ref.get()}});
 
-  expect(await readEntries(archivedTracker)).toHaveLength(1);
+  expect(await readEntries(tracker)).toHaveLength(1);
 });
