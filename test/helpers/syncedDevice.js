@@ -16,6 +16,13 @@ export function waitUntilSent(device) {
   return waitUntil(() => expect(device.getUnsentCount()).toBe(0));
 }
 
+/** Waits until the listener of a source has started and has delivered all of the server's documents. */
+export function waitForSource(device, collection, field, value) {
+  return waitUntil(() =>
+    expect(device.session.isSourceUpToDate(collection, field, value)).toBe(true),
+  );
+}
+
 /** Waits until `device` has the record with `expectedFields`, or lacks it if they are null. */
 export function waitForRecord(device, collection, id, expectedFields = {}) {
   const expectedRecord = expectedFields && expect.objectContaining({id, ...expectedFields});

@@ -9,19 +9,21 @@ import {
   createAvailabilityRefresh,
   startAvailabilityPublisher,
 } from '../../src/services/availabilityPublisher.js';
-import {startSyncedDevice, waitForRecord, waitUntilSent} from '../helpers/syncedDevice.js';
+import {
+  startSyncedDevice,
+  waitForRecord,
+  waitForSource,
+  waitUntilSent,
+} from '../helpers/syncedDevice.js';
 import {addTeardown} from '../helpers/teardown.js';
-import {waitUntil} from '../helpers/waitUntil.js';
 
 const OPTIONS = {utcDate: toUtcDate(Date.now()), timeZone: 'UTC'};
 const TURNED_OFF = {visibility: 'private', busyIntervals: [], rangeEnd: null};
 
 async function startUpToDateDevice(user, circle) {
   const device = await startSyncedDevice(user);
-  await waitUntil(() => {
-    expect(device.session.isSourceUpToDate('events', 'ownerId', user.id)).toBe(true);
-    expect(device.session.isSourceUpToDate('availability', 'circleId', circle.id)).toBe(true);
-  });
+  await waitForSource(device, 'events', 'ownerId', user.id);
+  await waitForSource(device, 'availability', 'circleId', circle.id);
   return device;
 }
 

@@ -1,3 +1,4 @@
+import {doc, getDoc} from 'firebase/firestore';
 import {seedCircle} from '../../dev/factories/circles.js';
 import {seedDocument, seedDocuments, updateDocument} from '../../dev/factories/documents.js';
 import {seedEvent} from '../../dev/factories/events.js';
@@ -12,6 +13,7 @@ import {
   readStorageText,
   startSyncedDevice,
   waitForRecord,
+  waitForSource,
 } from '../helpers/syncedDevice.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
@@ -59,12 +61,16 @@ test('keeps shared records when the server is unreachable after a restart', asyn
   await device.restartApp(() => device.proxy.setMode('offline'));
   device.session.createRecord('notes', buildNoteFields());
   await waitUntil(() => expect(device.getState().syncStatus.isServerReachable).toBe(false));
+  // The SDK rejects this read only after it has given each listener an empty snapshot from its cache.
+  const read = getDoc(doc(device.session.firebase.firestore, 'notes', note.id));
+  await expect(read).rejects.toMatchObject({code: 'unavailable'});
 
   expect(device.getRecord('notes', note.id)).not.toBeNull();
 });
 
 test("loads another member's old event when the calendar reaches it", async () => {
   const {device, circle, owner} = await startReaderOfSharedNote();
+  await waitForSource(device, 'events', 'circleId', circle.id);
   const oldEvent = await seedEvent({owner, circle, start: '2020-05-05T10:00:00.000Z'});
   const oldSeries = await seedEvent({owner, circle, start: oldEvent.start, rrule: 'FREQ=YEARLY'});
   await waitForRecord(device, 'events', oldSeries.id);

@@ -14,9 +14,9 @@ import {
   readStorageText,
   startSyncedDevice,
   waitForRecord,
+  waitForSource,
   waitUntilSent,
 } from '../helpers/syncedDevice.js';
-import {waitUntil} from '../helpers/waitUntil.js';
 
 const START = '2027-03-10T09:00:00.000Z';
 
@@ -30,9 +30,7 @@ async function deleteRecord(device, collection, {id}) {
 async function deleteOrphans(device) {
   await device.restartApp();
   deleteOrphansAfterSync(device.session);
-  await waitUntil(() =>
-    expect(device.session.isSourceUpToDate('events', 'ownerId', device.user.id)).toBe(true),
-  );
+  await waitForSource(device, 'events', 'ownerId', device.user.id);
   await waitUntilSent(device);
 }
 

@@ -10,10 +10,12 @@ import {addListItems, updateListItem} from '../../src/services/listItems.js';
 import {deleteMessage, sendMessage} from '../../src/services/messages.js';
 import {answerRequest, createRequest} from '../../src/services/requests.js';
 import {selectRefusedTexts} from '../../src/store/refusedTexts.js';
+import {waitForNextTransactionPath} from '../helpers/requestInterception.js';
 import {
   buildNoteFields,
   startSyncedDevice,
   waitForRecord,
+  waitForSource,
   waitUntilSent,
 } from '../helpers/syncedDevice.js';
 import {waitUntil} from '../helpers/waitUntil.js';
@@ -75,10 +77,12 @@ test('sends a list before its items', async () => {
     {delayMs: 1_000},
   );
   device.session.createRecord('listItems', {listId, text: 'Milk', done: false, order: 1});
+  const firstSentPath = waitForNextTransactionPath();
 
   await device.setOnline(true);
   await waitUntilSent(device);
 
+  expect(await firstSentPath).toBe(`lists/${listId}`);
   expect(await readDocumentsWhere('listItems', 'listId', listId)).toHaveLength(1);
 });
 
@@ -139,6 +143,7 @@ test('keeps a new note as private when its author has lost the circle', async ()
 
 test('drops a queued answer when its author has lost the circle', async () => {
   const {device, circle, owner, removeMember} = await startMemberDevice();
+  await waitForSource(device, 'planRequests', 'circleId', circle.id);
   const request = await seedRequest({circle, creator: owner, invitees: [device.user]});
   await waitForRecord(device, 'planRequests', request.id);
   await device.setOnline(false);
@@ -185,6 +190,7 @@ test('keeps a task unassigned when its assignee has left the circle', async () =
 
 test('sends the queued delete of a message after its sender has lost the circle', async () => {
   const {device, circle, removeMember} = await startMemberDevice();
+  await waitForSource(device, 'messages', 'circleId', circle.id);
   const message = await seedMessage({circle, sender: device.user});
   await waitForRecord(device, 'messages', message.id);
   // The delayed message holds the delete in the outbox until the device learns of the removal.
