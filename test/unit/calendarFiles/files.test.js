@@ -7,6 +7,7 @@ import {
 } from '../../../dev/factories/calendarFiles.js';
 import {MAX_IMPORT_BYTES, MAX_IMPORT_EVENTS} from '../../../functions/shared/limits.js';
 import {parseIcsCalendar} from '../../../src/domain/icsImport.js';
+import {startClockAt} from '../../helpers/systemTime.js';
 import {parseCalendar, parseEvent} from './fixtures.js';
 
 const START_LINE = 'DTSTART:20270310T090000Z';
@@ -107,6 +108,7 @@ test("does not take an alarm's description as the note", () => {
 });
 
 test('returns only storable events, wherever a file is damaged', () => {
+  startClockAt('2027-01-10T12:00:00.000Z');
   const text = buildHistoryText(2);
   const damageIndex = fc.integer({min: 'BEGIN:VCALENDAR\r\n'.length, max: text.length});
   fc.assert(
