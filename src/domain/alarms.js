@@ -47,8 +47,12 @@ function getLastRepeatDate({reminder, target}, {lastDate, timeZone}) {
   return min([lastDate, getSpanDates(lastSpan, timeZone).lastDate]);
 }
 
+function isSkippedDate({reminder, skippedDates = []}, date) {
+  return reminder.repeat !== 'none' && skippedDates.includes(date);
+}
+
 function listAbsoluteAlarms(entry, range) {
-  const {reminder, skippedDates = []} = entry;
+  const {reminder} = entry;
   if (reminder.repeat === 'none') {
     return [{fireAtMs: Date.parse(reminder.fireAt), expiresAtMs: Infinity}];
   }
@@ -64,7 +68,7 @@ function listAbsoluteAlarms(entry, range) {
   const lastIndex = getIndex(getLastRepeatDate(entry, range));
   const alarms = [];
   for (let index = firstIndex; index <= lastIndex; index += 1) {
-    if (!skippedDates.includes(getDate(index))) {
+    if (!isSkippedDate(entry, getDate(index))) {
       alarms.push({fireAtMs: getFireAtMs(index), expiresAtMs: getFireAtMs(index + 1)});
     }
   }
@@ -90,10 +94,11 @@ function listAlarms(entry, range) {
 
 /** Returns the alarm that ends the snooze of `entry`, or null. A snooze is void once its event has moved away. */
 function findSnoozedAlarm(entry, timeZone) {
-  if (!entry.reminder.snoozedUntil) {
+  const {snoozedUntil} = entry.reminder;
+  if (!snoozedUntil || isSkippedDate(entry, toWallClock(snoozedUntil, timeZone).date)) {
     return null;
   }
-  const fireAtMs = Date.parse(entry.reminder.snoozedUntil);
+  const fireAtMs = Date.parse(snoozedUntil);
   const alarm = listAlarms(entry, createRange(fireAtMs, fireAtMs, timeZone)).at(-1);
   return alarm ? buildAlarm(alarm, {fireAtMs}) : null;
 }

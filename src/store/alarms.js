@@ -1,5 +1,5 @@
-// Joins reminders to their targets. Each result keeps its identity until a reminder or one of those targets changes, so
-// an unrelated edit computes no alarm.
+// Joins reminders to their targets. Each result keeps its identity until a reminder, its target or its skipped dates
+// change, so an unrelated edit computes no alarm.
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
@@ -10,7 +10,7 @@ import {isDayFullyLogged} from '../domain/trackerTotals.js';
 import {ANY_MONTH} from './recordIndexes.js';
 import {selectRecordGetter, selectRecordsWhere} from './records.js';
 import {findLatestReminder} from './reminders.js';
-import {selectDayTotals} from './trackers.js';
+import {selectDayTotals, selectTrackerEntries} from './trackers.js';
 
 const STABLE_LIST_OPTIONS = {
   memoizeOptions: {
@@ -19,6 +19,7 @@ const STABLE_LIST_OPTIONS = {
   },
 };
 
+// The dates are separate arguments, so that they are memoized by value.
 const getEntry = weakMapMemoize((reminder, target, ...skippedDates) => ({
   reminder,
   target,
@@ -108,7 +109,7 @@ function listFullyLoggedDates(tracker, totalsByDate, today) {
   );
 }
 
-const selectTrackerEntries = createSelector(
+const selectTrackerReminderEntries = createSelector(
   [state => selectActiveTrackerEntries(state), selectDayTotals, (state, today) => today],
   (entries, dayTotals, today) =>
     entries.map(({reminder, target}) => {
@@ -126,7 +127,7 @@ const selectTrackerEntries = createSelector(
  * tracker's fully logged days.
  */
 export const selectReminderEntries = createSelector(
-  [selectEventEntries, selectTaskEntries, selectTrackerEntries],
+  [selectEventEntries, selectTaskEntries, selectTrackerReminderEntries],
   (...entryLists) => entryLists.flat(),
 );
 
@@ -140,7 +141,7 @@ const selectFiredAlarms = createSelector(
 );
 
 const selectLastLoggedAt = createSelector(
-  [(state, trackerId) => selectRecordsWhere(state, 'trackerEntries', 'trackerId', trackerId)],
+  [selectTrackerEntries],
   entries => max(entries.map(({loggedAt}) => loggedAt)) ?? '',
 );
 

@@ -11,19 +11,19 @@ function saveRecord(store, collection, record) {
   store.dispatch(recordsChanged([{collection, id: record.id, record}]));
 }
 
-function logValue(store, value) {
-  const loggedAt = `${TODAY}T08:00:00.000Z`;
+function logValue(store, value, fields) {
   saveRecord(store, 'trackerEntries', {
     id: 'entry',
     trackerId: 'water',
     date: TODAY,
     value,
-    loggedAt,
+    loggedAt: `${TODAY}T08:00:00.000Z`,
+    ...fields,
   });
 }
 
 /** Returns a store whose tracker was logged with `value` today at 08:00, and reminds at 20:00. */
-function createLoggedStore({tracker, value, repeat = 'daily'}) {
+function createLoggedStore({tracker, reminder, value}) {
   const store = createStore('maya');
   saveRecord(store, 'trackers', {id: 'water', kind: 'count', period: 'day', target: 3, ...tracker});
   saveRecord(store, 'reminders', {
@@ -32,7 +32,8 @@ function createLoggedStore({tracker, value, repeat = 'daily'}) {
     targetId: 'water',
     fireAt: `${TODAY}T20:00:00.000Z`,
     timeZone: 'UTC',
-    repeat,
+    repeat: 'daily',
+    ...reminder,
   });
   logValue(store, value);
   return store;
@@ -59,9 +60,24 @@ test.each([
   ['is below its daily target', {value: 2}],
   ['has no target', {tracker: {target: null}, value: 3}],
   ['has a weekly target', {tracker: {period: 'week'}, value: 3}],
-  ['reminds only once', {value: 3, repeat: 'none'}],
+  ['reminds only once', {value: 3, reminder: {repeat: 'none'}}],
 ])('keeps the day’s alarm of a tracker that %s', (description, options) => {
   expect(getNextAlarmDate(createLoggedStore(options))).toBe(TODAY);
+});
+
+test('skips an alarm that was snoozed until a fully logged day', () => {
+  const reminder = {fireAt: '2027-03-09T20:00:00.000Z', snoozedUntil: `${TODAY}T15:00:00.000Z`};
+
+  expect(getNextAlarmDate(createLoggedStore({value: 3, reminder}))).toBe(TOMORROW);
+});
+
+test('an alarm is due again when its yes-no entry is cleared', () => {
+  const reminder = {fireAt: `${TODAY}T07:00:00.000Z`};
+  const store = createLoggedStore({tracker: {kind: 'yesno', target: null}, value: 1, reminder});
+
+  logValue(store, 0, {cleared: true});
+
+  expect(selectDueAlarms(store.getState(), getNoonClock(TODAY))).toHaveLength(1);
 });
 
 test('restores the alarm when the total falls below the target', () => {
@@ -77,7 +93,7 @@ test.each([
   ['daily', TOMORROW],
   ['weekly', '2027-03-17'],
 ])('a skipped %s alarm is not due on %s', (repeat, date) => {
-  const store = createLoggedStore({value: 3, repeat});
+  const store = createLoggedStore({value: 3, reminder: {repeat}});
 
   expect(selectDueAlarms(store.getState(), getNoonClock(date))).toEqual([]);
 });
