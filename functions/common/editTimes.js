@@ -1,4 +1,4 @@
-// Queued calls wait in a device's outbox, so they can arrive late or twice. Each carries the time of the user's edit.
+// List calls and answers wait in a device's outbox, so they can arrive late or twice. Each carries its edit time.
 import {number} from 'yup';
 import {addUpdatedAt} from './documents.js';
 

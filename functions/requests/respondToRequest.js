@@ -2,7 +2,7 @@ import {mixed, object, string} from 'yup';
 import {hasBlocked} from '../common/access.js';
 import {firestore} from '../common/admin.js';
 import {createRefusal, defineCallable} from '../common/callable.js';
-import {editTimeSchema, isNewerEdit} from '../common/editTimes.js';
+import {editTimeSchema, isNewerEdit, writeFieldIfNewer} from '../common/editTimes.js';
 import {createOptionalTextSchema, idSchema} from '../shared/fieldSchemas.js';
 import {MAX_DECLINE_REASON_LENGTH} from '../shared/limits.js';
 import {getParticipantIds} from '../shared/requests.js';
@@ -34,16 +34,18 @@ const schema = object({
   ),
 });
 
-/** Returns whether `response` is already stored, or is older than the user's stored answer. */
-async function isResponseRedundant(transaction, response) {
-  const {requestId, proposalId, userId, answer, reason, editTimeMs, counterProposal} = response;
+async function checkResponseReplay(transaction, response, responseSnapshot) {
+  const {requestId, userId, answer, reason, counterProposal} = response;
   if (answer === 'counter') {
     return checkProposalReplay(transaction, {requestId, proposalId: counterProposal.id, userId});
   }
-  const snapshot = await transaction.get(getResponseRef(requestId, proposalId, userId));
-  const isStored = snapshot.get('answer') === answer && snapshot.get('reason') === reason;
-  const isOutdated = editTimeMs !== undefined && !isNewerEdit(snapshot, 'answer', editTimeMs);
-  return isStored || isOutdated;
+  return responseSnapshot.get('answer') === answer && responseSnapshot.get('reason') === reason;
+}
+
+function requireNewerAnswer(responseSnapshot, editTimeMs) {
+  if (editTimeMs !== undefined && !isNewerEdit(responseSnapshot, 'answer', editTimeMs)) {
+    throw createRefusal('failed-precondition', 'answer-outdated');
+  }
 }
 
 async function saveCounterProposal(transaction, request, {userId, counterProposal}) {
@@ -62,19 +64,28 @@ async function saveAnswer(transaction, request, {userId, answer}) {
 
 export const respondToRequest = defineCallable({schema}, ({input, user}) =>
   firestore.runTransaction(async transaction => {
+    const {requestId, proposalId, answer, editTimeMs} = input;
     const response = {...input, userId: user.id};
-    const request = await requireRequest(transaction, input.requestId, user.id);
-    if (await isResponseRedundant(transaction, response)) {
+    const request = await requireRequest(transaction, requestId, user.id);
+    const responseSnapshot = await transaction.get(getResponseRef(requestId, proposalId, user.id));
+    if (await checkResponseReplay(transaction, response, responseSnapshot)) {
+      // Another device can repeat the stored answer with a later edit time.
+      writeFieldIfNewer(transaction, responseSnapshot, {
+        field: 'answer',
+        value: answer,
+        editTimeMs,
+      });
       return;
     }
     if (await hasBlocked(transaction, user.id, request.creatorId)) {
       throw createRefusal('not-found', 'request-not-found');
     }
     requireParticipant(getParticipantIds(request), user.id);
-    requireCurrentProposal(request, input.proposalId);
+    requireCurrentProposal(request, proposalId);
     requireOpenState(request);
+    requireNewerAnswer(responseSnapshot, editTimeMs);
 
-    if (input.answer === 'counter') {
+    if (answer === 'counter') {
       await saveCounterProposal(transaction, request, response);
     } else {
       await saveAnswer(transaction, request, response);

@@ -76,20 +76,27 @@ export function createRequest(session, {circleId, title, inviteeIds, ...proposal
   return requestId;
 }
 
+function getAnswerField({userId}) {
+  return `answers/${userId}`;
+}
+
+/** Returns an edit time that wins over the user's stored answer and over a queued one, which is only on `request`. */
+function getAnswerEditTime(session, request) {
+  const response = selectCurrentResponse(session.store.getState(), request, session.userId);
+  return Math.max(
+    getNextEditTime(response, ['answer'], Date.now()),
+    getNextEditTime(request, [getAnswerField(session)], Date.now()),
+  );
+}
+
 /** `answer` is confirm or decline. */
 export function answerRequest(session, request, {answer, reason = null}) {
-  const field = `answers/${session.userId}`;
-  const response = selectCurrentResponse(session.store.getState(), request, session.userId);
-  // The edit time of a stored answer is on its response, and that of a queued answer is on `request`.
-  const editTimeMs = Math.max(
-    getNextEditTime(response, ['answer'], Date.now()),
-    getNextEditTime(request, [field], Date.now()),
-  );
+  const editTimeMs = getAnswerEditTime(session, request);
   queueRequestCall(session, request, {
     name: 'respondToRequest',
     data: {proposalId: request.currentProposalId, answer, reason, editTimeMs},
-    expectedFields: {[field]: answer},
-    editTimes: {[field]: editTimeMs},
+    expectedFields: {[getAnswerField(session)]: answer},
+    editTimes: {[getAnswerField(session)]: editTimeMs},
   });
 }
 
@@ -97,7 +104,12 @@ export function sendCounterProposal(session, request, proposal) {
   const {input, requestFields, proposalChange} = buildProposalChanges(session, request, proposal);
   queueRequestCall(session, request, {
     name: 'respondToRequest',
-    data: {proposalId: request.currentProposalId, answer: 'counter', counterProposal: input},
+    data: {
+      proposalId: request.currentProposalId,
+      answer: 'counter',
+      counterProposal: input,
+      editTimeMs: getAnswerEditTime(session, request),
+    },
     expectedFields: requestFields,
     otherChanges: [proposalChange],
   });
@@ -133,7 +145,7 @@ export function withdrawFromPlan(session, request) {
     name: 'withdrawFromPlan',
     expectedFields: {
       attendeeIds: request.attendeeIds.filter(userId => userId !== session.userId),
-      [`answers/${session.userId}`]: 'decline',
+      [getAnswerField(session)]: 'decline',
     },
     otherChanges: [buildPlanEventDeletion(session, request)],
   });

@@ -1,10 +1,15 @@
 import {readDocument} from '../../dev/factories/documents.js';
-import {seedRequest} from '../../dev/factories/requests.js';
+import {buildProposal, seedRequest} from '../../dev/factories/requests.js';
 import {HOUR_MS, MINUTE_MS, toInstant} from '../../functions/shared/dates.js';
-import {answerRequest} from '../../src/services/requests.js';
+import {answerRequest, sendCounterProposal} from '../../src/services/requests.js';
 import {seedThreeMemberCircle} from '../helpers/circleCallables.js';
 import {timeOutNextCall} from '../helpers/requestInterception.js';
-import {startSyncedDevice, waitForRecord, waitUntilSent} from '../helpers/syncedDevice.js';
+import {
+  startSyncedDevice,
+  waitForRecord,
+  waitForSource,
+  waitUntilSent,
+} from '../helpers/syncedDevice.js';
 import {startClockAt} from '../helpers/systemTime.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
@@ -15,9 +20,7 @@ async function startInviteeDevices() {
   const devices = [await startSyncedDevice(jonas), await startSyncedDevice(jonas)];
   for (const device of devices) {
     await waitForRecord(device, 'planRequests', id);
-    await waitUntil(() =>
-      expect(device.session.isSourceUpToDate('responses', 'circleId', circle.id)).toBe(true),
-    );
+    await waitForSource(device, 'responses', 'circleId', circle.id);
   }
   return devices;
 }
@@ -60,6 +63,20 @@ test('an answer that was queued offline does not replace a newer one from anothe
   await waitUntilSent(phone);
 
   expect(await readStoredAnswer(phone)).toBe('decline');
+});
+
+test('a counter-proposal that was queued offline is refused after a newer answer', async () => {
+  const [phone, tablet] = await startInviteeDevices();
+  await phone.setOnline(false);
+  sendCounterProposal(phone.session, phone.listRecords('planRequests')[0], buildProposal());
+  startClockAt(toInstant(Date.now() + 5 * MINUTE_MS));
+  queueAnswer(tablet, 'confirm');
+  await waitUntilSent(tablet);
+
+  await phone.setOnline(true);
+  await waitUntilSent(phone);
+
+  expect(phone.notices).toMatchObject([{type: 'refused', reason: 'answer-outdated'}]);
 });
 
 test('a slow clock can change an answer that has synced', async () => {

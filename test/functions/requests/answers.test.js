@@ -162,6 +162,25 @@ test.each(['confirm', 'decline'])(
   },
 );
 
+test('refuses an answer that is older than a repetition of the stored one', async () => {
+  const {circle, jonas, request} = await seedOpenRequest();
+  await sendAnswer(jonas, request, 'confirm', {editTimeMs: 100});
+  await sendAnswer(jonas, request, 'confirm', {editTimeMs: 300});
+
+  await expectRefusal(circle, 'answer-outdated', () =>
+    sendAnswer(jonas, request, 'decline', {editTimeMs: 200}),
+  );
+});
+
+test('accepts an answer without an edit time after one that has it', async () => {
+  const {jonas, request} = await seedOpenRequest();
+  await sendAnswer(jonas, request, 'confirm', {editTimeMs: 100});
+
+  await sendAnswer(jonas, request, 'decline');
+
+  expect(await readRequest(request)).toMatchObject({answers: {[jonas.id]: 'decline'}});
+});
+
 test('refuses to change an answer after confirmation', async () => {
   const {circle, jonas, plan} = await seedPlan();
 
