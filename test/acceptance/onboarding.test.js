@@ -1,14 +1,14 @@
-import {addDays, addMonths, toUtcDate} from '../../functions/shared/dates.js';
 import {seedUser} from '../../dev/factories/users.js';
 import {pickDateTime, pressControl, screen} from '../helpers/actions.js';
 import {launchApp} from '../helpers/device.jsx';
+import {startClockAt} from '../helpers/systemTime.js';
 
 test('check 1: a 17-year-old sees an error and cannot reach sign-in', async () => {
+  startClockAt('2027-01-13T12:00:00Z');
   const {platform} = await launchApp();
-  const birthDate = addDays(addMonths(toUtcDate(Date.now()), -18 * 12), 1);
 
   await pressControl('Get started');
-  await pickDateTime('Date of birth', birthDate);
+  await pickDateTime('Date of birth', '2009-01-14');
   await pressControl('Continue');
 
   expect(await screen.findByText('You must be 18 or older')).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import {setSwitch} from '../../helpers/account.js';
 import {fillField, pickDateTime, pressControl, screen} from '../../helpers/actions.js';
 import {openCalendarDate, selectCalendarDate} from '../../helpers/calendar.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {startClockAt} from '../../helpers/systemTime.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
 const MARCH = {rangeStart: '2027-03-01', rangeEnd: '2027-04-01', timeZone: 'UTC'};
@@ -72,6 +73,7 @@ test('the form explains an empty title and an end before the start', async () =>
 });
 
 test('creates a series on chosen weekdays with an interval and a count', async () => {
+  startClockAt('2027-02-15T12:00:00Z');
   const user = await seedUser();
   await launchApp({user});
   await openCalendarDate('2027-03-01');

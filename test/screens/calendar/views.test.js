@@ -7,6 +7,7 @@ import {addDays, DAY_MS, toUtcDate} from '../../../functions/shared/dates.js';
 import {fillField, openTab, pickDateTime, pressControl, screen} from '../../helpers/actions.js';
 import {openCalendarDate} from '../../helpers/calendar.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {startClockAt} from '../../helpers/systemTime.js';
 
 function enterForeground({platform}) {
   act(() => platform.appState.setState('active'));
@@ -15,6 +16,7 @@ function enterForeground({platform}) {
 afterEach(() => jest.restoreAllMocks());
 
 test('an all-day event created in Tokyo stays on its date in every view in New York', async () => {
+  startClockAt('2027-02-15T12:00:00Z');
   const device = await launchApp({user: await seedUser(), timeZone: 'Asia/Tokyo'});
   await openCalendarDate('2027-03-10');
   await pressControl('New event');
