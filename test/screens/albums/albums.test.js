@@ -15,6 +15,7 @@ import {
   pickImages,
   seedCaptionedItems,
   seedSharedAlbum,
+  shareToCircle,
   waitForStoredItems,
 } from './fixtures.js';
 
@@ -132,8 +133,7 @@ test('images shared from an album to another keep their order', async () => {
   await pressControl('Select photos');
   await pressControl('Select all');
 
-  await pressControl('Share to circle');
-  await pressControl('Best of, Cabin crew');
+  await shareToCircle(circle, 'Best of');
 
   const copies = (await waitForStoredItems(owner, 4)).filter(
     item => item.albumId === destination.id,

@@ -15,6 +15,7 @@ import {
   openAlbum,
   seedCaptionedItems,
   seedSharedAlbum,
+  shareToCircle,
   waitForStoredItems,
 } from './fixtures.js';
 
@@ -53,10 +54,9 @@ test('Delete removes the image that was swiped to, and shows its neighbour', asy
 });
 
 test('sharing to a chat sends a message with its own files', async () => {
-  const {owner, items} = await launchInViewer();
+  const {owner, circle, items} = await launchInViewer();
 
-  await pressControl('Share to circle');
-  await pressControl('Chat, Cabin crew');
+  await shareToCircle(circle, 'Chat');
 
   const readMessages = () => readDocumentsWhere('messages', 'senderId', owner.id);
   await waitUntil(async () => expect(await readMessages()).toHaveLength(1));
@@ -69,8 +69,7 @@ test('sharing to an album copies the image without its caption', async () => {
   const {owner, circle} = await launchInViewer();
   const destination = await seedAlbum({owner, circle, title: 'Best of'});
 
-  await pressControl('Share to circle');
-  await pressControl('Best of, Cabin crew');
+  await shareToCircle(circle, 'Best of');
 
   const copy = (await waitForStoredItems(owner, 2)).find(item => item.albumId === destination.id);
   expect(copy.caption).toBeUndefined();
