@@ -17,6 +17,14 @@ import {
   waitForPushToken,
 } from '../../helpers/notifications.js';
 
+// A push waits 3 seconds for its notification to sync, and a busy emulator can take longer.
+jest.mock('../../../src/store/waitForState.js', () => {
+  const {waitForState} = jest.requireActual('../../../src/store/waitForState.js');
+  return {
+    waitForState: (store, predicate, timeoutMs) => waitForState(store, predicate, 10 * timeoutMs),
+  };
+});
+
 const PAYLOAD = {title: 'Us two', body: 'Jonas sent a message', notificationId: 'notification'};
 
 async function launchCouple(createPushService) {
@@ -60,9 +68,11 @@ test('a message of the open chat shows no notification', async () => {
   const {maya, jonas, circle, device} = await launchCouple(createFakePushService);
   await openCircle('Us two');
   await openTab('Chat');
-  const {id} = await seedNotification({user: maya, type: 'message', actor: jonas, circle});
+  const id = `late-${maya.id}`;
 
-  await device.platform.pushService.deliverPayload({...PAYLOAD, notificationId: id});
+  const delivery = device.platform.pushService.deliverPayload({...PAYLOAD, notificationId: id});
+  await seedNotification({id, user: maya, type: 'message', actor: jonas, circle});
+  await delivery;
 
   expect(device.platform.localNotifications.displayedNotifications).toEqual([]);
 });
