@@ -7,6 +7,7 @@ import {MAX_TITLE_LENGTH} from '../../../functions/shared/limits.js';
 import {openSetting, signInWithEmail, signOutFromHome} from '../../helpers/account.js';
 import {fillField, openTab, pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {interceptNextRequest} from '../../helpers/requestInterception.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
 /** Leaves an offline phone on Home, with a cached event and an unsent change of name. */
@@ -71,9 +72,16 @@ test("shows and stores nothing of the first user's for the next", async () => {
 test('does not send what an involuntary sign-out kept while another user is signed in', async () => {
   const {user, device} = await launchWithUnsentChange();
   await signOut(device.platform.firebase.auth);
+  await screen.findByText('Get started');
+  const onProfileRequest = jest.fn(sendRequest => sendRequest());
+  interceptNextRequest(
+    (url, options) => url.includes(':batchGet') && options.body.includes(`users/${user.id}`),
+    onProfileRequest,
+  );
 
   const otherUser = await signInAsAnotherUser(device);
 
+  expect(onProfileRequest).not.toHaveBeenCalled();
   expect([await readName(user), await readName(otherUser)]).toEqual(['Maya', 'Jonas']);
 });
 

@@ -16,6 +16,7 @@ import {
 } from '../../helpers/actions.js';
 import {callAs} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {interceptNextRequest} from '../../helpers/requestInterception.js';
 
 async function seedCircleWithInvite() {
   const [owner, member] = await seedUsers('Tom', 'Maya');
@@ -94,6 +95,8 @@ test('says what to do about an invite that is no longer valid', async () => {
 
 test('keeps an invite link through a restart and sign-in, and does not redeem it unasked', async () => {
   const {invite} = await seedCircleWithInvite();
+  const onRedemption = jest.fn(sendRequest => sendRequest());
+  interceptNextRequest(url => url.endsWith('/redeemInvite'), onRedemption);
   const device = await launchApp();
   await act(async () => device.platform.links.receiveUrl(buildInviteLink(invite.code)));
 
@@ -104,6 +107,8 @@ test('keeps an invite link through a restart and sign-in, and does not redeem it
   );
 
   expect(await screen.findByDisplayValue(formatInviteCode(invite.code))).toBeOnTheScreen();
+  await screen.findByText('Create a circle', {includeHiddenElements: true});
+  expect(onRedemption).not.toHaveBeenCalled();
   expect(await readDocument(`invites/${invite.id}`)).toMatchObject({state: 'pending'});
 });
 
