@@ -4,6 +4,7 @@ import {openPhone} from '../helpers/browser.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
 const STEP_COUNT = 12;
+const STEP_SECONDS = 0.025;
 const TOUCH_Y = 420;
 
 async function openViewer() {
@@ -31,12 +32,14 @@ async function openViewer() {
   return {...phone, images, listSignedUrls: async () => (await Promise.all(signedUrls)).flat()};
 }
 
-/** Drags one finger per `[startX, endX]` of `paths`. */
+/** Drags one finger per `[startX, endX]` of `paths`. Timestamps fix the speed, because a fast fling skips a page. */
 async function dragFingers(page, paths) {
   const devtools = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
   for (let step = 0; step <= STEP_COUNT; step += 1) {
     await devtools.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
+      timestamp: startSeconds + step * STEP_SECONDS,
       touchPoints: paths.map(([startX, endX], id) => ({
         id,
         x: startX + ((endX - startX) * step) / STEP_COUNT,
@@ -44,7 +47,11 @@ async function dragFingers(page, paths) {
       })),
     });
   }
-  await devtools.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  await devtools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    timestamp: startSeconds + STEP_COUNT * STEP_SECONDS,
+    touchPoints: [],
+  });
 }
 
 test('a pinch enlarges the image', async () => {
@@ -72,7 +79,8 @@ test('swiping loads further images after every URL signed so far has expired', a
   for (const position of [2, 3, 4]) {
     await dragFingers(page, [[360, 30]]);
     await waitForText(`${position} of 4`);
+    await waitUntil(async () =>
+      expect((await images[position - 1].boundingBox()).x).toBeCloseTo(0),
+    );
   }
-
-  await waitUntil(async () => expect((await images[3].boundingBox()).x).toBeCloseTo(0));
 });

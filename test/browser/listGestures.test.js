@@ -3,8 +3,6 @@ import {seedUser} from '../../dev/factories/users.js';
 import {openPhone} from '../helpers/browser.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
-const LONG_PRESS_WAIT_MS = 1_000;
-
 async function openList(itemCount) {
   const user = await seedUser();
   await seedList({owner: user, title: 'Groceries', items: Array(itemCount).fill({})});
@@ -27,11 +25,22 @@ async function swipeRowLeft({page, getText}, text, distance) {
   await sendTouch('touchEnd', []);
 }
 
+function waitForRaisedRow(textLocator) {
+  return waitUntil(async () => {
+    const zIndexes = await textLocator
+      .locator('xpath=ancestor::*')
+      .evaluateAll(elements =>
+        elements.map(element => element.computedStyleMap().get('z-index').value),
+      );
+    expect(zIndexes).toContain(1);
+  });
+}
+
 /** Holds the row `text` with the mouse, since a browser gives a vertical touch to the scroll view. */
 async function dragRow({page, getText}, text, targetY) {
   await getText(text).hover();
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_WAIT_MS);
+  await waitForRaisedRow(getText(text));
   await page.mouse.move(page.viewportSize().width / 2 + 20, targetY, {steps: 8});
 }
 
