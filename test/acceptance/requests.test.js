@@ -19,7 +19,7 @@ test('check 5: when both invitees confirm, the plan appears once on each Home an
 
   for (const {view} of devices) {
     await view.findByText('Next 7 days');
-    await waitFor(() => expect(view.queryByText('Waiting for your answer')).toBeNull());
+    await waitFor(() => expect(view.queryByText('Waiting for your answer')).not.toBeOnTheScreen());
     expect(view.getAllByText('Board games')).toHaveLength(1);
     await openCalendarDate(request.currentProposal.start.slice(0, 10), {view});
     expect(await view.findAllByRole('button', {name: 'Board games'})).toHaveLength(1);

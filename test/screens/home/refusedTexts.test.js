@@ -32,5 +32,5 @@ test('discards the text of a refused message', async () => {
 
   await pressControl('Discard');
 
-  await waitFor(() => expect(screen.queryByText('Gate 4')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Gate 4')).not.toBeOnTheScreen());
 });

@@ -17,6 +17,11 @@ async function launchSearch(user, query) {
   return device;
 }
 
+/** Compares numbers, because Jest takes seconds to print the elements of each failed attempt. */
+function waitForTextCount(pattern, expectedCount) {
+  return waitFor(() => expect(screen.queryAllByText(pattern).length).toBe(expectedCount));
+}
+
 test.each([
   ['an event', owner => seedEvent({owner, title: 'Café Noir'}), 'Edit'],
   ['a note', owner => seedNote({owner, title: 'Café Noir'}), 'Text'],
@@ -92,11 +97,11 @@ test("leaving a circle removes its content from the results, and keeps the user'
   await seedList({owner: maya, circle, items: [{author: jonas, text: 'Sauna item'}]});
   await seedNote({owner: jonas, circle, title: 'Sauna note'});
   await launchSearch(jonas, 'sauna');
-  await waitFor(() => expect(screen.getAllByText(/^Sauna \w/)).toHaveLength(4));
+  await waitForTextCount(/^Sauna \w/, 4);
 
   await leaveCircle(jonas, circle);
 
-  await waitFor(() => expect(screen.getAllByText(/^Sauna \w/)).toHaveLength(1));
+  await waitForTextCount(/^Sauna \w/, 1);
   expect(screen.getByText('Sauna note')).toBeOnTheScreen();
 });
 
