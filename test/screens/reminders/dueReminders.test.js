@@ -91,5 +91,5 @@ test('logging a tracker answers its due reminder', async () => {
 
   await seedTrackerEntries(target, [{loggedAt: toInstant(Date.now())}]);
 
-  await waitFor(() => expect(screen.queryByLabelText('Dismiss Water')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Dismiss Water')).not.toBeOnTheScreen());
 });

@@ -14,9 +14,11 @@ const FIRE_AT = `${FUTURE_DATE}T08:15:00.000Z`;
 async function openTrackerReminder({hasReminder = false} = {}) {
   const user = await seedUser();
   const target = await seedTracker({owner: user, name: 'Water'});
-  const device = await launchWithNotifications({user, timeZone: 'Asia/Tokyo'});
   if (hasReminder) {
     await seedReminder({user, targetType: 'tracker', target, fireAt: FIRE_AT});
+  }
+  const device = await launchWithNotifications({user, timeZone: 'Asia/Tokyo'});
+  if (hasReminder) {
     await waitForScheduled(device, [{fireAtMs: Date.parse(FIRE_AT)}]);
   }
   await openTab('Trackers');
