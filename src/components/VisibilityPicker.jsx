@@ -3,7 +3,13 @@ import LockClosedIcon from 'react-native-heroicons/outline/esm/LockClosedIcon.js
 import {useSelector} from 'react-redux';
 import {useMemberNames} from '../hooks/useMemberNames.js';
 import {t} from '../locales/i18n.js';
-import {selectCircles, selectMembers} from '../store/circles.js';
+import {
+  selectCircles,
+  selectHasNoCircles,
+  selectHasUnsyncedMembers,
+  selectIsFormerCircle,
+  selectMembers,
+} from '../store/circles.js';
 import {spacing} from '../theme.js';
 import AvatarStack from './ui/AvatarStack.jsx';
 import ChipRow from './ui/ChipRow.jsx';
@@ -27,15 +33,21 @@ export default function VisibilityPicker({
   const allCircles = useSelector(selectCircles);
   const circles = allCircles.filter(circle => !boundCircleId || circle.id === boundCircleId);
   const members = useSelector(state => selectMembers(state, circleId));
+  const hasUnsyncedMembers = useSelector(state => selectHasUnsyncedMembers(state, circleId));
+  const isFormerCircle = useSelector(state => selectIsFormerCircle(state, circleId));
+  const hasNoCircles = useSelector(selectHasNoCircles);
   const {formatLabels} = useMemberNames(circleId);
-  const isFormerCircle = Boolean(circleId) && !circles.some(circle => circle.id === circleId);
+  const isCircleMissing = Boolean(circleId) && !circles.some(circle => circle.id === circleId);
 
   function getHint() {
     if (!circleId) {
-      return t(allCircles.length > 0 ? 'visibility.privateHint' : 'visibility.noCirclesHint');
+      return t(hasNoCircles ? 'visibility.noCirclesHint' : 'visibility.privateHint');
     }
     if (isFormerCircle) {
       return t('visibility.formerCircleHint');
+    }
+    if (isCircleMissing || hasUnsyncedMembers) {
+      return t(sharedHintKey, {names: t('visibility.wholeCircle')});
     }
     const memberIds = members.map(({userId}) => userId);
     return t(sharedHintKey, {
@@ -63,8 +75,12 @@ export default function VisibilityPicker({
             onPress={() => onChange(circle.id)}
           />
         ))}
-        {isFormerCircle && (
-          <ChoiceChip isSelected label={t('visibility.formerCircle')} color="private" />
+        {isCircleMissing && (
+          <ChoiceChip
+            isSelected
+            label={t(isFormerCircle ? 'visibility.formerCircle' : 'circles.circle')}
+            color="private"
+          />
         )}
       </ChipRow>
       <View style={styles.audience}>

@@ -26,6 +26,16 @@ export function selectAreCirclesLoading(state) {
   return selectIsLoading(state, 'memberships') || (isCircleMissing && !selectIsOffline(state));
 }
 
+/** False while circles are loading. */
+export function selectHasNoCircles(state) {
+  return selectCircles(state).length === 0 && !selectAreCirclesLoading(state);
+}
+
+/** True if the user has left `circleId`. False for null, and while circles are loading. */
+export function selectIsFormerCircle(state, circleId) {
+  return Boolean(circleId) && !selectCircle(state, circleId) && !selectAreCirclesLoading(state);
+}
+
 /** The active memberships of `circleId`, in order of joining. */
 export const selectMembers = createSelector(
   [(state, circleId) => selectRecordsWhere(state, 'memberships', 'circleId', circleId)],
@@ -35,6 +45,12 @@ export const selectMembers = createSelector(
       ['joinedAt', 'id'],
     ),
 );
+
+/** True while the circle has synced and some of its memberships have not, as just after joining it. */
+export function selectHasUnsyncedMembers(state, circleId) {
+  const memberCount = selectCircle(state, circleId)?.memberCount ?? 0;
+  return selectMembers(state, circleId).length < memberCount;
+}
 
 /** The membership of `userId` in `circleId`, active or ended, or null. */
 export function selectMembership(state, circleId, userId) {

@@ -4,10 +4,11 @@ import {useSelector} from 'react-redux';
 import IconTile from '../../components/ui/IconTile.jsx';
 import Row from '../../components/ui/Row.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
+import Skeleton from '../../components/ui/Skeleton.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {t} from '../../locales/i18n.js';
 import {selectAlbums} from '../../store/albums.js';
-import {selectCircles} from '../../store/circles.js';
+import {selectAreCirclesLoading, selectCircles} from '../../store/circles.js';
 import {KIND_ICONS} from './AlbumCard.jsx';
 
 function CircleDestinations({circle, sourceAlbumId, onSelect}) {
@@ -41,6 +42,7 @@ function CircleDestinations({circle, sourceAlbumId, onSelect}) {
 /** Lists each circle's chat and shared albums for `records`. `onSelect` receives `{circle, destination}`. */
 export default function ShareDestinationSheet({records, onSelect}) {
   const circles = useSelector(selectCircles);
+  const isLoading = useSelector(selectAreCirclesLoading);
   return (
     <Sheet title={t('viewer.share')} subtitle={t('viewer.shareHint', {count: records.length})}>
       {circles.map(circle => (
@@ -51,6 +53,7 @@ export default function ShareDestinationSheet({records, onSelect}) {
           onSelect={onSelect}
         />
       ))}
+      {isLoading && <Skeleton cardCount={1} />}
     </Sheet>
   );
 }

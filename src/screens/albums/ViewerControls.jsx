@@ -18,6 +18,7 @@ import {useDateFormatter} from '../../context/clock.jsx';
 import {useSession} from '../../context/session.js';
 import {useMemberNames} from '../../hooks/useMemberNames.js';
 import {useRecord} from '../../hooks/useRecord.js';
+import {useVisibilityLabel} from '../../hooks/useVisibilityLabel.js';
 import {t} from '../../locales/i18n.js';
 import {updateAlbum} from '../../services/albums.js';
 import {selectIsAlbumWritable} from '../../store/albums.js';
@@ -72,7 +73,7 @@ export default function ViewerControls({collection, record, title, onDelete}) {
   const album = useRecord('albums', record.albumId);
   const isWritable = useSelector(state => selectIsAlbumWritable(state, record.albumId));
   const {circleId} = album ?? record;
-  const circle = useRecord('circles', circleId);
+  const visibilityLabel = useVisibilityLabel(circleId);
   const {getLabel} = useMemberNames(circleId);
   const ownerId = record[OWNER_FIELDS[collection]];
   const titleProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE};
@@ -86,7 +87,7 @@ export default function ViewerControls({collection, record, title, onDelete}) {
             {title}
           </Text>
           <Text variant="caption" color="onHeaderMuted" {...titleProps}>
-            {circle?.name ?? t(circleId ? 'visibility.formerCircle' : 'visibility.private')}
+            {visibilityLabel}
           </Text>
         </View>
         {isWritable && album.ownerId === userId && <CoverButton album={album} item={record} />}

@@ -7,7 +7,7 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {formatError} from '../../locales/phrases.js';
 import {queueImageCopies} from '../../services/uploads.js';
-import {selectCircles} from '../../store/circles.js';
+import {selectHasNoCircles} from '../../store/circles.js';
 import ShareDestinationSheet from './ShareDestinationSheet.jsx';
 
 /** Returns `shareImages(collection, records)`, which resolves to whether the user chose a destination. */
@@ -16,7 +16,7 @@ export function useShareImages() {
   const platform = usePlatform();
   const navigation = useNavigation();
   const {askConfirmation, showOverlay} = useOverlays();
-  const hasCircles = useSelector(state => selectCircles(state).length > 0);
+  const hasNoCircles = useSelector(selectHasNoCircles);
 
   async function offerNewCircle() {
     const isConfirmed = await askConfirmation({
@@ -40,7 +40,7 @@ export function useShareImages() {
   }
 
   return async function shareImages(collection, records) {
-    if (!hasCircles) {
+    if (hasNoCircles) {
       await offerNewCircle();
       return false;
     }

@@ -40,7 +40,7 @@ export default function CircleMembersTab({circleId}) {
       )}
       <SectionHeader
         title={t('circles.tabs.members')}
-        detail={t('circles.memberCount', {count: members.length, max: MAX_CIRCLE_MEMBERS})}
+        detail={t('circles.memberCount', {count: circle.memberCount, max: MAX_CIRCLE_MEMBERS})}
       />
       <RowGroup>
         {members.map(member => (

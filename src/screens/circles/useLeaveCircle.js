@@ -4,17 +4,15 @@ import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {useServerAction} from '../../hooks/useServerAction.js';
 import {t} from '../../locales/i18n.js';
 import {leaveCircle} from '../../services/circles.js';
-import {selectMembers} from '../../store/circles.js';
+import {selectSuccessorName} from './successorName.js';
 
 function getConsequenceText({store, userId}, circle) {
-  const successor = selectMembers(store.getState(), circle.id).find(
-    member => member.userId !== userId,
-  );
+  const successor = selectSuccessorName(store.getState(), circle.id);
   if (!successor) {
     return t('circles.leaveAsLastMessage');
   }
   return circle.ownerId === userId
-    ? t('circles.leaveAsOwnerMessage', {successor: successor.displayName})
+    ? t('circles.leaveAsOwnerMessage', {successor})
     : t('circles.leaveMessage');
 }
 

@@ -14,7 +14,7 @@ import {listEditScopes} from '../../domain/seriesEdits.js';
 import {useOverlays} from '../../hooks/useOverlays.jsx';
 import {t} from '../../locales/i18n.js';
 import {deleteOccurrences, setEventCircle} from '../../services/events.js';
-import {selectAreCirclesLoading, selectCircle} from '../../store/circles.js';
+import {selectIsFormerCircle} from '../../store/circles.js';
 import {selectEventReminderOffset} from '../../store/reminders.js';
 
 const SCOPE_ICONS = {occurrence: CalendarIcon, following: ForwardIcon, series: ArrowPathIcon};
@@ -27,12 +27,7 @@ export function useEventActions(event, occurrence) {
   const {showMenu, showOverlay} = useOverlays();
   const reminderOffset = useSelector(state => selectEventReminderOffset(state, event));
   const {originalStart} = occurrence;
-  const isInFormerCircle = useSelector(
-    state =>
-      Boolean(event.circleId) &&
-      !selectCircle(state, event.circleId) &&
-      !selectAreCirclesLoading(state),
-  );
+  const isInFormerCircle = useSelector(state => selectIsFormerCircle(state, event.circleId));
 
   /** Calls `onChoose` with the scope that the user picks, or at once if the event does not repeat. */
   function chooseScope({title, isDestructive, onChoose}) {

@@ -7,16 +7,14 @@ import PromptCard from '../../components/ui/PromptCard.jsx';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import {t} from '../../locales/i18n.js';
-import {selectAreCirclesLoading, selectCircles} from '../../store/circles.js';
+import {selectHasNoCircles} from '../../store/circles.js';
 import {MIN_TOUCH_SIZE} from '../../theme.js';
 
 /** Invites a user without circles to create or join one. */
 export default function CirclePrompt() {
   const navigation = useNavigation();
-  const isHidden = useSelector(
-    state => selectAreCirclesLoading(state) || selectCircles(state).length > 0,
-  );
-  if (isHidden) {
+  const hasNoCircles = useSelector(selectHasNoCircles);
+  if (!hasNoCircles) {
     return null;
   }
   return (

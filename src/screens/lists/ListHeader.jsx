@@ -7,28 +7,33 @@ import IconButton from '../../components/ui/IconButton.jsx';
 import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import Text from '../../components/ui/Text.jsx';
 import {t} from '../../locales/i18n.js';
+import {selectIsFormerCircle} from '../../store/circles.js';
 import {selectListProgress} from '../../store/lists.js';
 import {MAX_COMPACT_FONT_SCALE, spacing} from '../../theme.js';
 import {useOwnership} from '../library/useOwnership.js';
 import {useListMenu} from './useListMenu.js';
 
-function formatSubtitle(list, circle) {
+function formatSubtitle(list, {circle, isFormerCircle}) {
   const type = t(`lists.types.${list.type}`);
   if (circle) {
     return t('lists.sharedSubtitle', {type, circleName: circle.name});
   }
-  return t(list.circleId ? 'lists.formerCircleSubtitle' : 'lists.privateSubtitle', {type});
+  if (!list.circleId) {
+    return t('lists.privateSubtitle', {type});
+  }
+  return isFormerCircle ? t('lists.formerCircleSubtitle', {type}) : type;
 }
 
 export default function ListHeader({list}) {
   const {circle} = useOwnership(list);
+  const isFormerCircle = useSelector(state => selectIsFormerCircle(state, list.circleId));
   const {doneCount, itemCount} = useSelector(state => selectListProgress(state, list.id));
   const showListMenu = useListMenu(list);
 
   return (
     <Header
       title={list.title}
-      subtitle={formatSubtitle(list, circle)}
+      subtitle={formatSubtitle(list, {circle, isFormerCircle})}
       leading={<BackButton />}
       actions={
         <IconButton

@@ -6,23 +6,32 @@ import Row from '../../components/ui/Row.jsx';
 import RowGroup from '../../components/ui/RowGroup.jsx';
 import {t} from '../../locales/i18n.js';
 import {formatNameList} from '../../locales/phrases.js';
-import {selectOtherMembers} from '../../store/circles.js';
+import {selectHasUnsyncedMembers, selectOtherMembers} from '../../store/circles.js';
 
 const MAX_TITLE_NAME_COUNT = 3;
 
 /** Says who can see the user's items in `circle`. A former member can no longer read the members' names. */
 export default function AudienceCard({circle}) {
   const members = useSelector(state => selectOtherMembers(state, circle.id));
+  const hasUnsyncedMembers = useSelector(state => selectHasUnsyncedMembers(state, circle.id));
+  const iconTile = <IconTile icon={UsersIcon} color={circle.color} />;
 
+  if (hasUnsyncedMembers) {
+    return (
+      <RowGroup>
+        <Row
+          leading={iconTile}
+          title={t('visibility.wholeCircle')}
+          subtitle={t('sharedItems.audience')}
+        />
+      </RowGroup>
+    );
+  }
   if (circle.isFormer || members.length === 0) {
     const keyPrefix = circle.isFormer ? 'sharedItems.formerAudience' : 'sharedItems.noAudience';
     return (
       <RowGroup>
-        <Row
-          leading={<IconTile icon={UsersIcon} color={circle.color} />}
-          title={t(`${keyPrefix}.title`)}
-          subtitle={t(`${keyPrefix}.text`)}
-        />
+        <Row leading={iconTile} title={t(`${keyPrefix}.title`)} subtitle={t(`${keyPrefix}.text`)} />
       </RowGroup>
     );
   }
