@@ -1,6 +1,7 @@
 import {seedList} from '../../dev/factories/lists.js';
 import {fillField, openTab, pressControl} from '../helpers/actions.js';
 import {launchApp} from '../helpers/device.jsx';
+import {waitForListeners} from '../helpers/listeners.js';
 import {launchWithTracker} from '../screens/trackers/fixtures.js';
 
 async function openList(title, {view}) {
@@ -12,6 +13,7 @@ async function openList(title, {view}) {
 // bench/rows/sync.js measures the check's limit of 10 seconds.
 test('check 9: a checklist item and a tracker entry added offline reach a second device after reconnecting', async () => {
   const {user, device: firstDevice} = await launchWithTracker({unit: 'glasses', target: 8});
+  await waitForListeners();
   await seedList({owner: user, title: 'Groceries'});
   const secondDevice = await launchApp({user});
   const {view} = firstDevice;

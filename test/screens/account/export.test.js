@@ -6,6 +6,7 @@ import {openSetting, signOutFromHome} from '../../helpers/account.js';
 import {fillField, pressControl, screen, waitFor} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
 import {readSharedZip, startExport} from '../../helpers/exports.js';
+import {waitForListeners} from '../../helpers/listeners.js';
 
 async function launchWithImage(itemFields) {
   const owner = await seedUser();
@@ -30,6 +31,7 @@ const listExportFiles = ({platform}) => platform.fileSystem.listDirectory('/cach
 
 test('reports an image that cannot be fetched, and keeps every record', async () => {
   const {owner, item, device} = await launchWithImage();
+  await waitForListeners();
   await seedNote({owner});
   await removeObject(item.storageKey);
 

@@ -8,6 +8,7 @@ import {
 } from '../../../dev/factories/documents.js';
 import {listStoredKeys, seedAlbum} from '../../../dev/factories/media.js';
 import {fillField, pressControl, screen} from '../../helpers/actions.js';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 import {
   createStoreError,
@@ -67,6 +68,7 @@ test('sharing to a chat sends a message with its own files', async () => {
 
 test('sharing to an album copies the image without its caption', async () => {
   const {owner, circle} = await launchInViewer();
+  await waitForListeners();
   const destination = await seedAlbum({owner, circle, title: 'Best of'});
 
   await shareToCircle(circle, 'Best of');
@@ -146,6 +148,7 @@ describe('the image cache', () => {
 
   test('is emptied when the member is removed', async () => {
     const {member, circle, device} = await launchInViewer({role: 'member'});
+    await waitForListeners();
 
     await updateDocument(`memberships/${circle.id}_${member.id}`, {status: 'removed'});
 

@@ -8,6 +8,7 @@ import {openTab, pressControl, screen} from '../../helpers/actions.js';
 import {openChat} from '../../helpers/chat.js';
 import {seedThreeMemberCircle} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 
 test('reading on one device clears the count on another', async () => {
   const {circle, maya, jonas} = await seedThreeMemberCircle();
@@ -49,6 +50,7 @@ test('the count drops when a message beyond the first page is deleted', async ()
   const [firstMessage] = await seedMessages({circle, senders: [jonas], count: 33});
   await launchApp({user: maya});
   await screen.findByLabelText('Circles, 33 new');
+  await waitForListeners();
 
   await seedDocument('messages', {
     id: firstMessage.id,
@@ -75,6 +77,7 @@ test('a message stays unread until the app returns to the foreground', async () 
   const {platform} = await launchApp({user: maya});
   await openChat(circle);
   act(() => platform.appState.setState('background'));
+  await waitForListeners();
 
   await seedMessage({circle, sender: jonas});
 
@@ -95,6 +98,7 @@ test('a message stays unread while the app is locked', async () => {
   await pressControl('Only my PIN');
   await openChat(circle);
   act(() => platform.appState.setState('background'));
+  await waitForListeners();
   await seedMessage({circle, sender: jonas});
   await screen.findByLabelText('Chat, 1 new', {includeHiddenElements: true});
 
@@ -112,6 +116,7 @@ test('a message stays unread while another tab of the circle is open', async () 
   await launchApp({user: maya});
   await openChat(circle);
   await openTab('Members');
+  await waitForListeners();
 
   await seedMessage({circle, sender: jonas});
 

@@ -14,6 +14,7 @@ import {
 } from '../../helpers/actions.js';
 import {leaveCircle, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
 /** Seeds Maya's shared list with her item Milk and Jonas's item Eggs. */
@@ -275,6 +276,7 @@ test("a member's own task leaves Home when its list is made private", async () =
   const {jonas, list} = await seedSharedList({type: 'tasks', dueAt: '2020-02-03'});
   await launchApp({user: jonas});
   await expectShownItems(['Eggs']);
+  await waitForListeners();
 
   await updateDocument(`lists/${list.id}`, getSharingFields(null));
 

@@ -8,6 +8,7 @@ import {createEmulatorToken} from '../../../dev/emulatorConnection.js';
 import {createFakePushService} from '../../fakes/pushService.js';
 import {signOutFromHome} from '../../helpers/account.js';
 import {openCircle, openTab, screen} from '../../helpers/actions.js';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {
   connectDevPushService,
   launchWithNotifications,
@@ -31,6 +32,7 @@ async function launchCouple(createPushService) {
   const [maya, jonas] = await seedUsers('Maya', 'Jonas');
   const circle = await seedCircle({owner: maya, members: [jonas], name: 'Us two'});
   const device = await launchWithNotifications({user: maya, createPushService});
+  await waitForListeners();
   return {maya, jonas, circle, device, token: await waitForPushToken(maya)};
 }
 

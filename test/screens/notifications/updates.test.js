@@ -8,6 +8,7 @@ import {seedUser, seedUsers} from '../../../dev/factories/users.js';
 import {DAY_MS} from '../../../functions/shared/dates.js';
 import {pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {seedParticipants} from '../../helpers/requests.js';
 
 test('with the style off and no push, a request raises the badge and opens from Updates', async () => {
@@ -15,6 +16,7 @@ test('with the style off and no push, a request raises the badge and opens from 
   const jonas = await seedUser({displayName: 'Jonas'});
   const circle = await seedCircle({owner: maya, members: [jonas]});
   await launchApp({user: maya});
+  await waitForListeners();
 
   await seedRequest({circle, creator: jonas, invitees: [maya]});
   await pressControl('Updates, 1 new');
@@ -52,6 +54,7 @@ test('blocking a member removes their notifications from the badge and from Upda
   await seedNotification({user: maya, type: 'memberJoined', actor: jonas, circle});
   await launchApp({user: maya});
   await screen.findByLabelText('Updates, 1 new');
+  await waitForListeners();
 
   await seedBlock({blocker: maya, blocked: jonas});
   await pressControl('Updates');

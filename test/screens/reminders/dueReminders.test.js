@@ -5,6 +5,7 @@ import {seedTracker, seedTrackerEntries} from '../../../dev/factories/trackers.j
 import {seedUser} from '../../../dev/factories/users.js';
 import {HOUR_MS, MINUTE_MS, toInstant} from '../../../functions/shared/dates.js';
 import {pressControl, screen, waitFor} from '../../helpers/actions.js';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {launchWithNotifications, waitForScheduled} from '../../helpers/notifications.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
@@ -88,6 +89,7 @@ test('logging a tracker answers its due reminder', async () => {
   });
   await launchWithNotifications({user});
   await screen.findByLabelText('Dismiss Water');
+  await waitForListeners();
 
   await seedTrackerEntries(target, [{loggedAt: toInstant(Date.now())}]);
 

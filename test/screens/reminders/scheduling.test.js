@@ -17,6 +17,7 @@ import {
   signOutFromHome,
 } from '../../helpers/account.js';
 import {pressControl, screen} from '../../helpers/actions.js';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {
   launchWithNotifications,
   pressNotification,
@@ -42,6 +43,7 @@ async function launchWithEventReminder({notifStyle = 'detailed'} = {}) {
   await seedEventReminder({user: maya, event});
   const device = await launchWithNotifications({user: maya});
   const [notification] = await waitForScheduled(device, [{fireAtMs: FIRE_AT_MS}]);
+  await waitForListeners();
   return {device, event, notification};
 }
 
@@ -171,6 +173,7 @@ async function launchWithTrackerReminder() {
   });
   const device = await launchWithNotifications({user, timeZone: 'UTC'});
   await waitForScheduled(device, listDailyNotifications(Date.parse(START)));
+  await waitForListeners();
   return {device, tracker: target};
 }
 
@@ -201,6 +204,7 @@ test('finishing a task cancels its reminder', async () => {
   await seedReminder({user, targetType: 'task', target: items[0], fireAt: START});
   const device = await launchWithNotifications({user});
   await waitForScheduled(device, [{title: 'Renew passport'}]);
+  await waitForListeners();
 
   await updateDocument(`listItems/${items[0].id}`, {done: true});
 

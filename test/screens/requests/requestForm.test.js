@@ -5,6 +5,7 @@ import {endMembership} from '../../../functions/circles/endMembership.js';
 import {addMinutes, DAY_MINUTES, toInstant} from '../../../functions/shared/dates.js';
 import {fillField, openCircle, pressControl, screen, waitFor} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {seedParticipants} from '../../helpers/requests.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 
@@ -73,6 +74,7 @@ test('a request leaves out an invitee who left while its form was open', async (
   await launchApp({user: creator});
   await pressControl('New request');
   await fillField("What's the plan?", 'Picnic');
+  await waitForListeners();
 
   await endMembership({circleId: circle.id, userId: jonas.id, status: 'left'});
   await waitFor(() =>

@@ -9,6 +9,7 @@ import {seedUser} from '../../../dev/factories/users.js';
 import {fillField, openTab, pressControl, screen, waitFor} from '../../helpers/actions.js';
 import {leaveCircle, seedThreeMemberCircle} from '../../helpers/circleCallables.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 
 async function launchSearch(user, query) {
   const device = await launchApp({user});
@@ -98,6 +99,7 @@ test("leaving a circle removes its content from the results, and keeps the user'
   await seedNote({owner: jonas, circle, title: 'Sauna note'});
   await launchSearch(jonas, 'sauna');
   await waitForTextCount(/^Sauna \w/, 4);
+  await waitForListeners();
 
   await leaveCircle(jonas, circle);
 

@@ -6,6 +6,7 @@ import {
 import {seedUser} from '../../../dev/factories/users.js';
 import {fillField, openTab, pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {waitUntil} from '../../helpers/waitUntil.js';
 import {launchWithTracker} from './fixtures.js';
 
@@ -58,6 +59,7 @@ test('an edit keeps a field that another device changed while the form was open'
   const {tracker} = await launchWithTracker({target: 8});
   await pressControl('Water');
   await pressControl('Edit tracker');
+  await waitForListeners();
   await updateDocument(`trackers/${tracker.id}`, {name: 'Tea'});
   await screen.findAllByText('Tea', {includeHiddenElements: true});
 

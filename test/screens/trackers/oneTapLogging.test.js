@@ -1,6 +1,7 @@
 import {seedTracker, seedTrackerEntries} from '../../../dev/factories/trackers.js';
 import {openTab, pressControl, screen} from '../../helpers/actions.js';
 import {launchApp} from '../../helpers/device.jsx';
+import {waitForListeners} from '../../helpers/listeners.js';
 import {expectStoredEntries, launchWithTracker, TODAY} from './fixtures.js';
 
 const READING = {name: 'Reading', kind: 'yesno', target: 1};
@@ -57,6 +58,7 @@ test('the quick-add sheet logs in one tap', async () => {
 
 test('Home shows a tracker beyond its first five once it has an entry today', async () => {
   const {user} = await launchWithTracker({createdAt: '2026-01-01T00:00:00.000Z'});
+  await waitForListeners();
   await Promise.all(
     [...'ABCD'].map(name =>
       seedTracker({owner: user, name, createdAt: '2026-01-02T00:00:00.000Z'}),
