@@ -4,7 +4,7 @@ import {openPhone} from '../helpers/browser.js';
 import {waitUntil} from '../helpers/waitUntil.js';
 
 const STEP_COUNT = 12;
-const STEP_SECONDS = 0.025;
+const RELEASE_DELAY_SECONDS = 0.5;
 const TOUCH_Y = 420;
 
 async function openViewer() {
@@ -32,14 +32,12 @@ async function openViewer() {
   return {...phone, images, listSignedUrls: async () => (await Promise.all(signedUrls)).flat()};
 }
 
-/** Drags one finger per `[startX, endX]` of `paths`. Timestamps fix the speed, because a fast fling skips a page. */
+/** Drags one finger per `[startX, endX]` of `paths`. */
 async function dragFingers(page, paths) {
   const devtools = await page.context().newCDPSession(page);
-  const startSeconds = Date.now() / 1000;
   for (let step = 0; step <= STEP_COUNT; step += 1) {
     await devtools.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
-      timestamp: startSeconds + step * STEP_SECONDS,
       touchPoints: paths.map(([startX, endX], id) => ({
         id,
         x: startX + ((endX - startX) * step) / STEP_COUNT,
@@ -47,9 +45,10 @@ async function dragFingers(page, paths) {
       })),
     });
   }
+  // A late release has no velocity. Chromium would otherwise fling, and on a fast machine skip a page.
   await devtools.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
-    timestamp: startSeconds + STEP_COUNT * STEP_SECONDS,
+    timestamp: Date.now() / 1000 + RELEASE_DELAY_SECONDS,
     touchPoints: [],
   });
 }
