@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
 import {getMembershipId} from '../../functions/shared/collections.js';
 import {selectRecord, selectRecords, selectRecordsWhere} from './records.js';
-import {selectIsLoading, selectIsOffline} from './syncStatus.js';
+import {selectIsLoading, selectIsOffline, selectIsSourceLoaded} from './syncStatus.js';
 import {selectProfile, selectUserId} from './users.js';
 
 /** The circles in which the user is an active member, oldest first. Sync removes all others. */
@@ -31,9 +31,14 @@ export function selectHasNoCircles(state) {
   return selectCircles(state).length === 0 && !selectAreCirclesLoading(state);
 }
 
-/** True if the user has left `circleId`. False for null, and while circles are loading. */
+/** True if the user has left `circleId`. False for null, and for a circle that has not synced yet. */
 export function selectIsFormerCircle(state, circleId) {
-  return Boolean(circleId) && !selectCircle(state, circleId) && !selectAreCirclesLoading(state);
+  return (
+    Boolean(circleId) &&
+    !selectCircle(state, circleId) &&
+    selectIsSourceLoaded(state, 'memberships', 'userId', state.userId) &&
+    selectMembership(state, circleId, state.userId)?.status !== 'active'
+  );
 }
 
 /** The active memberships of `circleId`, in order of joining. */

@@ -22,6 +22,7 @@ async function launchPartlySynced(user, {syncedPaths, unsyncedPaths}) {
   );
   device.proxy.setMode('offline');
   await device.restartApp();
+  return device;
 }
 
 function getMembershipPath(circle, user) {
@@ -115,13 +116,14 @@ describe('before the circle has synced', () => {
     expect(await screen.findByText('The whole circle. Only you can edit it.')).toBeOnTheScreen();
   });
 
-  test('a shared list does not call the circle a former one', async () => {
+  test('a shared list does not call the circle a former one, even offline', async () => {
     const {circle, maya} = await seedThreeMemberCircle();
     const list = await seedList({owner: maya, circle, title: 'Groceries'});
-    await launchPartlySynced(maya, {
+    const device = await launchPartlySynced(maya, {
       syncedPaths: [`lists/${list.id}`],
       unsyncedPaths: [`circles/${circle.id}`],
     });
+    device.setOnline(false);
     await openTab('Library');
     await openTab('Lists');
 
